@@ -1,0 +1,18 @@
+export * from './access/may.ts';
+export type { Person, Viewer } from './access/policies.ts';
+export * from './access/roles.ts';
+export * from './accounts/index.ts';
+export * as field from './records/fields.ts';
+export * from './records/fleet.ts';
+export * from './records/maintenance.ts';
+export * from './records/problem.ts';
+export * from './records/query.ts';
+export * from './records/registry.ts';
+export * from './rules/calendar.ts';
+export * from './rules/collections.ts';
+export * from './rules/maintenance/index.ts';
+export * from './rules/numbers.ts';
+export * from './rules/text.ts';
+export * from './status/finding.ts';
+export * from './sync/edits.ts';
+export * from './sync/wire.ts';

@@ -1,0 +1,40 @@
+import type * as z from 'zod';
+import { fleetKinds } from './fleet.ts';
+import type { KindTraits } from './kind.ts';
+import { maintenanceKinds } from './maintenance.ts';
+
+/** Every kind of record that syncs, by its table name. */
+export const kinds = { ...fleetKinds, ...maintenanceKinds };
+
+export type Table = keyof typeof kinds;
+export const TABLES = Object.keys(kinds) as Table[];
+export const isTable = (name: string): name is Table => Object.hasOwn(kinds, name);
+
+/** What every record carries beside its own fields. */
+export interface RecordMeta {
+  id: string;
+  updatedAt: string;
+  updatedBy: string;
+  /** A tombstone. For an append-only record it means voided, by `updatedBy` at `updatedAt`. */
+  deleted: boolean;
+}
+
+type Schemas = { [T in Table]: (typeof kinds)[T]['schema'] };
+export type FieldsOf<T extends Table> = { [K in Table]: z.output<Schemas[K]> }[T];
+/** What it takes to create a record: fields with a default may be left out. */
+export type DraftOf<T extends Table> = { [K in Table]: z.input<Schemas[K]> }[T];
+export type RecordOf<T extends Table> = FieldsOf<T> & RecordMeta;
+
+export type Organisation = RecordOf<'organisations'>;
+export type Member = RecordOf<'members'>;
+export type Vessel = RecordOf<'vessels'>;
+
+/** The fields of a record whose kind is only known at run time. */
+export type Fields = Record<string, unknown>;
+
+export interface AnyKind extends KindTraits {
+  schema: z.ZodObject;
+  derivedId?(fields: Fields): string;
+}
+
+export const kindOf = (table: Table): AnyKind => kinds[table];
