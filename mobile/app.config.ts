@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const appId = 'app.sternlight';
+const indigo = '#635BFF';
+const cameraPermission =
+  'Sternlight uses the camera to photograph faults, completed work and certificates.';
+
+const config: ExpoConfig = {
+  name: 'Sternlight',
+  slug: 'sternlight',
+  scheme: 'sternlight',
+  description: 'Compliance and maintenance for yachts and commercial fleets, at sea or ashore.',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Sternlight uses the local network to reach your server when it runs on board.',
+    },
+  },
+  android: {
+    package: appId,
+    // A backup would copy crew medicals off the device, and restore a stale queue onto another.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: indigo,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', lang: 'en' },
+  plugins: [
+    'expo-asset',
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    'expo-document-picker',
+    'expo-file-system',
+    'expo-font',
+    'expo-image',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'Sternlight attaches the photos you choose to your records.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Sternlight reads your position when you ask it to fill in a log entry.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: indigo }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sharing',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0B0B12' },
+      },
+    ],
+    'expo-sqlite',
+    'expo-status-bar',
+    'expo-system-ui',
+  ],
+  extra: { serverUrl: process.env.STERNLIGHT_SERVER_URL },
+};
+
+export default config;
