@@ -1,0 +1,3 @@
+export const navigation = {
+  appName: 'Sternlight',
+} as const;

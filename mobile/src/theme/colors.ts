@@ -1,0 +1,62 @@
+/** What a colour means. The first three are the domain's `Level`. */
+export type Tone = 'red' | 'amber' | 'green' | 'accent' | 'info' | 'neutral';
+
+/** `ink` reads at 4.5:1 or more on its `tint`, and on every surface. */
+export type Tones = Record<Tone, { ink: string; tint: string }>;
+
+export const lightColors = {
+  canvas: '#FFFFFF',
+  /** The canvas of wide layouts, on which cards and the sidebar stand out. */
+  canvasWide: '#F9F9FE',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F5F3FF',
+  line: '#E8EAF5',
+  lineStrong: '#C9CDE4',
+  ink: '#111827',
+  inkMuted: '#5B6272',
+  /** For fills and drawings. Text takes `accentInk`. */
+  accent: '#635BFF',
+  accentInk: '#4A3FD8',
+  accentTint: '#F3EEFF',
+  /** `onAccent` reads on both ends of the gradient. */
+  gradientFrom: '#635BFF',
+  gradientTo: '#4A3FD8',
+  onAccent: '#FFFFFF',
+  scrim: 'rgba(17, 24, 39, 0.45)',
+};
+
+export type Colors = typeof lightColors;
+
+export const darkColors: Colors = {
+  ...lightColors,
+  canvas: '#0B0B12',
+  canvasWide: '#0B0B12',
+  surface: '#141625',
+  surfaceMuted: '#1B1E31',
+  line: '#262B40',
+  lineStrong: '#414868',
+  ink: '#F2F3F8',
+  inkMuted: '#A7ADC6',
+  accent: '#7C6FFF',
+  accentInk: '#ABA1FF',
+  accentTint: '#26204A',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+export const lightTones: Tones = {
+  red: { ink: '#B91C1C', tint: '#FEECEC' },
+  amber: { ink: '#B45309', tint: '#FFF7E0' },
+  green: { ink: '#047857', tint: '#E5FAF0' },
+  accent: { ink: lightColors.accentInk, tint: lightColors.accentTint },
+  info: { ink: '#1D4ED8', tint: '#EAF2FF' },
+  neutral: { ink: '#4B5563', tint: '#F1F2F7' },
+};
+
+export const darkTones: Tones = {
+  red: { ink: '#F98A8A', tint: '#3A1216' },
+  amber: { ink: '#FBBF24', tint: '#3A2B0B' },
+  green: { ink: '#34D399', tint: '#0F2E22' },
+  accent: { ink: darkColors.accentInk, tint: darkColors.accentTint },
+  info: { ink: '#7DB5FB', tint: '#10233D' },
+  neutral: { ink: '#B9BED3', tint: '#23273B' },
+};

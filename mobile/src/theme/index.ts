@@ -1,0 +1,6 @@
+export type { Tone } from './colors';
+export { useNavigationTheme } from './navigation';
+export { ThemeProvider, type Appearance } from './ThemeProvider';
+export { inkColor, type Ink, type Theme } from './themes';
+export { fontAssets, type TextVariant } from './typography';
+export { makeStyles, useTheme } from './useTheme';
