@@ -14,5 +14,8 @@ export * from './rules/maintenance/index.ts';
 export * from './rules/numbers.ts';
 export * from './rules/text.ts';
 export * from './status/finding.ts';
+export * from './sync/book.ts';
 export * from './sync/edits.ts';
+export * from './sync/pull.ts';
+export * from './sync/push.ts';
 export * from './sync/wire.ts';

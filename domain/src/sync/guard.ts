@@ -1,6 +1,7 @@
 import type { Viewer } from '../access/policies.ts';
 import type { Problem } from '../records/problem.ts';
 import type { DraftOf, FieldsOf, RecordOf, Table } from '../records/registry.ts';
+import type { Upload } from './book.ts';
 import type { HoldReason } from './wire.ts';
 
 /** Thrown while applying an operation, to hold the whole of it. */
@@ -39,9 +40,11 @@ export interface GuardContext {
     field: keyof FieldsOf<T> & string,
     value: string,
   ) => RecordOf<T>[];
+  /** A file that this change names by its `fileKey`, if the organisation has uploaded it. */
+  upload: (fileKey: string) => Upload | undefined;
   /** An id that is the same whenever this change is applied. */
   idFor: (purpose: string) => string;
-  /** Writes a record as a consequence of this one. It is validated, but not authorised or guarded. */
+  /** Creates or changes a record right after this one: validated, but not authorised or guarded. */
   put: <T extends Table>(table: T, id: string, fields: Partial<DraftOf<T>>) => void;
   /** Makes a record a tombstone as a consequence of this one. */
   remove: (table: Table, id: string) => void;

@@ -73,6 +73,8 @@ export interface PullReply {
   records: WireRecord[];
   cursor: string;
   more: boolean;
+  /** While there is more: how far through the organisation's records this page ends, 0 to 1. */
+  progress?: number;
   /** The caller's reach changed: these records start again from the beginning. */
   reset: boolean;
   serverTime: string;

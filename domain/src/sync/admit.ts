@@ -1,0 +1,123 @@
+import { may, type Target } from '../access/may.ts';
+import type { Viewer } from '../access/policies.ts';
+import * as field from '../records/fields.ts';
+import { isTable, kindOf, type AnyKind, type Fields } from '../records/registry.ts';
+import type { StoredRecord } from './book.ts';
+import { sameValue, type Edit } from './edits.ts';
+import { refuse } from './guard.ts';
+import type { Change } from './wire.ts';
+import type { Workspace } from './workspace.ts';
+
+/** Every record has these, and the server alone sets them. */
+const SERVER_SET = ['id', 'orgId', 'updatedAt', 'updatedBy', 'deleted'];
+
+const SCOPES = [
+  { name: 'vesselId', table: 'vessels' },
+  { name: 'memberId', table: 'members' },
+] as const;
+
+/** The fields that say where a record lies. They never change. */
+const anchorsOf = ({ parent }: AnyKind) => [
+  ...SCOPES.map(({ name }) => name),
+  ...(parent ? [parent.field, 'parentTable'] : []),
+];
+
+const forbid = () => refuse('not_permitted', 'Your role does not allow this change.');
+
+function writableFields(kind: AnyKind, sent: Fields): Fields {
+  const fields: Fields = {};
+  for (const [name, value] of Object.entries(sent)) {
+    if (Object.hasOwn(kind.schema.shape, name)) {
+      if (name !== kind.author) fields[name] = value;
+    } else if (!SERVER_SET.includes(name) && !kind.computed?.includes(name)) {
+      refuse('invalid', 'The server does not know this field.', name);
+    }
+  }
+  return fields;
+}
+
+/** A change that does not say whether it creates does so if it places or completes a record. */
+const looksNew = (kind: AnyKind, fields: Fields) =>
+  anchorsOf(kind).some((name) => name in fields) ||
+  (kind.schema.safeParse(fields).error?.issues ?? []).every(
+    ({ path }) => String(path[0]) in fields,
+  );
+
+/** Completes a new record with its author, and with the scope of its parent. */
+export function placed(edit: Edit, memberId: string, workspace: Workspace): Edit {
+  const { parent, author, access, schema } = kindOf(edit.table);
+  const fields = author ? { ...edit.fields, [author]: memberId } : { ...edit.fields };
+  if (!parent) return { ...edit, fields };
+
+  const table = parent.table ?? fields.parentTable;
+  const parentId = field.id.safeParse(fields[parent.field]).data;
+  if (typeof table !== 'string' || !isTable(table) || !parentId) {
+    refuse('invalid', 'Say which record this belongs to.', parent.field);
+  }
+  const owner =
+    workspace.get(table, parentId) ??
+    refuse('missing', 'The record this belongs to has not reached the server.', parent.field);
+
+  for (const { name } of SCOPES) {
+    if (!(name in schema.shape) || !(name in owner.fields || access === 'parent')) continue;
+    const inherited = owner.fields[name] ?? null;
+    if ((fields[name] ?? inherited) !== inherited) forbid();
+    fields[name] = inherited;
+  }
+  return { ...edit, fields };
+}
+
+function admitCreation(edit: Edit, viewer: Viewer, workspace: Workspace): Edit {
+  const creation = placed(edit, viewer.me.id, workspace);
+  const target = { ...creation.fields, id: edit.id } as Target;
+  if (!may(viewer, 'create', edit.table, target)) forbid();
+  if (edit.deleted && !may(viewer, 'remove', edit.table, target)) forbid();
+  return creation;
+}
+
+function admitEdit(edit: Edit, stored: StoredRecord, viewer: Viewer): Edit {
+  const kind = kindOf(edit.table);
+  const target = { ...stored.fields, id: stored.id } as Target;
+  const tidied = kind.schema.safeParse({ ...stored.fields, ...edit.fields }).data ?? edit.fields;
+  const changed = Object.keys(edit.fields).filter(
+    (name) => !sameValue(stored.fields[name], tidied[name]),
+  );
+  if (!may(viewer, 'edit', edit.table, target, changed)) forbid();
+  if (edit.deleted && !may(viewer, 'remove', edit.table, target)) forbid();
+
+  const anchors = anchorsOf(kind);
+  const fixed = changed.find(
+    (name) => anchors.includes(name) || kind.editable?.includes(name) === false,
+  );
+  if (fixed) refuse('not_permitted', 'This cannot be changed once it is recorded.', fixed);
+  return edit;
+}
+
+/** Turns a change as it was sent into the edit that its sender may make, judged by the stored record. */
+export function admit(change: Change, viewer: Viewer, workspace: Workspace): Edit {
+  const { table, id, deleted = false } = change;
+  if (!isTable(table)) refuse('invalid', 'The server does not know this kind of record.', 'table');
+  if (!field.id.safeParse(id).success) refuse('invalid', 'An id is a UUID in lower case.', 'id');
+
+  const kind = kindOf(table);
+  const fields = writableFields(kind, change.fields);
+  const stored = workspace.get(table, id);
+  const create = change.create ?? (!stored && looksNew(kind, fields));
+  const edit = { table, id, fields, create, deleted };
+  if (stored) return admitEdit(edit, stored, viewer);
+  if (!create) refuse('missing', 'The record has not reached the server.');
+  return admitCreation(edit, viewer, workspace);
+}
+
+/** Checks that a new, valid record has the right id and lies somewhere that exists. */
+export function checkPlace({ table, id, fields }: StoredRecord, workspace: Workspace): void {
+  if ((kindOf(table).derivedId?.(fields) ?? id) !== id) {
+    refuse('invalid', 'The id does not match the record.', 'id');
+  }
+  for (const scope of SCOPES) {
+    const value = fields[scope.name];
+    if (typeof value === 'string' && !workspace.get(scope.table, value)) {
+      refuse('missing', 'The vessel or person has not reached the server.', scope.name);
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import { v5 as uuidFrom } from 'uuid';
+import type { Viewer } from '../access/policies.ts';
+import type { RecordOf, Table } from '../records/registry.ts';
+import { admit, checkPlace, placed } from './admit.ts';
+import type { StoredRecord, Upload } from './book.ts';
+import { removing, type Edit } from './edits.ts';
+import { Refusal, refuse, type Guard, type GuardContext } from './guard.ts';
+import { guards } from './guards/index.ts';
+import { merge, type Hand } from './merge.ts';
+import { flatten, type Change } from './wire.ts';
+import type { Workspace } from './workspace.ts';
+
+export interface Circumstances extends Hand {
+  now: number;
+  uploads: ReadonlyMap<string, Upload>;
+  /** A fleet manager has accepted this work of a member who has since been deactivated. */
+  vouchedFor?: boolean;
+}
+
+function merged(edit: Edit, hand: Hand, workspace: Workspace) {
+  const before = workspace.get(edit.table, edit.id);
+  const after = merge(before, edit, hand);
+  if (!before) checkPlace(after, workspace);
+  return { before, after };
+}
+
+/** Makes an edit on the server's own authority: validated, but neither authorised nor guarded. */
+export function impose(edit: Edit, hand: Hand, workspace: Workspace): void {
+  const exists = !!workspace.get(edit.table, edit.id);
+  if (!exists && edit.deleted) return;
+  const complete = exists ? edit : placed(edit, hand.memberId, workspace);
+  workspace.put(merged(complete, { ...hand, overriding: true }, workspace).after);
+}
+
+const readable = <T extends Table>(record: StoredRecord | undefined): RecordOf<T> | undefined =>
+  record && flatten<T>(record);
+
+function viewerOf({ memberId, vouchedFor }: Circumstances, workspace: Workspace): Viewer {
+  const members = { get: (id: string) => readable<'members'>(workspace.get('members', id)) };
+  const me = members.get(memberId);
+  if (!me || !(me.active || vouchedFor)) {
+    refuse('not_permitted', 'Your access has ended. A fleet manager can still accept this work.');
+  }
+  return { me: { ...me, active: true }, members };
+}
+
+function applyChange(change: Change, opId: string, given: Circumstances, workspace: Workspace) {
+  const viewer = viewerOf(given, workspace);
+  const { before, after } = merged(admit(change, viewer, workspace), given, workspace);
+  if (after === before) return;
+
+  const guard = guards[after.table] as Guard<Table> | undefined;
+  const context = (): GuardContext => ({
+    viewer,
+    now: new Date(given.now).toISOString(),
+    stamp: new Date(given.stamp).toISOString(),
+    get: (table, id) => readable(workspace.get(table, id)),
+    where: <T extends Table>(table: T, field: string, value: string) =>
+      workspace.where(table, field, value).map(flatten<T>),
+    upload: (fileKey) => given.uploads.get(fileKey),
+    idFor: (purpose) => uuidFrom([opId, change.id, purpose].join('/'), viewer.me.id),
+    put: (table, id, fields) =>
+      consequences.push({ table, id, fields, create: false, deleted: false }),
+    remove: (table, id) => consequences.push(removing(table, id)),
+  });
+  const consequences: Edit[] = [];
+  const verdict = guard?.({ before: readable(before), after: flatten(after) }, context());
+  if (verdict !== 'instead') workspace.put(after);
+  for (const edit of consequences) impose(edit, given, workspace);
+}
+
+/** Applies all of an operation's changes, or none of them and says why. */
+export function applyOperation(
+  opId: string,
+  changes: readonly Change[],
+  given: Circumstances,
+  workspace: Workspace,
+): Refusal | undefined {
+  let refusal: Refusal | undefined;
+  // Going on after a refusal lets the loader learn of every record the operation needs at once.
+  for (const change of changes) {
+    try {
+      applyChange(change, opId, given, workspace);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusal ??= error;
+    }
+  }
+  if (refusal) workspace.rollback();
+  else workspace.commit();
+  return refusal;
+}

@@ -1,0 +1,63 @@
+import type { Table } from '../records/registry.ts';
+import type { Change, OperationResult, WireRecord } from './wire.ts';
+
+export interface StoredRecord extends WireRecord {
+  table: Table;
+  /** When each field was last written, in milliseconds. A group goes by its first field. */
+  stamps: Record<string, number>;
+}
+
+export interface Upload {
+  fileKey: string;
+  memberId: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+export interface LoggedOperation extends OperationResult {
+  memberId: string;
+  changes: Change[];
+}
+
+/** What one transaction writes. */
+export interface Entry {
+  records: StoredRecord[];
+  operations: LoggedOperation[];
+  /** Members who joined a vessel. Their personal records are renumbered, to reach its Master. */
+  joiners: string[];
+}
+
+/** An organisation's history up to one moment. */
+export interface History {
+  /** The server's time in milliseconds. It never falls, whatever the machine's clock does. */
+  now: number;
+  /** Names the latest write. */
+  mark: string;
+  /** False for a mark given out after the backup that this server was restored from. */
+  knowsMark(mark: string): Promise<boolean>;
+}
+
+/** One organisation's storage on the server, locked for the length of one transaction. */
+export interface Book extends History {
+  /** The records, tombstones too, whose `field` is one of `values`. */
+  fetch(table: Table, field: string, values: string[]): Promise<StoredRecord[]>;
+  results(memberId: string, opIds: string[]): Promise<OperationResult[]>;
+  uploads(fileKeys: string[]): Promise<Upload[]>;
+  lastStamp(memberId: string, deviceId: string): Promise<number>;
+  keepLastStamp(memberId: string, deviceId: string, stamp: number): Promise<void>;
+  /** Gives each record the organisation's next number, logs the operations and moves `mark`. */
+  write(entry: Entry): Promise<void>;
+}
+
+/** Stops a whole push or pull, where a `Refusal` holds one operation. */
+export class SyncStopped extends Error {
+  constructor(readonly code: 'history_changed' | 'deactivated') {
+    super(code);
+  }
+}
+
+export async function checkMark(history: History, mark: string | undefined): Promise<void> {
+  if (mark && mark !== history.mark && !(await history.knowsMark(mark))) {
+    throw new SyncStopped('history_changed');
+  }
+}

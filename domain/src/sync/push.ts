@@ -1,0 +1,100 @@
+import { v5 as uuidFrom } from 'uuid';
+import * as field from '../records/fields.ts';
+import { groupBy } from '../rules/collections.ts';
+import { applyOperation, impose } from './apply.ts';
+import { checkMark, type Book, type Entry, type LoggedOperation } from './book.ts';
+import type { Edit } from './edits.ts';
+import { stampOf } from './stamp.ts';
+import { flatten, type Change, type PushReply, type PushRequest } from './wire.ts';
+import { recordLoader, type Workspace } from './workspace.ts';
+
+export interface StampedOperation {
+  opId: string;
+  changes: Change[];
+  stamp: number;
+}
+
+function entryOf(workspace: Workspace, operations: LoggedOperation[]): Entry {
+  const writes = workspace.writes();
+  const joiners = writes.flatMap(({ before, after }) => {
+    if (!before || after.table !== 'members') return [];
+    const [was, is] = [flatten<'members'>(before), flatten<'members'>(after)];
+    const joined = !was.active || is.vesselIds.some((id) => !was.vesselIds.includes(id));
+    return is.active && joined ? is.id : [];
+  });
+  return { records: writes.map(({ after }) => after), operations, joiners };
+}
+
+/** Applies or holds each of a member's operations in turn, and says what there is to write. */
+export async function judge(
+  book: Book,
+  sender: { memberId: string; vouchedFor?: boolean },
+  operations: readonly StampedOperation[],
+): Promise<Entry> {
+  const fileKeys = operations
+    .flatMap(({ changes }) => changes.filter(({ fields }) => fields.fileKey))
+    .flatMap(({ fields }) => field.label.safeParse(fields.fileKey).data ?? []);
+  const uploaded = fileKeys.length > 0 ? await book.uploads(fileKeys) : [];
+  const uploads = new Map(uploaded.map((upload) => [upload.fileKey, upload]));
+
+  const withRecords = recordLoader(book);
+  await withRecords((workspace) => workspace.get('members', sender.memberId));
+  return withRecords((workspace) => {
+    const logged = operations.map(({ opId, changes, stamp }): LoggedOperation => {
+      const given = { ...sender, stamp, now: book.now, uploads };
+      const refusal = applyOperation(opId, changes, given, workspace);
+      return {
+        opId,
+        outcome: refusal ? 'held' : 'applied',
+        ...(refusal && { reason: refusal.reason, problems: refusal.problems }),
+        stamp: new Date(stamp).toISOString(),
+        memberId: sender.memberId,
+        changes,
+      };
+    });
+    return entryOf(workspace, logged);
+  });
+}
+
+/** Answers a push. An operation that is already known gets its first answer again. */
+export async function receivePush(
+  book: Book,
+  memberId: string,
+  { changes, deviceId, sentAt, mark }: PushRequest,
+): Promise<PushReply> {
+  await checkMark(book, mark);
+  const sent = groupBy(changes, (each) => each.opId ?? uuidFrom(JSON.stringify(each), memberId));
+  const known = await book.results(memberId, [...sent.keys()]);
+  const results = new Map(known.map((result) => [result.opId, result]));
+
+  let previous = deviceId ? await book.lastStamp(memberId, deviceId) : 0;
+  const open = [...sent].flatMap(([opId, its]) => {
+    const earlier = results.get(opId);
+    if (earlier && earlier.reason !== 'missing') return [];
+    const stamp = stampOf({ ...its[0], ...earlier }, { now: book.now, sentAt, previous });
+    if (deviceId) previous = Math.max(previous, stamp);
+    return { opId, changes: its, stamp };
+  });
+
+  const entry = await judge(book, { memberId }, open);
+  const news = entry.operations.filter(
+    (each) => each.reason !== 'missing' || !results.has(each.opId),
+  );
+  if (news.length > 0) {
+    await book.write({ ...entry, operations: news });
+    if (deviceId) await book.keepLastStamp(memberId, deviceId, previous);
+  }
+  for (const { changes, memberId, ...result } of news) results.set(result.opId, result);
+  return { results: [...sent.keys()].flatMap((opId) => results.get(opId) ?? []), mark: book.mark };
+}
+
+/** Writes what the server itself decides, such as a new member, as an operation of `memberId`. */
+export async function enterEdits(book: Book, memberId: string, opId: string, edits: Edit[]) {
+  const stamp = new Date(book.now).toISOString();
+  const changes = edits.map((edit) => ({ ...edit, updatedAt: stamp }));
+  const entry = await recordLoader(book)((workspace) => {
+    for (const edit of edits) impose(edit, { memberId, stamp: book.now }, workspace);
+    return entryOf(workspace, [{ opId, outcome: 'applied', stamp, memberId, changes }]);
+  });
+  await book.write(entry);
+}
