@@ -1,9 +1,10 @@
+import sameValue from 'fast-deep-equal';
 import { may, type Target } from '../access/may.ts';
 import type { Viewer } from '../access/policies.ts';
 import * as field from '../records/fields.ts';
 import { isTable, kindOf, type AnyKind, type Fields } from '../records/registry.ts';
 import type { StoredRecord } from './book.ts';
-import { sameValue, type Edit } from './edits.ts';
+import type { Edit } from './edits.ts';
 import { refuse } from './guard.ts';
 import type { Change } from './wire.ts';
 import type { Workspace } from './workspace.ts';
@@ -86,11 +87,12 @@ function admitEdit(edit: Edit, stored: StoredRecord, viewer: Viewer): Edit {
   if (edit.deleted && !may(viewer, 'remove', edit.table, target)) forbid();
 
   const anchors = anchorsOf(kind);
-  const fixed = changed.find(
-    (name) => anchors.includes(name) || kind.editable?.includes(name) === false,
-  );
+  const isFree = (name: string) =>
+    !anchors.includes(name) && kind.editable?.includes(name) !== false;
+  const fixed = changed.find((name) => !isFree(name));
   if (fixed) refuse('not_permitted', 'This cannot be changed once it is recorded.', fixed);
-  return edit;
+  const free = Object.entries(edit.fields).filter(([name]) => isFree(name));
+  return { ...edit, fields: Object.fromEntries(free) };
 }
 
 /** Turns a change as it was sent into the edit that its sender may make, judged by the stored record. */

@@ -1,3 +1,4 @@
+import sameValue from 'fast-deep-equal';
 import {
   kindOf,
   type DraftOf,
@@ -17,9 +18,6 @@ export interface Edit {
   /** Shown on the device and never sent, because the server makes this change by itself. */
   foreseen?: boolean;
 }
-
-export const sameValue = (a: unknown, b: unknown): boolean =>
-  a === b || JSON.stringify(a) === JSON.stringify(b);
 
 /** Creates a record. Throws if the draft is invalid, which its form will have ruled out. */
 export function creating<T extends Table>(table: T, id: string, draft: DraftOf<T>): Edit {

@@ -8,6 +8,8 @@ export const SYNC_LIMITS = {
   changes: 2000,
   /** Bytes in one push, after inflation. */
   bytes: 8 * 1024 * 1024,
+  /** Levels of lists and objects in a change's fields. */
+  nesting: 8,
   /** Seconds that a pull may wait for news. */
   wait: 120,
 } as const;
@@ -16,11 +18,21 @@ const token = field.text(100).min(1);
 /** Any year passes, since this may come from a device whose clock is far out. */
 const clockReading = z.iso.datetime({ offset: true });
 
+const nestsWithin = (value: unknown, levels: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1)));
+
 /** Only the envelope is checked here: a change with bad content is held, and the rest go on. */
 const change = z.object({
   id: z.string().max(100),
   table: z.string().max(100),
-  fields: z.record(z.string(), z.unknown()),
+  fields: z
+    .record(z.string(), z.unknown())
+    .refine(
+      (fields) => nestsWithin(fields, SYNC_LIMITS.nesting),
+      `Nest at most ${SYNC_LIMITS.nesting} levels deep.`,
+    ),
   updatedAt: clockReading,
   /** Never trusted: the token says who is writing. */
   updatedBy: z.string().max(100).optional(),

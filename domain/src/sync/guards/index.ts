@@ -1,0 +1,4 @@
+import type { Guards } from '../guard.ts';
+import { fleetGuards } from './fleet.ts';
+
+export const guards: Guards = { ...fleetGuards };
