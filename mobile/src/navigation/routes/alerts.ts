@@ -1,0 +1,7 @@
+import type { AlertsParams } from '../../types/routes/alerts';
+import { defineRoutes } from '../defineRoutes';
+
+export const alertsRoutes = defineRoutes<keyof AlertsParams>(
+  () => import('../../screens/alerts'),
+  {},
+);

@@ -1,0 +1,7 @@
+import type { CertificatesParams } from '../../types/routes/certificates';
+import { defineRoutes } from '../defineRoutes';
+
+export const certificatesRoutes = defineRoutes<keyof CertificatesParams>(
+  () => import('../../screens/certificates'),
+  {},
+);

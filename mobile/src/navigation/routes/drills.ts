@@ -1,0 +1,7 @@
+import type { DrillsParams } from '../../types/routes/drills';
+import { defineRoutes } from '../defineRoutes';
+
+export const drillsRoutes = defineRoutes<keyof DrillsParams>(
+  () => import('../../screens/drills'),
+  {},
+);

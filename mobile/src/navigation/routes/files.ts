@@ -1,0 +1,4 @@
+import type { FilesParams } from '../../types/routes/files';
+import { defineRoutes } from '../defineRoutes';
+
+export const filesRoutes = defineRoutes<keyof FilesParams>(() => import('../../screens/files'), {});

@@ -1,0 +1,4 @@
+import type { FleetParams } from '../../types/routes/fleet';
+import { defineRoutes } from '../defineRoutes';
+
+export const fleetRoutes = defineRoutes<keyof FleetParams>(() => import('../../screens/fleet'), {});

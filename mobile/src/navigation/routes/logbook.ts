@@ -1,0 +1,7 @@
+import type { LogbookParams } from '../../types/routes/logbook';
+import { defineRoutes } from '../defineRoutes';
+
+export const logbookRoutes = defineRoutes<keyof LogbookParams>(
+  () => import('../../screens/logbook'),
+  {},
+);

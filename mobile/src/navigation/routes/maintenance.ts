@@ -1,0 +1,7 @@
+import type { MaintenanceParams } from '../../types/routes/maintenance';
+import { defineRoutes } from '../defineRoutes';
+
+export const maintenanceRoutes = defineRoutes<keyof MaintenanceParams>(
+  () => import('../../screens/maintenance'),
+  {},
+);

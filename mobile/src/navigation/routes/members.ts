@@ -1,0 +1,7 @@
+import type { MembersParams } from '../../types/routes/members';
+import { defineRoutes } from '../defineRoutes';
+
+export const membersRoutes = defineRoutes<keyof MembersParams>(
+  () => import('../../screens/members'),
+  {},
+);

@@ -1,0 +1,4 @@
+import type { MoreParams } from '../../types/routes/more';
+import { defineRoutes } from '../defineRoutes';
+
+export const moreRoutes = defineRoutes<keyof MoreParams>(() => import('../../screens/more'), {});

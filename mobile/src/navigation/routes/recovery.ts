@@ -1,0 +1,7 @@
+import type { RecoveryParams } from '../../types/routes/recovery';
+import { defineRoutes } from '../defineRoutes';
+
+export const recoveryRoutes = defineRoutes<keyof RecoveryParams>(
+  () => import('../../screens/recovery'),
+  {},
+);

@@ -1,0 +1,3 @@
+export type SignedOutParams = Record<never, never>;
+
+export type AccountsParams = Record<never, never>;

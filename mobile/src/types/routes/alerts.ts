@@ -1,0 +1,1 @@
+export type AlertsParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CertificatesParams = Record<never, never>;

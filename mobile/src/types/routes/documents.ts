@@ -1,0 +1,1 @@
+export type DocumentsParams = Record<never, never>;

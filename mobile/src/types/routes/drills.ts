@@ -1,0 +1,1 @@
+export type DrillsParams = Record<never, never>;

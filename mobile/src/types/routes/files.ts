@@ -1,0 +1,1 @@
+export type FilesParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FleetParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type InspectionParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LogbookParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MaintenanceParams = Record<never, never>;

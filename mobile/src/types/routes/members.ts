@@ -1,0 +1,1 @@
+export type MembersParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MoreParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RecoveryParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RestParams = Record<never, never>;

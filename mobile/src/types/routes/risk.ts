@@ -1,0 +1,1 @@
+export type RiskParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SafetyParams = Record<never, never>;
