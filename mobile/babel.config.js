@@ -3,5 +3,7 @@ module.exports = {
   env: {
     // Leaves out the Paper components that the app never imports.
     production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, where the screens' `import()` has to become `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };

@@ -13,6 +13,7 @@ const untranspiled = [
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
