@@ -1,1 +1,3 @@
-export {};
+export type * from './errors.ts';
+export * from './replies.ts';
+export * from './requests.ts';

@@ -1,0 +1,16 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import type { DataSource } from 'typeorm';
+import { AuthModule } from './auth/auth.module.ts';
+import { CoreModule } from './core/core.module.ts';
+import type { Settings } from './core/settings.ts';
+import { DatabaseModule } from './database/database.module.ts';
+
+@Module({ imports: [AuthModule] })
+export class AppModule {
+  static forRoot(settings: Settings, dataSource: DataSource): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [DatabaseModule.forRoot(settings, dataSource), CoreModule.forRoot(settings)],
+    };
+  }
+}

@@ -1,0 +1,63 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import { readJsonBodies } from './json-bodies.ts';
+import type { Settings } from './settings.ts';
+import { webFiles } from './web-app.ts';
+
+const SELF = "'self'";
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+      workerSrc: [SELF, 'blob:'],
+      frameSrc: [SELF],
+      connectSrc: [SELF, 'blob:', 'data:'],
+      imgSrc: [SELF, 'blob:', 'data:'],
+      fontSrc: [SELF, 'data:'],
+      styleSrc: [SELF, "'unsafe-inline'"],
+      // A server on a ship's own network may have no certificate.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+/** Replies are personal and browsers are shared. A route that may be cached sets its own header. */
+const uncached: RequestHandler = (_, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+function describeApi(app: NestExpressApplication): void {
+  const outline = new DocumentBuilder()
+    .setTitle('Sternlight')
+    .setDescription('Every refusal has the body `{ error: { code, message, details? } }`.')
+    .addBearerAuth()
+    .addSecurityRequirements('bearer')
+    .build();
+  SwaggerModule.setup('api-docs', app, () => SwaggerModule.createDocument(app, outline), {
+    customSiteTitle: 'Sternlight API',
+  });
+}
+
+/** What every request passes through before it reaches a controller, in order. */
+export function configureHttp(app: NestExpressApplication, settings: Settings): void {
+  app.set('trust proxy', settings.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(securityHeaders);
+  if (settings.PUBLIC_URL) {
+    app.enableCors({
+      origin: [settings.PUBLIC_URL],
+      credentials: true,
+      exposedHeaders: ['Retry-After'],
+      maxAge: 3600,
+    });
+  }
+  app.use(compression(), webFiles(settings.WEB_DIR), uncached, cookieParser());
+  readJsonBodies(app);
+  describeApi(app);
+}

@@ -1,0 +1,1 @@
+export * from './1799340000000-accounts.ts';

@@ -1,0 +1,72 @@
+import 'reflect-metadata';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Logger } from 'nestjs-pino';
+import { AppModule } from './app.module.ts';
+import { configureHttp } from './core/http.ts';
+import { readSettings, type Environment, type Settings } from './core/settings.ts';
+import { Site } from './core/site.ts';
+import { StartupError } from './core/startup-error.ts';
+import { openDatabase } from './database/database.ts';
+
+/** How long requests under way may take to finish once the server is told to stop. */
+const GRACE_MS = 5000;
+
+export interface RunningServer {
+  url: string;
+  app: NestExpressApplication;
+  close: () => Promise<void>;
+}
+
+async function prepareDataDir({ DATA_DIR }: Settings): Promise<void> {
+  try {
+    await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+    await access(DATA_DIR, constants.W_OK);
+  } catch (cause) {
+    throw new StartupError(`DATA_DIR must be a writable folder; ${DATA_DIR} is not.`, { cause });
+  }
+}
+
+async function listen(app: NestExpressApplication, { HOST, PORT }: Settings): Promise<void> {
+  await app.listen(PORT, HOST).catch((cause: Error) => {
+    throw new StartupError(`Set another PORT or HOST: ${cause.message}`, { cause });
+  });
+}
+
+async function drain(app: NestExpressApplication): Promise<void> {
+  const cutOff = setTimeout(() => app.getHttpServer().closeAllConnections(), GRACE_MS);
+  await app.close().finally(() => clearTimeout(cutOff));
+}
+
+/** Starts the API and the web app with the settings in `env`. If it fails, nothing is left open. */
+export async function startServer(env: Environment): Promise<RunningServer> {
+  const settings = readSettings(env);
+  await prepareDataDir(settings);
+  const database = await openDatabase(settings);
+
+  let app: NestExpressApplication | undefined;
+  let closing: Promise<void> | undefined;
+  const close = () =>
+    (closing ??= Promise.resolve(app && drain(app)).finally(() => database.close()));
+
+  try {
+    app = await NestFactory.create<NestExpressApplication>(
+      AppModule.forRoot(settings, database.dataSource),
+      {
+        abortOnError: false,
+        bodyParser: false,
+        logger: false,
+        routeResolutionStrategy: 'specificity',
+      },
+    );
+    configureHttp(app, settings);
+    await app.init();
+    await listen(app, settings);
+    app.useLogger(app.get(Logger));
+    return { url: app.get(Site).localUrl(), app, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
