@@ -21,12 +21,13 @@ const members = defineKind({
     displayName: field.label,
     role: field.choice(ROLES),
     rank: field.line,
+    watchkeeper: field.flag(),
     vesselIds: field.list(field.id, 1000).default([]),
     /** Lets an engineer or crew member add entries to an open trip. */
     canLog: field.flag(),
     active: field.flag(true),
   },
-  editable: ['displayName', 'role', 'rank', 'vesselIds', 'canLog', 'active'],
+  editable: ['displayName', 'role', 'rank', 'watchkeeper', 'vesselIds', 'canLog', 'active'],
   removable: false,
 });
 
@@ -49,6 +50,10 @@ const vessels = defineKind({
     engines: field.list(field.label, 24).default([]),
     /** Lets readings and tasks that carry an engine's earlier name still find it. */
     formerEngines: field.list(z.object({ was: field.label, now: field.label }), 500).default([]),
+    /** How "rest in no more than two periods" is read aboard. */
+    splitRule: field.choice(['strict', 'two_longest']).default('strict'),
+    /** The law or agreement that the rest sheet names. */
+    governingLaw: field.line,
     archived: field.flag(),
   },
   groups: [['engines', 'formerEngines']],

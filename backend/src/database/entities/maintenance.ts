@@ -1,0 +1,46 @@
+import type { RecordOf } from '@sternlight/domain';
+import { Column, Entity } from 'typeorm';
+import { InstantColumn, SyncedEntity } from '../synced.ts';
+
+@Entity('maintenance_tasks')
+export class MaintenanceTaskEntity extends SyncedEntity implements RecordOf<'maintenanceTasks'> {
+  @Column('uuid') vesselId!: string;
+  @Column('text') title!: string;
+  @Column('text') equipment!: string;
+  @Column('text') instructions!: string;
+  @Column('boolean') critical!: boolean;
+  @Column('text', { nullable: true }) engine!: string | null;
+  @Column('integer', { nullable: true }) intervalDays!: number | null;
+  @Column('integer', { nullable: true }) intervalMonths!: number | null;
+  @Column('float8', { nullable: true }) intervalHours!: number | null;
+  @Column('integer', { nullable: true }) warnDays!: number | null;
+  @Column('float8', { nullable: true }) warnHours!: number | null;
+  @Column('date', { nullable: true }) lastDoneAt!: string | null;
+  @Column('float8', { nullable: true }) lastDoneHours!: number | null;
+}
+
+@Entity('maintenance_completions')
+export class MaintenanceCompletionEntity
+  extends SyncedEntity
+  implements RecordOf<'maintenanceCompletions'>
+{
+  @Column('uuid') taskId!: string;
+  @Column('uuid') vesselId!: string;
+  @Column('date') doneAt!: string;
+  @Column('float8', { nullable: true }) hours!: number | null;
+  @Column('text') notes!: string;
+  @Column('uuid') authorId!: string;
+}
+
+@Entity('engine_hours_readings')
+export class EngineHoursReadingEntity
+  extends SyncedEntity
+  implements RecordOf<'engineHoursReadings'>
+{
+  @Column('uuid') vesselId!: string;
+  @Column('text') engine!: string;
+  @Column('float8') hours!: number;
+  @InstantColumn() at!: string;
+  @Column('boolean') meterReplaced!: boolean;
+  @Column('uuid') authorId!: string;
+}

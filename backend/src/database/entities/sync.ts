@@ -1,0 +1,54 @@
+import type { HoldReason, OperationResult, Upload } from '@sternlight/domain';
+import { Column, Entity, Generated, Index, PrimaryColumn } from 'typeorm';
+import { InstantColumn } from '../synced.ts';
+
+/** An organisation's counter. Every write locks this row, so numbers commit in order. */
+@Entity('ledgers')
+export class LedgerEntity {
+  @PrimaryColumn('uuid') orgId!: string;
+  @Column('bigint') head!: string;
+  /** The server's time at the last write, below which no later stamp is capped. */
+  @Column('timestamptz') clock!: Date;
+  @Column('text') mark!: string;
+}
+
+/** Every mark ever given out. A device that echoes another has seen writes that a restore undid. */
+@Entity('marks')
+export class MarkEntity {
+  @PrimaryColumn('uuid') orgId!: string;
+  @PrimaryColumn('text') mark!: string;
+}
+
+/** The duplicate check, the change history and the held list at once. */
+@Entity('operations')
+@Index(['orgId', 'arrival'], { where: `outcome = 'held'` })
+export class OperationEntity {
+  @PrimaryColumn('uuid') memberId!: string;
+  @PrimaryColumn('text') opId!: string;
+  @Column('uuid') orgId!: string;
+  @Column('bigint') @Generated('increment') arrival!: string;
+  @InstantColumn() stamp!: string;
+  @InstantColumn() receivedAt!: string;
+  @Column('text') outcome!: OperationResult['outcome'];
+  @Column('text', { nullable: true }) reason!: HoldReason | null;
+  /** JSON kept as text, like `changes`: `jsonb` refuses a NUL, and held work may contain one. */
+  @Column('text', { nullable: true }) problems!: string | null;
+  @Column('text') changes!: string;
+}
+
+@Entity('devices')
+export class DeviceEntity {
+  @PrimaryColumn('uuid') memberId!: string;
+  @PrimaryColumn('text') deviceId!: string;
+  @Column('timestamptz') lastStamp!: Date;
+}
+
+@Entity('uploads')
+export class UploadEntity implements Upload {
+  @PrimaryColumn('text') fileKey!: string;
+  @Column('uuid') orgId!: string;
+  @Column('uuid') memberId!: string;
+  @Column('text') mime!: string;
+  @Column('integer') sizeBytes!: number;
+  @InstantColumn() uploadedAt!: string;
+}

@@ -1,0 +1,89 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import {
+  enterEdits,
+  type Book,
+  type Edit,
+  type Entry,
+  type LoggedOperation,
+  type OperationResult,
+  type Problem,
+  type Table,
+} from '@sternlight/domain';
+import { Any } from 'typeorm';
+import { DeviceEntity, OperationEntity, UploadEntity } from '../database/entities/sync.ts';
+import { LedgerRepository } from './ledger.repository.ts';
+
+/** A ledger that is locked, and so may be written. */
+export class BookRepository extends LedgerRepository implements Book {
+  /** Writes what the server itself decides, such as a new member, in the name of `memberId`. */
+  enter(memberId: string, edits: Edit[]): Promise<void> {
+    return enterEdits(this, memberId, randomUUID(), edits);
+  }
+
+  fetch(table: Table, field: string, values: string[]) {
+    return this.records.stored(table, { where: { [field]: values }, withDeleted: true });
+  }
+
+  async results(memberId: string, opIds: string[]): Promise<OperationResult[]> {
+    const known = await this.manager.find(OperationEntity, {
+      select: {
+        memberId: true,
+        opId: true,
+        outcome: true,
+        reason: true,
+        problems: true,
+        stamp: true,
+      },
+      where: { memberId, opId: Any(opIds) },
+    });
+    return known.map(({ opId, outcome, reason, problems, stamp }) => ({
+      opId,
+      outcome,
+      ...(reason && problems && { reason, problems: JSON.parse(problems) as Problem[] }),
+      stamp,
+    }));
+  }
+
+  uploads(fileKeys: string[]) {
+    return this.manager.findBy(UploadEntity, { orgId: this.orgId, fileKey: Any(fileKeys) });
+  }
+
+  async lastStamp(memberId: string, deviceId: string) {
+    const device = await this.manager.findOneBy(DeviceEntity, { memberId, deviceId });
+    return device?.lastStamp.getTime() ?? 0;
+  }
+
+  async keepLastStamp(memberId: string, deviceId: string, stamp: number) {
+    const device = { memberId, deviceId, lastStamp: new Date(stamp) };
+    await this.manager.upsert(DeviceEntity, device, ['memberId', 'deviceId']);
+  }
+
+  async write({ records, operations, joiners }: Entry): Promise<void> {
+    this.head = await this.records.renumber(joiners, await this.records.store(records, this.head));
+    this.mark = randomBytes(9).toString('base64url');
+    await this.log(operations);
+    await this.manager.query(
+      `WITH kept AS (INSERT INTO marks ("orgId", mark) VALUES ($1, $2))
+       UPDATE ledgers SET mark = $2, head = $3, clock = $4 WHERE "orgId" = $1`,
+      [this.orgId, this.mark, this.head, new Date(this.now)],
+    );
+  }
+
+  /** An operation that is judged again, having been held, takes a new place in the log. */
+  private async log(operations: LoggedOperation[]): Promise<void> {
+    const rows = operations.map(({ changes, problems, ...result }) => ({
+      ...result,
+      changes: JSON.stringify(changes),
+      problems: problems && JSON.stringify(problems),
+    }));
+    const given = '"memberId", "opId", stamp, outcome, reason, problems, changes';
+    await this.manager.query(
+      `INSERT INTO operations ("orgId", "receivedAt", ${given})
+       SELECT $1, $2, ${given} FROM jsonb_populate_recordset(NULL::operations, $3)
+       ON CONFLICT ("memberId", "opId") DO UPDATE SET arrival = excluded.arrival,
+         outcome = excluded.outcome, reason = excluded.reason, problems = excluded.problems,
+         changes = excluded.changes`,
+      [this.orgId, new Date(this.now), JSON.stringify(rows)],
+    );
+  }
+}

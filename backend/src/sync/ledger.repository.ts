@@ -1,0 +1,39 @@
+import type { Snapshot } from '@sternlight/domain';
+import type { EntityManager } from 'typeorm';
+import { MarkEntity, type LedgerEntity } from '../database/entities/sync.ts';
+import type { RecordsRepository } from './records.repository.ts';
+
+/** One organisation's records and history, as one transaction sees them. */
+export class LedgerRepository implements Snapshot<string> {
+  readonly orgId: string;
+  readonly now: number;
+  head: number;
+  mark: string;
+
+  constructor(
+    readonly manager: EntityManager,
+    readonly records: RecordsRepository,
+    ledger: LedgerEntity,
+  ) {
+    this.orgId = ledger.orgId;
+    this.now = Math.max(Date.now(), ledger.clock.getTime());
+    this.head = Number(ledger.head);
+    this.mark = ledger.mark;
+  }
+
+  knowsMark(mark: string) {
+    return this.manager.existsBy(MarkEntity, { orgId: this.orgId, mark });
+  }
+
+  async member(id: string) {
+    return (await this.records.find('members', { where: { id } }))[0];
+  }
+
+  members() {
+    return this.records.find('members');
+  }
+
+  scan(after: number, upTo: number) {
+    return this.records.scan(after, upTo);
+  }
+}

@@ -1,0 +1,61 @@
+import { Injectable } from '@nestjs/common';
+import { kindOf, TABLES, type Table } from '@sternlight/domain';
+import { DataSource, type EntityMetadata } from 'typeorm';
+
+export const isoText = (column: string) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** The SQL that is particular to one record kind. Its table always goes by the alias `t`. */
+export class RecordTable {
+  readonly name: string;
+  readonly fields: string[];
+  /** Joins each row to `wire`, the record as a pull sends it. */
+  readonly withWire: string;
+
+  constructor(
+    readonly table: Table,
+    private readonly entity: EntityMetadata,
+  ) {
+    this.name = `"${entity.tableName}"`;
+    this.fields = Object.keys(kindOf(table).schema.shape);
+    const named = (field: string) => `${this.value(field)} AS "${field}"`;
+    this.withWire = `${this.name} t,
+      LATERAL (SELECT ${this.fields.map(named).join()}) fields,
+      LATERAL (SELECT t.id, '${table}' AS "table", fields, ${named('updatedAt')},
+                      t."updatedBy", t.deleted) wire`;
+  }
+
+  /** Throws for a name that the entity lacks, so nothing else ever reaches the SQL. */
+  column(field: string): string {
+    return `t."${this.describe(field).databaseName}"`;
+  }
+
+  private value(field: string): string {
+    const column = this.column(field);
+    return this.describe(field).type === 'timestamptz' ? isoText(column) : column;
+  }
+
+  private describe(field: string) {
+    const column = this.entity.findColumnWithPropertyName(field);
+    if (!column) throw new Error(`The entity of ${this.table} has no column ${field}.`);
+    return column;
+  }
+}
+
+/** Pairs each record kind with the entity whose table has its name in snake case. */
+@Injectable()
+export class RecordTables {
+  readonly all: RecordTable[];
+  readonly of: Record<Table, RecordTable>;
+
+  constructor({ entityMetadatas }: DataSource) {
+    this.all = TABLES.map((table) => {
+      const entity = entityMetadatas.find(
+        ({ tableName }) => tableName.replaceAll('_', '') === table.toLowerCase(),
+      );
+      if (!entity) throw new Error(`The record kind ${table} has no entity.`);
+      return new RecordTable(table, entity);
+    });
+    this.of = Object.fromEntries(this.all.map((each) => [each.table, each])) as typeof this.of;
+  }
+}

@@ -1,0 +1,118 @@
+import {
+  flatten,
+  groupBy,
+  type Numbered,
+  type Query,
+  type RecordOf,
+  type RecordSource,
+  type StoredRecord,
+  type Table,
+  type WireRecord,
+} from '@sternlight/domain';
+import type { EntityManager } from 'typeorm';
+import type { RecordTable, RecordTables } from './record-tables.ts';
+
+const SCOPE = ['vesselId', 'memberId', 'parentTable'];
+
+const scopeOf = (kind: RecordTable) =>
+  SCOPE.map(
+    (name) => `${kind.fields.includes(name) ? kind.column(name) : 'NULL'}::text AS "${name}"`,
+  );
+
+/** One organisation's records, of every kind. */
+export class RecordsRepository implements RecordSource {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly tables: RecordTables,
+    private readonly orgId: string,
+  ) {}
+
+  async find<T extends Table>(table: T, query: Query<RecordOf<T>> = {}): Promise<RecordOf<T>[]> {
+    return (await this.stored(table, query as Query)).map(flatten<T>);
+  }
+
+  async stored(table: Table, query: Query): Promise<StoredRecord[]> {
+    const { withDeleted, where = {}, range, greatest, orderBy, descending, limit = null } = query;
+    const kind = this.tables.of[table];
+    const params: unknown[] = [];
+    const bind = (value: unknown) => `$${params.push(value)}`;
+
+    const conditions = [
+      `t."orgId" = ${bind(this.orgId)}`,
+      ...(withDeleted ? [] : ['NOT t.deleted']),
+    ];
+    for (const [name, value] of Object.entries(where)) {
+      if (value === undefined) continue;
+      conditions.push(
+        `${kind.column(name)} ${value === null ? 'IS NULL' : `= ANY(${bind([value].flat())})`}`,
+      );
+    }
+    if (range?.from !== undefined)
+      conditions.push(`${kind.column(range.field)} >= ${bind(range.from)}`);
+    if (range?.to !== undefined)
+      conditions.push(`${kind.column(range.field)} <= ${bind(range.to)}`);
+    if (greatest) {
+      const [of, per] = [kind.column(greatest.of), kind.column(greatest.per)];
+      conditions.push(`t.id IN (SELECT id FROM (
+        SELECT t.id, rank() OVER (PARTITION BY ${per} ORDER BY ${of} DESC) FROM ${kind.name} t
+        WHERE ${conditions.join(' AND ')} AND ${of} IS NOT NULL) ranked WHERE rank = 1)`);
+    }
+
+    const order = orderBy ? `ORDER BY ${kind.column(orderBy)} ${descending ? 'DESC' : ''}` : '';
+    const rows = await this.manager.query<{ wire: WireRecord; stamps: StoredRecord['stamps'] }[]>(
+      `SELECT row_to_json(wire) AS wire, t.stamps FROM ${kind.withWire}
+       WHERE ${conditions.join(' AND ')} ${order} LIMIT ${bind(limit)}`,
+      params,
+    );
+    return rows.map(({ wire, stamps }) => ({ ...wire, table, stamps }));
+  }
+
+  /** The records in a range of numbers, in order, each as the JSON text that a pull sends. */
+  async scan(after: number, upTo: number): Promise<Numbered<string>[]> {
+    const inRange = 't."orgId" = $1 AND t.seq > $2 AND t.seq <= $3';
+    const params = [this.orgId, after, upTo];
+    const selects = this.tables.all.map(
+      (kind) => `SELECT t.seq, wire."table", t.id, ${scopeOf(kind).join()},
+                        row_to_json(wire)::text AS payload
+                 FROM ${kind.withWire} WHERE ${inRange}`,
+    );
+    return this.manager.query(`${selects.join(' UNION ALL ')} ORDER BY seq`, params);
+  }
+
+  /** Stores records under the numbers that follow `head`. Gives the last number used. */
+  async store(records: StoredRecord[], head: number): Promise<number> {
+    for (const [table, ofTable] of groupBy(records, ({ table }) => table)) {
+      const { name, fields } = this.tables.of[table];
+      const rows = ofTable.map(({ fields, table, ...meta }) => ({
+        ...fields,
+        ...meta,
+        orgId: this.orgId,
+        seq: ++head,
+      }));
+      const changing = [...fields, 'seq', 'stamps', 'updatedAt', 'updatedBy', 'deleted'];
+      await this.manager.query(
+        `INSERT INTO ${name} SELECT * FROM jsonb_populate_recordset(NULL::${name}, $1)
+         ON CONFLICT ("orgId", id) DO UPDATE
+         SET ${changing.map((column) => `"${column}" = excluded."${column}"`).join()}`,
+        [JSON.stringify(rows)],
+      );
+    }
+    return head;
+  }
+
+  /** Gives these members' personal records the numbers that follow `head`, and the last one used. */
+  async renumber(memberIds: string[], head: number): Promise<number> {
+    if (memberIds.length === 0) return head;
+    for (const { name } of this.tables.all.filter(({ fields }) => fields.includes('memberId'))) {
+      const [, count] = await this.manager.query<[unknown, number]>(
+        `UPDATE ${name} t SET seq = $3 + theirs.place FROM (
+           SELECT id, row_number() OVER (ORDER BY seq) AS place FROM ${name}
+           WHERE "orgId" = $1 AND "memberId" = ANY($2)
+         ) theirs WHERE t."orgId" = $1 AND t.id = theirs.id`,
+        [this.orgId, memberIds, head],
+      );
+      head += count;
+    }
+    return head;
+  }
+}

@@ -1,0 +1,33 @@
+import { Body, Controller, Get, Header, HttpCode, Post, Query, Res } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { pullRequest, pushRequest, type PullRequest, type PushRequest } from '@sternlight/domain';
+import type { Response } from 'express';
+import { Caller } from '../core/caller.ts';
+import { SyncService } from './sync.service.ts';
+
+@Controller('sync')
+export class SyncController {
+  constructor(private readonly sync: SyncService) {}
+
+  @Post('push')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Hand in queued changes. Each operation is applied or held.' })
+  push(@Caller() caller: Caller, @Body({ schema: pushRequest }) request: PushRequest) {
+    return this.sync.push(caller, request);
+  }
+
+  @Get('pull')
+  @Header('Content-Type', 'application/json')
+  @ApiOperation({ summary: 'Get the next page of records that changed since a cursor.' })
+  async pull(
+    @Caller() caller: Caller,
+    @Query({ schema: pullRequest }) request: PullRequest,
+    @Res({ passthrough: true }) response: Response,
+  ) {
+    const hangUp = new AbortController();
+    response.on('close', () => hangUp.abort());
+    const { records, ...page } = await this.sync.pull(caller, request, hangUp.signal);
+    // The database has already written each record as JSON.
+    return `{"records":[${records.join()}],${JSON.stringify(page).slice(1)}`;
+  }
+}

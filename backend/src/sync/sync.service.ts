@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import {
+  readPage,
+  receivePush,
+  type Page,
+  type PullRequest,
+  type PushReply,
+  type PushRequest,
+} from '@sternlight/domain';
+import type { Caller } from '../core/caller.ts';
+import { LedgerService } from './ledger.service.ts';
+import { NewsService } from './news.service.ts';
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly ledger: LedgerService,
+    private readonly news: NewsService,
+  ) {}
+
+  push({ orgId, memberId }: Caller, request: PushRequest): Promise<PushReply> {
+    return this.ledger.transact(orgId, (book) => receivePush(book, memberId, request));
+  }
+
+  /** With `wait`, answers as soon as there is something this member may read. No connection is held meanwhile. */
+  async pull(
+    { orgId, memberId }: Caller,
+    request: PullRequest,
+    hungUp: AbortSignal,
+  ): Promise<Page<string>> {
+    let patient = !!request.wait;
+    let wake: () => void = () => undefined;
+    const giveUp = () => {
+      patient = false;
+      wake();
+    };
+    const timer = setTimeout(giveUp, (request.wait ?? 0) * 1000);
+    hungUp.addEventListener('abort', giveUp);
+    const unwatch = this.news.watch(orgId, () => wake());
+
+    try {
+      for (let { since } = request; ;) {
+        // Armed before reading, so that a write which commits during the read is not slept through.
+        const woken = new Promise<void>((resolve) => (wake = resolve));
+        const page = await this.ledger.read(orgId, (ledger) =>
+          readPage(ledger, memberId, { ...request, since }),
+        );
+        const hasNews = page.records.length > 0 || page.more || page.reset;
+        if (hasNews || !patient || this.news.closed) return page;
+        await woken;
+        if (hungUp.aborted || this.news.closed) return page;
+        since = page.cursor;
+      }
+    } finally {
+      clearTimeout(timer);
+      unwatch();
+    }
+  }
+}
