@@ -1,8 +1,8 @@
 /** What a colour means. The first three are the domain's `Level`. */
 export type Tone = 'red' | 'amber' | 'green' | 'accent' | 'info' | 'neutral';
 
-/** `ink` reads at 4.5:1 or more on its `tint`, and on every surface. */
-export type Tones = Record<Tone, { ink: string; tint: string }>;
+/** `ink` reads at 4.5:1 on its `tint` and on every surface. `fill` is for bars and dots. */
+export type Tones = Record<Tone, { ink: string; tint: string; fill: string }>;
 
 export const lightColors = {
   canvas: '#FFFFFF',
@@ -44,19 +44,19 @@ export const darkColors: Colors = {
 };
 
 export const lightTones: Tones = {
-  red: { ink: '#B91C1C', tint: '#FEECEC' },
-  amber: { ink: '#B45309', tint: '#FFF7E0' },
-  green: { ink: '#047857', tint: '#E5FAF0' },
-  accent: { ink: lightColors.accentInk, tint: lightColors.accentTint },
-  info: { ink: '#1D4ED8', tint: '#EAF2FF' },
-  neutral: { ink: '#4B5563', tint: '#F1F2F7' },
+  red: { ink: '#B91C1C', tint: '#FEECEC', fill: '#DC2626' },
+  amber: { ink: '#B45309', tint: '#FFF7E0', fill: '#D97706' },
+  green: { ink: '#047857', tint: '#E5FAF0', fill: '#059669' },
+  accent: { ink: lightColors.accentInk, tint: lightColors.accentTint, fill: lightColors.accent },
+  info: { ink: '#1D4ED8', tint: '#EAF2FF', fill: '#3B82F6' },
+  neutral: { ink: '#4B5563', tint: '#F1F2F7', fill: '#8A90A2' },
 };
 
 export const darkTones: Tones = {
-  red: { ink: '#F98A8A', tint: '#3A1216' },
-  amber: { ink: '#FBBF24', tint: '#3A2B0B' },
-  green: { ink: '#34D399', tint: '#0F2E22' },
-  accent: { ink: darkColors.accentInk, tint: darkColors.accentTint },
-  info: { ink: '#7DB5FB', tint: '#10233D' },
-  neutral: { ink: '#B9BED3', tint: '#23273B' },
+  red: { ink: '#F98A8A', tint: '#3A1216', fill: '#F87171' },
+  amber: { ink: '#FBBF24', tint: '#3A2B0B', fill: '#FBBF24' },
+  green: { ink: '#34D399', tint: '#0F2E22', fill: '#34D399' },
+  accent: { ink: darkColors.accentInk, tint: darkColors.accentTint, fill: darkColors.accent },
+  info: { ink: '#7DB5FB', tint: '#10233D', fill: '#60A5FA' },
+  neutral: { ink: '#B9BED3', tint: '#23273B', fill: '#6E7491' },
 };

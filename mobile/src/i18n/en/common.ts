@@ -15,6 +15,7 @@ export const common = {
   remove: 'Remove {{name}}',
   retry: 'Try again',
   save: 'Save',
+  today: 'Today',
   yes: 'Yes',
   justNow: 'just now',
   minutesAgo: '{{count}} min ago',
@@ -79,6 +80,7 @@ export const common = {
   month: { previous: 'Previous month', next: 'Next month' },
   search: {
     label: 'Search',
+    filter: 'Filter',
     clear: 'Clear search',
     noMatch: 'Nothing matches',
     noMatchHint: 'Try other words, or another filter.',
@@ -120,6 +122,6 @@ export const common = {
     timeOf: '{{label}}, time',
     openCalendar: 'Open calendar',
     openClock: 'Open clock',
-    today: 'Today',
+    noPicker: 'The picker could not be loaded. Close this and type it in.',
   },
 } as const;

@@ -1,0 +1,82 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput as NativeInput, View, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { makeStyles, useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+
+type Colours = 'selectionColor' | 'cursorColor' | 'placeholderTextColor';
+
+export interface InputProps extends Omit<TextInputProps, 'style' | Colours> {
+  /** Its name for screen readers. */
+  label: string;
+  icon?: IconName;
+  /** A unit or a button, inside the box. */
+  trailing?: ReactNode;
+  invalid?: boolean;
+  inputRef?: Ref<NativeInput>;
+}
+
+/** The bare text box inside every field, for text that no form holds. */
+export function Input({ label, icon, trailing, invalid, inputRef, ...props }: InputProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <TextInput
+      {...props}
+      ref={inputRef}
+      mode="outlined"
+      dense
+      error={invalid}
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={colors.inkMuted}
+      activeOutlineColor={colors.accent}
+      outlineStyle={[styles.outline, props.editable === false && styles.locked]}
+      render={(input) => (
+        <View style={styles.box}>
+          {icon && (
+            <View style={styles.icon}>
+              <Icon name={icon} tone="muted" />
+            </View>
+          )}
+          <NativeInput
+            {...input}
+            style={[styles.input, icon && styles.indented, props.multiline && styles.multiline]}
+          />
+          {trailing}
+        </View>
+      )}
+    />
+  );
+}
+
+const HEIGHT = 52;
+
+const useStyles = makeStyles(({ colors, fonts, space, radius, target }) => ({
+  outline: { top: 0, borderRadius: radius.lg, backgroundColor: colors.surface },
+  locked: { backgroundColor: colors.surfaceMuted },
+  box: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    left: space.lg,
+    height: HEIGHT,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: HEIGHT,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    // Safari zooms the page in on a field with smaller text.
+    fontSize: 16,
+    fontFamily: fonts.regular,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  indented: { paddingLeft: target + 2 },
+  multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useLayout } from '../hooks/useLayout';
+import { useTranslation } from '../i18n';
+import { makeStyles } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** Turn it off for content that scrolls itself. The sheet then takes a fixed height. */
+  scroll?: boolean;
+  /** Ignores taps outside it. Set it while the sheet holds something typed or drawn. */
+  firm?: boolean;
+  /** Makes the dialog of a larger screen 640 px wide in place of 480. */
+  broad?: boolean;
+}
+
+/** iOS presents one modal at a time, so a sheet there could not lead to a question or a picker. */
+function Layer({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | 'children'>) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+/** Rises from the bottom of a phone, and stands in the middle of anything larger. */
+export function Sheet(props: Props) {
+  const { open, title, onClose, children, footer, scroll = true, firm, broad } = props;
+  const { t } = useTranslation();
+  const { compact } = useLayout();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  if (!open) return null;
+  return (
+    <Layer title={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[
+          StyleSheet.absoluteFill,
+          compact ? styles.low : styles.middle,
+          { paddingTop: insets.top },
+        ]}
+      >
+        <View
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+          onStartShouldSetResponder={() => !firm}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          entering={Platform.OS === 'web' ? undefined : FadeInDown.duration(180)}
+          style={[
+            styles.panel,
+            compact ? { paddingBottom: insets.bottom } : styles.dialog,
+            !compact && broad && styles.broad,
+            !scroll && styles.tall,
+          ]}
+        >
+          <View style={styles.head}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.fill]}>{children}</View>
+          )}
+          {!!footer && <View style={styles.body}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
+  low: { justifyContent: 'flex-end' },
+  middle: { justifyContent: 'center', alignItems: 'center' },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    maxHeight: '92%',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.lg,
+  },
+  dialog: { width: 480, borderRadius: radius.xl, borderWidth: 1, borderColor: colors.line },
+  broad: { width: 640 },
+  tall: { height: 600 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.md,
+    paddingLeft: space.xl,
+    paddingBottom: space.xs,
+  },
+  title: { flex: 1 },
+  body: { gap: space.md, padding: space.xl, paddingTop: space.xs },
+  fill: { flex: 1, paddingBottom: space.sm },
+}));

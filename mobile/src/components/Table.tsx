@@ -1,0 +1,161 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { isValidElement, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../i18n';
+import { makeStyles } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type SortKey = string | number | null;
+
+export interface Column<Item> {
+  title: string;
+  /** A text, or an element such as a pill. */
+  cell: (item: Item) => ReactNode;
+  /** Makes the column sortable. Rows whose key is null come last. */
+  sortBy?: (item: Item) => SortKey;
+  /** In place of `sortBy`, for an order that is no single key, such as `byUrgency`. */
+  compare?: (a: Item, b: Item) => number;
+  /** Its share of the width. 1 unless given. */
+  flex?: number;
+}
+
+type Direction = 'ascending' | 'descending';
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+function sorted<Item>(items: readonly Item[], column: Column<Item>, direction: Direction) {
+  const { sortBy, compare } = column;
+  const sign = direction === 'ascending' ? 1 : -1;
+  if (compare) return [...items].sort((a, b) => sign * compare(a, b));
+  return items
+    .map((item) => ({ item, key: sortBy?.(item) ?? null }))
+    .sort(({ key: a }, { key: b }) => {
+      if (a === null || b === null) return Number(a === null) - Number(b === null);
+      if (typeof a === 'number' && typeof b === 'number') return sign * (a - b);
+      return sign * collator.compare(String(a), String(b));
+    })
+    .map(({ item }) => item);
+}
+
+interface Props<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'ListHeaderComponent'
+> {
+  items: readonly Item[];
+  columns: readonly Column<Item>[];
+  /** Scrolls with the table, above it. */
+  header?: ReactNode;
+  onOpen?: (item: Item) => void;
+}
+
+/** A virtualised table for wide layouts. Rows keep the order given until a heading is pressed. */
+export function Table<Item>({ items, columns, header, onOpen, ...list }: Props<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [order, setOrder] = useState<{ title: string; direction: Direction }>();
+  const rows = useMemo(() => {
+    const column = columns.find(({ title }) => title === order?.title);
+    return column && order ? sorted(items, column, order.direction) : items;
+  }, [items, columns, order]);
+
+  const headings = columns.map(({ title, sortBy, compare, flex = 1 }) => {
+    const direction = order?.title === title ? order.direction : undefined;
+    const next = direction === 'ascending' ? 'descending' : 'ascending';
+    const ink = direction ? 'accent' : 'muted';
+    const words = (
+      <Text variant="overline" tone={ink} numberOfLines={1}>
+        {title}
+      </Text>
+    );
+    return (
+      <View key={title} style={{ flex }}>
+        {sortBy || compare ? (
+          <Touchable
+            aria-label={t(`table.${direction ?? 'sort'}`, { column: title })}
+            onPress={() => setOrder({ title, direction: next })}
+            style={styles.sorter}
+          >
+            {words}
+            <Icon name={ARROWS[direction ?? 'unsorted']} size={12} tone={ink} />
+          </Touchable>
+        ) : (
+          words
+        )}
+      </View>
+    );
+  });
+
+  const renderRow = ({ item, index }: { item: Item; index: number }) => {
+    const style = [styles.row, index === rows.length - 1 && styles.last];
+    const cells = columns.map(({ title, cell, flex = 1 }, place) => {
+      const content = cell(item);
+      return (
+        <View key={title} style={{ flex }}>
+          {isValidElement(content) ? (
+            content
+          ) : (
+            <Text variant={place === 0 ? 'label' : 'body'} numberOfLines={2} style={styles.cell}>
+              {content}
+            </Text>
+          )}
+        </View>
+      );
+    });
+    if (!onOpen) return <View style={style}>{cells}</View>;
+    return (
+      <Touchable onPress={() => onOpen(item)} style={style}>
+        {cells}
+      </Touchable>
+    );
+  };
+
+  return (
+    <FlashList
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...list}
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <>
+          {header}
+          {rows.length > 0 && <View style={[styles.row, styles.head]}>{headings}</View>}
+        </>
+      }
+    />
+  );
+}
+
+const ARROWS = {
+  ascending: 'arrow-up',
+  descending: 'arrow-down',
+  unsorted: 'swap-vertical',
+} as const;
+
+const useStyles = makeStyles(({ colors, space, radius, type, target }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 56,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+    outlineOffset: -2,
+  },
+  head: {
+    minHeight: target,
+    paddingVertical: 0,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  sorter: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  cell: { fontSize: type.label.fontSize, lineHeight: type.label.lineHeight },
+}));

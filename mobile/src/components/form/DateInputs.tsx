@@ -1,0 +1,94 @@
+import { formatDate, type CalendarDate } from '@sternlight/domain';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useTranslation } from '../../i18n';
+import type { IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Input, type InputProps } from '../Input';
+import { ScreenBoundary } from '../ScreenBoundary';
+import { Sheet } from '../Sheet';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { readDate, readTime } from './typedDates';
+
+const DayPicker = lazy(async () => ({ default: (await import('./pickers')).DayPicker }));
+const ClockPicker = lazy(async () => ({ default: (await import('./pickers')).ClockPicker }));
+
+interface Props extends InputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+interface PickerProps extends Props {
+  opener: { icon: IconName; label: string };
+  broad?: boolean;
+  picker: (pick: (text: string) => void) => ReactNode;
+}
+
+/** A text box with a button that opens a picker, whose choice is typed in for the person. */
+function PickerInput({ opener, picker, broad, ...input }: PickerProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const show = () => {
+    Keyboard.dismiss();
+    setOpen(true);
+  };
+  const pick = (text: string) => {
+    setOpen(false);
+    input.onChangeText(text);
+  };
+  return (
+    <>
+      <Input
+        {...input}
+        autoComplete="off"
+        autoCorrect={false}
+        trailing={input.editable && <IconButton {...opener} tone="accent" onPress={show} />}
+      />
+      <Sheet open={open} broad={broad} title={input.label} onClose={() => setOpen(false)}>
+        <ScreenBoundary fallback={<Text tone="muted">{t('form.noPicker')}</Text>}>
+          <Suspense fallback={<Skeleton />}>{picker(pick)}</Suspense>
+        </ScreenBoundary>
+      </Sheet>
+    </>
+  );
+}
+
+/** The days that the calendar offers. The schema decides what may be saved. */
+export interface DateRange {
+  min?: CalendarDate;
+  max?: CalendarDate;
+}
+
+export function DateInput({ min, max, ...input }: Props & DateRange) {
+  const { t } = useTranslation();
+  return (
+    <PickerInput
+      {...input}
+      placeholder={t('form.datePlaceholder')}
+      opener={{ icon: 'calendar-outline', label: t('form.openCalendar') }}
+      picker={(pick) => (
+        <DayPicker
+          date={readDate(input.value)}
+          min={min}
+          max={max}
+          onPick={(date) => pick(formatDate(date))}
+        />
+      )}
+    />
+  );
+}
+
+export function TimeInput(input: Props) {
+  const { t } = useTranslation();
+  return (
+    <PickerInput
+      {...input}
+      broad
+      inputMode="numeric"
+      placeholder={t('form.timePlaceholder')}
+      opener={{ icon: 'time-outline', label: t('form.openClock') }}
+      picker={(pick) => <ClockPicker time={readTime(input.value) ?? '12:00'} onPick={pick} />}
+    />
+  );
+}

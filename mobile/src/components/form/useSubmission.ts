@@ -1,0 +1,65 @@
+import type { Problem } from '@sternlight/domain';
+import { useCallback, useRef, useState } from 'react';
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { translateSentence } from '../../i18n';
+import { describeError } from '../../utils/format';
+import { listErrors, problemsIn } from './problems';
+import type { Scope } from './scope';
+
+/** A saved form stays under the finger for as long as its screen takes to slide away. */
+const LEAVING_MS = 1000;
+
+/** Validates and saves a form once, and gathers whatever went wrong that no field shows. */
+export function useSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  onSubmit: (values: Output) => unknown,
+  reveal?: Scope['reveal'],
+) {
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [visible, setVisible] = useState<string[]>([]);
+  const [refusal, setRefusal] = useState<string[]>([]);
+  const saving = useRef(false);
+  const savedAt = useRef(0);
+
+  const enlist = useCallback((name: string) => {
+    setVisible((names) => [...names, name]);
+    return () => setVisible((names) => names.filter((other) => other !== name));
+  }, []);
+  const isShown = ({ field }: Problem) =>
+    visible.some((name) => `${field}.`.startsWith(`${name}.`));
+  const unshown = (problems: Problem[]) =>
+    problems.filter((one) => !isShown(one)).map(({ message }) => translateSentence(message));
+
+  const showRefusal = (error: unknown) => {
+    const problems = problemsIn(error);
+    problems.filter(isShown).forEach(({ field, message }, index) => {
+      form.setError(field as Path<Values>, { message }, { shouldFocus: index === 0 });
+    });
+    setRefusal(problems.length > 0 ? unshown(problems) : [describeError(error)]);
+  };
+
+  const save = async (values: Output) => {
+    const outcome = await onSubmit(values);
+    if (outcome === false || listErrors(form.getErrors()).length > 0) return;
+    savedAt.current = Date.now();
+    form.reset(form.getValues(), { keepValues: true });
+  };
+
+  const submit = () => {
+    if (saving.current || (!isDirty && Date.now() - savedAt.current < LEAVING_MS)) return;
+    saving.current = true;
+    setRefusal([]);
+    void form
+      .handleSubmit(save)()
+      .catch(showRefusal)
+      .finally(() => (saving.current = false));
+  };
+
+  return {
+    scope: { submit, enlist, reveal } satisfies Scope,
+    busy: isSubmitting,
+    dirty: isDirty,
+    failure: [...new Set([...refusal, ...unshown(listErrors(errors))])].join('\n'),
+    isSaving: () => saving.current,
+  };
+}

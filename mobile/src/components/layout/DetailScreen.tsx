@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { Blank, LoadFailure } from '../Blank';
+import { Card } from '../Card';
+import { IconSquare } from '../IconSquare';
+import type { RecordCardProps } from '../RecordCard';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { Screen, type ScreenProps } from './Screen';
+import { Row, Stack } from './Stack';
+
+type SummaryProps = Omit<RecordCardProps, 'onPress'>;
+
+interface Props<Value> extends Pick<ScreenProps, 'title' | 'subtitle' | 'onRefresh'> {
+  /** Undefined while it loads, and null if there is no such record. */
+  record: Value | null | undefined;
+  error?: unknown;
+  /** The card at the top. Give its pill `large`. */
+  summary: (record: Value) => SummaryProps;
+  actions?: (record: Value) => ScreenProps['actions'];
+  footer?: (record: Value) => ReactNode;
+  children: (record: Value) => ReactNode;
+  /** A second column when wide, and what follows `children` otherwise. */
+  aside?: (record: Value) => ReactNode;
+}
+
+function Summary({ title, subtitle, icon, tone, leading, pill, footer }: SummaryProps) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.summary}>
+      <Row wrap>
+        <Row style={styles.identity}>
+          {leading ?? (icon && <IconSquare icon={icon} tone={tone} size={56} />)}
+          <Stack grow gap="xs">
+            <Text variant="heading" role="heading" aria-level={2} selectable>
+              {title}
+            </Text>
+            {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+          </Stack>
+        </Row>
+        {!!pill && (
+          <Row gap="sm" wrap>
+            {pill}
+          </Row>
+        )}
+      </Row>
+      {footer}
+    </Card>
+  );
+}
+
+/** One record, with its loading, failed and not-found states. */
+export function DetailScreen<Value>(props: Props<Value>) {
+  const { record, error, summary, actions, footer, children, aside, ...screen } = props;
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const styles = useStyles();
+
+  if (error) {
+    return (
+      <Screen {...screen}>
+        <LoadFailure error={error} onRetry={screen.onRefresh} />
+      </Screen>
+    );
+  }
+  if (record === undefined || record === null) {
+    const missing = { title: t('failure.notFound'), message: t('failure.notFoundHint') };
+    return (
+      <Screen {...screen}>
+        {record === null ? <Blank icon="compass-outline" {...missing} /> : <Skeleton rows={3} />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...screen} actions={actions?.(record)} footer={footer?.(record)}>
+      <Summary {...summary(record)} />
+      <View style={wide ? styles.columns : styles.column}>
+        <View style={[styles.column, wide && styles.main]}>{children(record)}</View>
+        {aside && <View style={[styles.column, wide && styles.aside]}>{aside(record)}</View>}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  summary: { gap: space.lg },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xxl },
+  column: { gap: space.lg },
+  main: { flex: 3 },
+  aside: { flex: 2 },
+}));

@@ -1,0 +1,85 @@
+import { useCallback, useEffect, useRef } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Keyboard, Platform, TextInput, View, type ScrollView } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { Button } from '../Button';
+import type { FormProps } from '../form/Form';
+import { FormScope, type Measurable } from '../form/scope';
+import { useDiscardGuard } from '../form/useDiscardGuard';
+import { useSubmission } from '../form/useSubmission';
+import { Notice } from '../Notice';
+import { Screen, type ScreenProps } from './Screen';
+import { Stack } from './Stack';
+
+type Props<Values extends FieldValues, Output> = FormProps<Values, Output> &
+  Pick<ScreenProps, 'title' | 'subtitle' | 'actions'>;
+
+/** How much of what stands above a field stays in view when the form scrolls to it. */
+const HEADROOM = 72;
+
+/** A form that fills the screen. It asks before it is left with changes, except by `onSubmit`. */
+export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { form, onSubmit, submitLabel, children, ...screen } = props;
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+
+  const reveal = useCallback((field: Measurable | null) => {
+    if (!fields.current) return;
+    field?.measureLayout(fields.current, (_left, top) =>
+      scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM) }),
+    );
+  }, []);
+
+  // Android and browsers keep the focused field above the keyboard by themselves.
+  useEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    const shown = Keyboard.addListener('keyboardDidShow', () =>
+      reveal(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => shown.remove();
+  }, [reveal]);
+
+  const { scope, busy, dirty, failure, isSaving } = useSubmission(form, onSubmit, reveal);
+  useDiscardGuard(dirty, isSaving);
+
+  const footer = (
+    <>
+      {!!failure && (
+        <Stack grow={wide}>
+          <Notice tone="red" title={t('form.notSaved')} message={failure} />
+        </Stack>
+      )}
+      <Button
+        large={!wide}
+        label={submitLabel ?? t('save')}
+        busy={busy}
+        onPress={scope.submit}
+        style={wide && styles.wideButton}
+      />
+    </>
+  );
+  return (
+    <Screen {...screen} narrow scrollRef={scroller} footer={footer}>
+      <View ref={fields} collapsable={false} style={[styles.fields, wide && styles.sheet]}>
+        <FormScope value={scope}>{children}</FormScope>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  fields: { gap: space.xl },
+  sheet: {
+    padding: space.xxl,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  wideButton: { minWidth: 160 },
+}));

@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import type { Action, Maybe } from '../action';
+import { Blank, LoadFailure, type BlankProps } from '../Blank';
+import { RecordCard, type RecordCardProps } from '../RecordCard';
+import { Section } from '../Section';
+import { Skeleton } from '../Skeleton';
+import { Table, type Column } from '../Table';
+import { Screen, type ScreenProps } from './Screen';
+import { useColumn } from './useColumn';
+import { useNarrowing, type Narrowing } from './useNarrowing';
+import { useRefresh } from './useRefresh';
+
+interface Props<Item>
+  extends Omit<ScreenProps, 'scroll' | 'scrollRef' | 'children'>, Narrowing<Item> {
+  /** In the order to show them. Undefined while they load. */
+  items: readonly Item[] | undefined;
+  error?: unknown;
+  keyOf: (item: Item) => string;
+  /** What an item's `RecordCard` shows, or an element to draw in its place. */
+  card: (item: Item) => RecordCardProps | ReactElement;
+  /** Given these, a wide layout shows a table in place of the cards. */
+  columns?: readonly Column<Item>[];
+  /** Puts a heading over each run of cards for which it gives the same text. */
+  groupOf?: (item: Item) => string;
+  onOpen?: (item: Item) => void;
+  /** Above the search box. It scrolls with the list. */
+  header?: ReactNode;
+  empty: BlankProps;
+  /** Offered under the text of an empty list, and in the title bar of any other. */
+  add?: Maybe<Action>;
+}
+
+/** A virtualised list with its search, filters, and loading, failed, empty and no-match states. */
+export function ListScreen<Item>(props: Props<Item>) {
+  const { items, error, keyOf, card, columns, groupOf, onOpen, header, empty, onRefresh } = props;
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const column = useColumn(props.narrow);
+  const refreshControl = useRefresh(onRefresh);
+  const styles = useStyles();
+  const { shown, controls, narrowed, widen } = useNarrowing(items, props);
+
+  const add = props.add && ({ icon: 'add', variant: 'primary', ...props.add } as const);
+  const hasItems = items !== undefined && items.length > 0;
+  const isEmpty = items !== undefined && shown.length === 0 && !(hasItems && narrowed);
+
+  const nothing = () => {
+    if (error) return <LoadFailure error={error} onRetry={onRefresh} />;
+    if (!items) return <Skeleton />;
+    if (isEmpty) return <Blank action={add} {...empty} />;
+    return (
+      <Blank
+        icon="search"
+        tone="neutral"
+        title={t('search.noMatch')}
+        message={t('search.noMatchHint')}
+        action={{ label: t('search.showAll'), variant: 'secondary', onPress: widen }}
+      />
+    );
+  };
+
+  const renderCard = ({ item, index }: { item: Item; index: number }) => {
+    const content = card(item);
+    const before = shown[index - 1];
+    const group = groupOf?.(item);
+    const opensGroup = before === undefined || groupOf?.(before) !== group;
+    return (
+      <View style={styles.item}>
+        {!!group && opensGroup && <Section title={group} />}
+        {'title' in content ? (
+          <RecordCard onPress={onOpen && (() => onOpen(item))} {...content} />
+        ) : (
+          content
+        )}
+      </View>
+    );
+  };
+
+  const top =
+    header || (hasItems && controls) ? (
+      <View style={styles.top}>
+        {header}
+        {hasItems && controls}
+      </View>
+    ) : null;
+  // A list that failed to refresh may show a wrong status, so the failure takes its place.
+  const rows = error ? [] : shown;
+  const list = {
+    keyExtractor: keyOf,
+    refreshControl,
+    ListEmptyComponent: nothing(),
+    contentContainerStyle: [column, styles.content],
+    keyboardShouldPersistTaps: 'handled' as const,
+    maintainVisibleContentPosition: { disabled: true },
+  };
+
+  return (
+    <Screen {...props} scroll={false} actions={[!isEmpty && add, ...(props.actions ?? [])]}>
+      {wide && columns ? (
+        <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
+      ) : (
+        <FlashList {...list} data={rows} renderItem={renderCard} ListHeaderComponent={top} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  content: { paddingTop: space.lg, paddingBottom: space.xxl },
+  top: { gap: space.lg, paddingBottom: space.lg },
+  item: { gap: space.md, paddingBottom: space.md },
+}));

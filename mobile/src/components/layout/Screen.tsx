@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { makeStyles } from '../../theme';
+import { present, type Maybe } from '../action';
+import { TitleBar, type ScreenAction } from './TitleBar';
+import { useColumn } from './useColumn';
+import { useRefresh } from './useRefresh';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A phone shows two; with more, all but the first go into a menu. */
+  actions?: readonly Maybe<ScreenAction>[];
+  /** Buttons that stay in view under the content. */
+  footer?: ReactNode;
+  /** Keeps to a column that suits reading and forms. */
+  narrow?: boolean;
+  /** Turn it off for content that scrolls itself. It then fills the screen, unpadded. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+}
+
+/** `canGoBack` would also say yes on the first screen of a tab, for the tab before it. */
+function useIsStacked(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
+}
+
+/** The frame of every screen: safe areas, title bar, scrolling column, and room for the keyboard. */
+export function Screen({ title, subtitle, actions = [], footer, narrow, ...props }: ScreenProps) {
+  const { scroll = true, scrollRef, onRefresh, children } = props;
+  const navigation = useNavigation();
+  const stacked = useIsStacked();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const column = useColumn(narrow);
+  const refreshControl = useRefresh(onRefresh);
+  const styles = useStyles();
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingLeft: inTabs && wide ? 0 : insets.left,
+    paddingBottom: inTabs && !wide ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, wide && styles.wideScreen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <TitleBar
+          title={title}
+          subtitle={subtitle}
+          actions={present(actions)}
+          narrow={narrow}
+          onBack={stacked ? () => navigation.goBack() : undefined}
+        />
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={[column, styles.buttons, wide && styles.wideButtons]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  wideScreen: { backgroundColor: colors.canvasWide },
+  fill: { flex: 1 },
+  content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxxl },
+  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.canvas },
+  buttons: { gap: space.sm, paddingVertical: space.md },
+  wideButtons: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.md,
+  },
+}));

@@ -1,0 +1,28 @@
+import { View, type ViewProps } from 'react-native';
+import { useTheme, type Theme } from '../../theme';
+
+interface Props extends ViewProps {
+  gap?: keyof Theme['space'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+/** Children one under another, a step of the theme's spacing apart. */
+export function Stack({ gap = 'md', grow, style, ...props }: Props) {
+  const { space } = useTheme();
+  return <View {...props} style={[{ gap: space[gap] }, grow && { flex: 1 }, style]} />;
+}
+
+/** Children side by side. */
+export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }) {
+  return (
+    <Stack
+      {...props}
+      style={[
+        { flexDirection: 'row', alignItems: 'center' },
+        wrap && { flexWrap: 'wrap', maxWidth: '100%' },
+        style,
+      ]}
+    />
+  );
+}
