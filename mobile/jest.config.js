@@ -6,6 +6,7 @@ const untranspiled = [
   'standard-navigation',
   '@shopify/flash-list',
   '@hookform',
+  'color',
   'sonner-native',
   'uuid',
 ];

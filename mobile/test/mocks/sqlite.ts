@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js';
 
 /** The part of expo-sqlite that the app uses, over real SQLite in memory. Each open starts empty. */
 export async function openDatabaseAsync() {
