@@ -33,7 +33,7 @@ export type Vessel = RecordOf<'vessels'>;
 export type Fields = Record<string, unknown>;
 
 export interface AnyKind extends KindTraits {
-  schema: z.ZodObject;
+  schema: z.ZodObject<Record<string, z.ZodType>>;
   derivedId?(fields: Fields): string;
 }
 

@@ -1,0 +1,1 @@
+export { openSqlite as connect } from './sqlite';

@@ -1,0 +1,57 @@
+import type { Edit, Query, RecordOf, RecordSource, Table } from '@sternlight/domain';
+import { queryOptions, useQuery, type QueryKey } from '@tanstack/react-query';
+import { currentSession } from '../store/session';
+import { tablesRead } from './queryClient';
+
+export interface LocalSource extends RecordSource {
+  /** Names something else that the answer depends on, as `session.announce` names it. */
+  dependOn(table: string): void;
+}
+
+/** A question to the member's records. It is asked again when any table that it read changes. */
+export const localQuery = <Answer>(
+  queryKey: QueryKey,
+  ask: (source: LocalSource) => Promise<Answer>,
+) =>
+  queryOptions({
+    queryKey,
+    throwOnError: true,
+    queryFn({ client, signal }) {
+      const { replica } = currentSession();
+      const tables = new Set<string>();
+      const query = client.getQueryCache().find({ queryKey });
+      if (query) tablesRead.set(query, tables);
+      return ask({
+        dependOn: (table) => tables.add(table),
+        find(table, question) {
+          tables.add(table);
+          return signal.aborted
+            ? Promise.reject(new Error('Asked again.'))
+            : replica.find(table, question);
+        },
+      });
+    },
+  });
+
+/** The answer, or undefined while it is first read. `key` must hold all that `ask` closes over. */
+export const useLocal = <Answer>(key: QueryKey, ask: (source: LocalSource) => Promise<Answer>) =>
+  useQuery(localQuery(key, ask)).data;
+
+export const useRecords = <T extends Table>(table: T, query?: Query<RecordOf<T>>) =>
+  useLocal(['records', table, query], (source) => source.find(table, query));
+
+/** Undefined while it is read. Null when it is deleted or not on this device, or `id` is missing. */
+export function useRecord<T extends Table>(
+  table: T,
+  id: string | null | undefined,
+): RecordOf<T> | null | undefined {
+  const where = { id } as Query<RecordOf<T>>['where'];
+  const { data } = useQuery({
+    ...localQuery(['record', table, id], (source) => source.find(table, { where })),
+    enabled: !!id,
+  });
+  return id ? data && (data[0] ?? null) : null;
+}
+
+/** Saves what a person did as one operation, on this device first. */
+export const save = (...edits: Edit[]): Promise<void> => currentSession().save(edits);

@@ -1,0 +1,24 @@
+import { byId, may, type Action, type Table, type Target } from '@sternlight/domain';
+import { useMemo } from 'react';
+import { currentSession } from '../store/session';
+import { useRecords } from './useRecords';
+
+/** The signed-in member, everyone in the organisation, and what the permission table allows. */
+export function useViewer() {
+  const roster = useRecords('members');
+  return useMemo(() => {
+    const members = [...(roster ?? [])].sort((a, b) => a.displayName.localeCompare(b.displayName));
+    const known = byId(members);
+    const { member } = currentSession();
+    const viewer = { me: known.get(member.id) ?? member, members: known };
+    return {
+      viewer,
+      me: viewer.me,
+      /** By name, the deactivated among them. */
+      members,
+      nameOf: (memberId: string) => known.get(memberId)?.displayName ?? '',
+      can: (action: Action, table: Table, target?: Target, fields?: readonly string[]) =>
+        may(viewer, action, table, target, fields),
+    };
+  }, [roster]);
+}

@@ -1,0 +1,3 @@
+import type { Companion } from './types';
+
+export const companions: Companion[] = [];
