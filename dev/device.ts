@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import initSqlJs from 'sql.js';
+import { credentialsOf, memberApi, publicApi, type Tokens } from '../mobile/src/api/client.ts';
+import { syncTransport, type SyncTransport } from '../mobile/src/api/sync.ts';
+import type { Database, SqlValue } from '../mobile/src/database/database.ts';
+import { prepare } from '../mobile/src/database/migrations.ts';
+import { openReplica } from '../mobile/src/database/replica.ts';
+import { SyncClient, type Device } from '../mobile/src/services/sync/client.ts';
+
+/** The app's own database, on SQLite in memory. It starts empty, or from a stored `file`. */
+export async function openDeviceDatabase(file?: Uint8Array) {
+  const sqlite = new (await initSqlJs()).Database(file);
+  const later = <Result>(work: () => Result) => Promise.resolve().then(work);
+  const database = await prepare({
+    execAsync: (sql) => later(() => void sqlite.exec(sql)),
+    runAsync: (sql, params) => later(() => sqlite.run(sql, params)),
+    getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+      later(() => {
+        const rows: Row[] = [];
+        sqlite.each(
+          sql,
+          params,
+          (row) => rows.push(row as Row),
+          () => undefined,
+        );
+        return rows;
+      }),
+  });
+  return { ...database, sqlite };
+}
+
+/** The app's own HTTP client for one member, with its tokens in memory. */
+export function connectAs(baseURL: string, memberId: string, tokens: Tokens, onEnded = () => {}) {
+  let kept: Tokens | null = tokens;
+  const open = publicApi({ baseURL, proxy: false });
+  const vault = {
+    load: () => Promise.resolve(kept),
+    save: (fresh: Tokens) => Promise.resolve(void (kept = fresh)),
+    clear: () => Promise.resolve(void (kept = null)),
+  };
+  const credentials = credentialsOf(memberId, open, vault, onEnded);
+  const api = memberApi(open, credentials);
+  return { api, credentials, transport: syncTransport(api) };
+}
+
+/** The app's own sync client, in Node. Give two members one `database` for a shared tablet. */
+export async function startClient(
+  memberId: string,
+  transport: SyncTransport,
+  {
+    database,
+    now = () => new Date(),
+    newId = randomUUID,
+  }: Partial<Device> & { database?: Database } = {},
+): Promise<SyncClient> {
+  const replica = await openReplica(database ?? (await openDeviceDatabase()), memberId, newId);
+  return new SyncClient(replica, transport, { now, newId });
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { creating, editing, removing } from '@sternlight/domain';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { openDeviceDatabase } from '../../dev/device.ts';
+import { SyncLoop } from '../../mobile/src/services/sync/loop.ts';
+import { crewedVessel, deviceOf, put, seenBy, startQuickServer } from '../support/sync.ts';
+
+let server;
+let fleet;
+let phone;
+
+beforeEach(async () => {
+  server = await startQuickServer();
+  fleet = await crewedVessel(server);
+  phone = await deviceOf(server, fleet.engineer);
+});
+afterEach(() => server.close());
+
+const newTask = (title) =>
+  creating('maintenanceTasks', randomUUID(), { vesselId: fleet.vesselId, title, intervalDays: 30 });
+const tasksOn = (device) => device.replica.find('maintenanceTasks');
+const titles = (tasks) => tasks.map(({ title }) => title).sort();
+const onServer = () => seenBy(fleet.manager, 'maintenanceTasks');
+
+async function syncedTask() {
+  await phone.save([newTask('Oil')]);
+  await phone.sync();
+  return (await tasksOn(phone))[0];
+}
+
+test('a save shows at once, waits in the queue, and ends up just as the server has it', async () => {
+  await phone.save([newTask('Oil')]);
+  expect(await tasksOn(phone)).toMatchObject([
+    { title: 'Oil', engine: null, critical: false, deleted: false },
+  ]);
+  expect(await phone.replica.outbox.counts()).toEqual({ waiting: 1, held: 0 });
+
+  await phone.sync();
+  expect(await tasksOn(phone)).toEqual(await onServer());
+  expect(await phone.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
+test('when only the push fails, news still arrives under the queued edit, and last synced stays', async () => {
+  const task = await syncedTask();
+  const { syncedAt } = await phone.replica.inbox.position();
+  await phone.save([editing('maintenanceTasks', task, { ...task, title: 'Mine' })]);
+  await put(fleet.master, 'maintenanceTasks', { equipment: 'Theirs' }, { id: task.id });
+
+  server.failNext('overloaded');
+  await expect(phone.sync()).rejects.toThrow('cannot be reached');
+  expect(await tasksOn(phone)).toMatchObject([{ title: 'Mine', equipment: 'Theirs' }]);
+  expect(await phone.replica.inbox.position()).toMatchObject({ syncedAt });
+
+  await phone.sync();
+  expect(await onServer()).toMatchObject([{ title: 'Mine', equipment: 'Theirs' }]);
+});
+
+test.each(['lost_request', 'lost_reply', 'captive_portal', 'overloaded', 'throttled'])(
+  'a %s leaves the queue as it is',
+  async (fault) => {
+    await phone.save([newTask('Oil')]);
+    server.failNext(fault, fault);
+    await expect(phone.sync()).rejects.toThrow();
+    expect(await phone.replica.outbox.counts()).toEqual({ waiting: 1, held: 0 });
+
+    await phone.sync();
+    expect(titles(await onServer())).toEqual(['Oil']);
+  },
+);
+
+test('of three queued entries with an invalid one between, two sync and the other shows why not', async () => {
+  const invalid = newTask('Second');
+  invalid.fields.intervalDays = -1;
+  for (const edit of [newTask('First'), invalid, newTask('Third')]) await phone.save([edit]);
+  await phone.sync();
+
+  expect(titles(await onServer())).toEqual(['First', 'Third']);
+  expect(titles(await tasksOn(phone))).toEqual(['First', 'Third']);
+  expect(await phone.replica.outbox.held()).toMatchObject([
+    {
+      reason: 'invalid',
+      problems: [{ field: 'intervalDays' }],
+      edits: [{ fields: { title: 'Second' } }],
+    },
+  ]);
+});
+
+test('work held for a missing record is sent again when that record arrives', async () => {
+  const task = newTask('Oil');
+  const completion = { taskId: task.id, vesselId: fleet.vesselId, doneAt: '2026-03-01' };
+  await phone.save([creating('maintenanceCompletions', randomUUID(), completion)]);
+  await phone.sync();
+  expect(await phone.replica.outbox.held()).toMatchObject([{ reason: 'missing' }]);
+
+  await put(fleet.master, task.table, task.fields, { id: task.id });
+  await phone.sync();
+  expect(await phone.replica.outbox.held()).toEqual([]);
+  expect(await phone.replica.find('maintenanceCompletions')).toMatchObject([completion]);
+});
+
+test('a deletion shows at once, and an offline edit revives nothing', async () => {
+  const task = await syncedTask();
+  const bridge = await deviceOf(server, fleet.master);
+  await bridge.save([removing('maintenanceTasks', task.id)]);
+  expect(await tasksOn(bridge)).toEqual([]);
+
+  await phone.save([editing('maintenanceTasks', task, { title: 'Edited' })]);
+  await bridge.sync();
+  await phone.sync();
+  expect(await tasksOn(phone)).toEqual([]);
+});
+
+test('leaving a vessel drops its records, and keeps the unsent work in sight', async () => {
+  const task = await syncedTask();
+  await phone.save([editing('maintenanceTasks', task, { title: 'Too late' })]);
+  await put(fleet.manager, 'members', { vesselIds: [] }, { id: fleet.engineer.member.id });
+  await phone.sync();
+
+  expect(await phone.replica.find('maintenanceTasks', { withDeleted: true })).toEqual([]);
+  expect(await phone.replica.find('vessels')).toEqual([]);
+  expect(await phone.replica.outbox.held()).toMatchObject([{ reason: 'not_permitted' }]);
+});
+
+test('on a shared tablet, work left at sign-out is neither seen nor sent by the next person', async () => {
+  const database = await openDeviceDatabase();
+  const first = await deviceOf(server, fleet.engineer, { database });
+  await first.save([newTask('Unsent')]);
+  await first.replica.inbox.clear();
+  expect(await first.replica.find('vessels')).toEqual([]);
+
+  expect(await tasksOn(await deviceOf(server, fleet.master, { database }))).toEqual([]);
+  expect(await onServer()).toEqual([]);
+
+  await deviceOf(server, fleet.engineer, { database });
+  expect(await onServer()).toMatchObject([
+    { title: 'Unsent', updatedBy: fleet.engineer.member.id },
+  ]);
+});
+
+test('the loop hears of another device’s edit by itself, and sends its own when woken', async () => {
+  const stop = new AbortController();
+  const report = vi.fn();
+  const loop = new SyncLoop(phone, report);
+  const running = loop.run(stop.signal);
+  onTestFinished(() => (stop.abort(), running));
+  const patience = { timeout: 20_000 };
+  await vi.waitFor(() => expect(report).toHaveBeenLastCalledWith({ state: 'synced' }), patience);
+
+  await put(fleet.master, 'maintenanceTasks', newTask('Theirs').fields);
+  await expect.poll(async () => titles(await tasksOn(phone)), patience).toEqual(['Theirs']);
+
+  await phone.save([newTask('Mine')]);
+  loop.wake();
+  await expect.poll(async () => titles(await onServer()), patience).toEqual(['Mine', 'Theirs']);
+  expect(report).not.toHaveBeenCalledWith({ state: 'offline' });
+});
