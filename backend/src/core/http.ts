@@ -1,13 +1,15 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { SYNC_LIMITS } from '@sternlight/domain';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import type { RequestHandler } from 'express';
+import { json, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { readJsonBodies } from './json-bodies.ts';
 import type { Settings } from './settings.ts';
 import { webFiles } from './web-app.ts';
 
+/** Room for an invite to a thousand vessels, the largest body outside sync. */
+const USUAL_BODY_BYTES = 64 * 1024;
 const SELF = "'self'";
 
 const securityHeaders = helmet({
@@ -58,6 +60,8 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
     });
   }
   app.use(compression(), webFiles(settings.WEB_DIR), uncached, cookieParser());
-  readJsonBodies(app);
+  // These limits count bytes after inflation.
+  app.use('/sync/push', json({ limit: SYNC_LIMITS.bytes }));
+  app.use(json({ limit: USUAL_BODY_BYTES }));
   describeApi(app);
 }

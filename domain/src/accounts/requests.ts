@@ -82,11 +82,13 @@ export const changePasswordRequest = z.object({
   newPassword,
 });
 
-/** `refreshToken` is left out on the web, where the cookie carries it. */
-export const signOutRequest = z.object({ refreshToken: secret.optional() });
-
-/** With `memberId`, a token of any other member is refused, and that member's session is left alone. */
-export const refreshRequest = signOutRequest.extend({ memberId: field.id.optional() });
+/** Names a session, to refresh it or to sign out of it. */
+export const refreshRequest = z.object({
+  /** Left out on the web, where the cookie carries it. */
+  refreshToken: secret.optional(),
+  /** Whose session it must be. Anyone else's is left alone. */
+  memberId: field.id.optional(),
+});
 
 export const inviteRequest = fleetKinds.members.schema
   .pick({ role: true, rank: true, vesselIds: true, canLog: true })
@@ -101,6 +103,5 @@ export type MailedSecret = z.output<typeof mailedSecret>;
 export type RedeemMagicLinkRequest = z.output<typeof redeemMagicLinkRequest>;
 export type ResetPasswordRequest = z.output<typeof resetPasswordRequest>;
 export type ChangePasswordRequest = z.output<typeof changePasswordRequest>;
-export type SignOutRequest = z.output<typeof signOutRequest>;
 export type RefreshRequest = z.output<typeof refreshRequest>;
 export type InviteRequest = z.output<typeof inviteRequest>;

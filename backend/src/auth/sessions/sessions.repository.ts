@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
 import { subDays } from 'date-fns/subDays';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { SessionEntity } from '../../database/entities/accounts.ts';
@@ -45,6 +46,7 @@ export class SessionsRepository extends Repository {
     await this.rows.delete({ accountId, ...(except && { id: Not(except) }) });
   }
 
+  @Cron(CronExpression.EVERY_HOUR)
   async sweep(): Promise<void> {
     await this.rows.delete({ lastUsedAt: LessThanOrEqual(idleLimit()) });
   }
