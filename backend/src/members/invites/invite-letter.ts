@@ -18,7 +18,14 @@ interface Invitation {
   days: number;
 }
 
-export const inviteLetter = ({ sender, organisation, role, url, code, days }: Invitation): Letter => ({
+export const inviteLetter = ({
+  sender,
+  organisation,
+  role,
+  url,
+  code,
+  days,
+}: Invitation): Letter => ({
   subject: `You are invited to join ${organisation} on Sternlight`,
   paragraphs: [
     `${sender} has invited you to join ${organisation} as ${AS_ROLE[role]}.`,

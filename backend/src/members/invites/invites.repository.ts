@@ -3,7 +3,10 @@ import { InviteEntity } from '../../database/entities/accounts.ts';
 import { Repository } from '../../database/repository.ts';
 
 /** What is new each time an invite is sent. */
-export type Dispatch = Pick<InviteEntity, 'codeHash' | 'mailed' | 'sentBy' | 'sentAt' | 'expiresAt'>;
+export type Dispatch = Pick<
+  InviteEntity,
+  'codeHash' | 'mailed' | 'sentBy' | 'sentAt' | 'expiresAt'
+>;
 
 @Injectable()
 export class InvitesRepository extends Repository {

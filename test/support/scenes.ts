@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { add, type Duration } from 'date-fns';
+import { expect, onTestFinished, vi } from 'vitest';
+import { succeeded, type Reply } from './client.ts';
+import type { TestUser } from './server.ts';
+
+/** A reply in a few words, such as `204` or `403 not_permitted`. */
+export async function outcome(request: Reply | Promise<Reply>): Promise<string> {
+  const { status, body } = await request;
+  return [status, body?.error?.code].filter(Boolean).join(' ');
+}
+
+/** The fields that a refusal names. */
+export async function faultyFields(request: Reply | Promise<Reply>): Promise<string[]> {
+  const { body } = await request;
+  return body.error.details.map(({ field }: { field: string }) => field);
+}
+
+/** Moves on the clock of this process, and so of its server, and holds it there until the test ends. */
+export function letPass(duration: Duration) {
+  vi.setSystemTime(add(new Date(), duration));
+  onTestFinished(() => void vi.useRealTimers());
+}
+
+/** Pushes one change, which must be applied. Resolves to the record's id. */
+export async function save(
+  user: TestUser,
+  table: string,
+  fields: object,
+  id: string = randomUUID(),
+) {
+  const changes = [{ id, table, fields, updatedAt: new Date().toISOString() }];
+  const { results } = await succeeded(user.post('/sync/push', { changes }));
+  expect(results).toMatchObject([{ outcome: 'applied' }]);
+  return id;
+}
+
+export const deactivate = (manager: TestUser, { member }: TestUser) =>
+  save(manager, 'members', { active: false }, member.id);
