@@ -1,10 +1,31 @@
 import type * as z from 'zod';
+import { certificatesKinds } from './certificates.ts';
+import { documentsKinds } from './documents.ts';
+import { drillsKinds } from './drills.ts';
+import { filesKinds } from './files.ts';
 import { fleetKinds } from './fleet.ts';
-import type { KindTraits } from './kind.ts';
+import { logbookKinds } from './logbook.ts';
 import { maintenanceKinds } from './maintenance.ts';
+import { remindersKinds } from './reminders.ts';
+import { restKinds } from './rest.ts';
+import { riskKinds } from './risk.ts';
+import { safetyKinds } from './safety.ts';
+import type { KindTraits } from './kind.ts';
 
 /** Every kind of record that syncs, by its table name. */
-export const kinds = { ...fleetKinds, ...maintenanceKinds };
+export const kinds = {
+  ...fleetKinds,
+  ...certificatesKinds,
+  ...documentsKinds,
+  ...drillsKinds,
+  ...filesKinds,
+  ...logbookKinds,
+  ...maintenanceKinds,
+  ...remindersKinds,
+  ...restKinds,
+  ...riskKinds,
+  ...safetyKinds,
+};
 
 export type Table = keyof typeof kinds;
 export const TABLES = Object.keys(kinds) as Table[];

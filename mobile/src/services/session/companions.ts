@@ -1,3 +1,4 @@
-import type { Companion } from './types';
+import { filesCompanion } from '../files/companion';
+import { remindersCompanion } from '../notifier/companion';
 
-export const companions: Companion[] = [];
+export const companions = [filesCompanion, remindersCompanion];

@@ -1,0 +1,3 @@
+import type { Seeder } from './yard.ts';
+
+export const seedRest: Seeder = () => undefined;

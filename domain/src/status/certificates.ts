@@ -1,0 +1,3 @@
+import type { Surveyor } from './finding.ts';
+
+export const surveyCertificates: Surveyor = () => Promise.resolve([]);

@@ -1,0 +1,3 @@
+import type { Surveyor } from './finding.ts';
+
+export const surveyDrills: Surveyor = () => Promise.resolve([]);

@@ -1,0 +1,3 @@
+import type { Surveyor } from './finding.ts';
+
+export const surveyMaintenance: Surveyor = () => Promise.resolve([]);

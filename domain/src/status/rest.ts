@@ -1,0 +1,3 @@
+import type { Surveyor } from './finding.ts';
+
+export const surveyRest: Surveyor = () => Promise.resolve([]);

@@ -1,0 +1,3 @@
+import type { Guards } from '../guard.ts';
+
+export const safetyGuards: Guards = {};

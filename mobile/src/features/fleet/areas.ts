@@ -1,0 +1,20 @@
+import { certificatesArea } from '../certificates/area';
+import { documentsArea } from '../documents/area';
+import { drillsArea } from '../drills/area';
+import { logbookArea } from '../logbook/area';
+import { maintenanceArea } from '../maintenance/area';
+import { restArea } from '../rest/area';
+import { riskArea } from '../risk/area';
+import { safetyArea } from '../safety/area';
+
+/** A vessel's areas, in the order of its dashboard's tiles. */
+export const areaViews = {
+  logbook: logbookArea,
+  maintenance: maintenanceArea,
+  safety: safetyArea,
+  certificates: certificatesArea,
+  drills: drillsArea,
+  risk: riskArea,
+  rest: restArea,
+  documents: documentsArea,
+};

@@ -1,0 +1,3 @@
+import type { AreaView } from '../../types/area';
+
+export const logbookArea: AreaView | undefined = undefined;

@@ -1,0 +1,6 @@
+import type { Companion } from '../session/types';
+
+export const filesCompanion: Companion = {
+  run: () => Promise.resolve(),
+  forget: () => Promise.resolve(),
+};

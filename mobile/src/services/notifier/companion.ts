@@ -1,0 +1,6 @@
+import type { Companion } from '../session/types';
+
+export const remindersCompanion: Companion = {
+  run: () => Promise.resolve(),
+  forget: () => Promise.resolve(),
+};
