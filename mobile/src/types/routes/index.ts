@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountsParams, SignedOutParams } from './accounts';
 import type { AlertsParams } from './alerts';
@@ -44,6 +44,11 @@ export type ScreenName = keyof ScreenParams;
 export type TabHome = 'Fleet' | 'Alerts' | 'Rest' | 'Documents' | 'More';
 
 export type TabParams = Record<`${TabHome}Tab`, NavigatorScreenParams<ScreenParams> | undefined>;
+
+export type RootParams = Record<
+  'SignedIn' | 'SignedOut',
+  NavigatorScreenParams<ParamListBase> | undefined
+>;
 
 /** A screen opens on top of the current tab. Naming a tab switches to it. */
 export type Destinations = ScreenParams & TabParams;

@@ -1,8 +1,8 @@
-import type { Destinations } from '.';
+import type { Destinations, RootParams } from '.';
 
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into React Navigation's own interface
-    interface RootParamList extends Destinations {}
+    interface RootParamList extends Destinations, RootParams {}
   }
 }

@@ -1,0 +1,48 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
+import { Icon } from '../components';
+import { useLayout } from '../hooks/useLayout';
+import { useTranslation } from '../i18n';
+import type { TabParams } from '../types/routes';
+import { signedInRoutes } from './routes';
+import { ScreenStack } from './ScreenStack';
+import { Sidebar } from './Sidebar';
+import { tabs } from './tabs';
+import { usePreloadedScreens } from './usePreloadedScreens';
+import { useTabBarOptions } from './useTabBarOptions';
+
+// Off by default on the web, where the Tab key would then wander into the tabs that are hidden.
+enableScreens();
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+/** The signed-in app. Every tab can show every screen, so Back returns to where one came from. */
+export function MainTabs() {
+  const { t } = useTranslation('navigation');
+  const { wide } = useLayout();
+  const tabBarOptions = useTabBarOptions(wide);
+  usePreloadedScreens();
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={(props) => (wide ? <Sidebar {...props} /> : <BottomTabBar {...props} />)}
+      screenOptions={{ headerShown: false, ...tabBarOptions }}
+    >
+      {tabs.map(({ name, home, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`tabs.${home}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={icon(focused)} color={color} size={22} />
+            ),
+          }}
+        >
+          {() => <ScreenStack home={home} routes={signedInRoutes} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
