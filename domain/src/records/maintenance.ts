@@ -22,10 +22,12 @@ const maintenanceTasks = defineKind({
     /** Starting values: later completions take their place without changing them. */
     lastDoneAt: field.optional(field.date),
     lastDoneHours: field.optional(meterHours),
+    /** The engine that `lastDoneHours` was read on, which matters once the task moves to another. */
+    lastDoneEngine: field.optional(field.label),
   },
   groups: [
     ['intervalDays', 'intervalMonths', 'intervalHours', 'engine'],
-    ['lastDoneAt', 'lastDoneHours'],
+    ['lastDoneAt', 'lastDoneHours', 'lastDoneEngine'],
   ],
   computed: ['status', 'nextDueAt', 'nextDueHours'],
   lookups: [['vesselId']],
@@ -46,6 +48,10 @@ const maintenanceCompletions = defineKind({
     vesselId: field.id,
     doneAt: field.date,
     hours: field.optional(meterHours),
+    /** The reading that `hours` makes: on which engine, when, and whether on a new meter. */
+    engine: field.optional(field.label),
+    readAt: field.optional(field.instant),
+    meterReplaced: field.flag(),
     notes: field.paragraph,
     authorId: field.author,
   },
@@ -65,11 +71,19 @@ const engineHoursReadings = defineKind({
     at: field.instant,
     /** The first reading of a new meter, which may be lower than the one before it. */
     meterReplaced: field.flag(),
+    /** The completion or log entry that it was typed on. */
+    completionId: field.optional(field.id),
+    logEntryId: field.optional(field.id),
     authorId: field.author,
   },
   author: 'authorId',
   editable: [],
-  lookups: [['vesselId', 'engine', 'at']],
+  lookups: [
+    ['vesselId', 'engine', 'at'],
+    ['vesselId', 'engine', 'hours'],
+    ['meterReplaced'],
+    ['logEntryId'],
+  ],
 });
 
 export const maintenanceKinds = { maintenanceTasks, maintenanceCompletions, engineHoursReadings };

@@ -1,5 +1,5 @@
 import type { RecordOf } from '@sternlight/domain';
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { InstantColumn, SyncedEntity } from '../synced.ts';
 
 @Entity('maintenance_tasks')
@@ -17,6 +17,7 @@ export class MaintenanceTaskEntity extends SyncedEntity implements RecordOf<'mai
   @Column('float8', { nullable: true }) warnHours!: number | null;
   @Column('date', { nullable: true }) lastDoneAt!: string | null;
   @Column('float8', { nullable: true }) lastDoneHours!: number | null;
+  @Column('text', { nullable: true }) lastDoneEngine!: string | null;
 }
 
 @Entity('maintenance_completions')
@@ -28,11 +29,16 @@ export class MaintenanceCompletionEntity
   @Column('uuid') vesselId!: string;
   @Column('date') doneAt!: string;
   @Column('float8', { nullable: true }) hours!: number | null;
+  @Column('text', { nullable: true }) engine!: string | null;
+  @InstantColumn({ nullable: true }) readAt!: string | null;
+  @Column('boolean') meterReplaced!: boolean;
   @Column('text') notes!: string;
   @Column('uuid') authorId!: string;
 }
 
 @Entity('engine_hours_readings')
+@Index(['orgId', 'logEntryId'])
+@Index(['orgId', 'vesselId', 'engine', 'hours'])
 export class EngineHoursReadingEntity
   extends SyncedEntity
   implements RecordOf<'engineHoursReadings'>
@@ -42,5 +48,7 @@ export class EngineHoursReadingEntity
   @Column('float8') hours!: number;
   @InstantColumn() at!: string;
   @Column('boolean') meterReplaced!: boolean;
+  @Column('uuid', { nullable: true }) completionId!: string | null;
+  @Column('uuid', { nullable: true }) logEntryId!: string | null;
   @Column('uuid') authorId!: string;
 }

@@ -24,6 +24,7 @@ export class Maintenance1799342000000 implements MigrationInterface {
         "warnHours" double precision,
         "lastDoneAt" date,
         "lastDoneHours" double precision,
+        "lastDoneEngine" text,
         CONSTRAINT "PK_b7037ee8bee9abc65bf6709159c" PRIMARY KEY ("orgId", "id")
       );
       CREATE INDEX "IDX_2ffb873f95e9e2abe360a7cf15" ON "maintenance_tasks" ("orgId", "seq");
@@ -39,6 +40,9 @@ export class Maintenance1799342000000 implements MigrationInterface {
         "vesselId" uuid NOT NULL,
         "doneAt" date NOT NULL,
         "hours" double precision,
+        "engine" text,
+        "readAt" timestamptz,
+        "meterReplaced" boolean NOT NULL,
         "notes" text NOT NULL,
         "authorId" uuid NOT NULL,
         CONSTRAINT "PK_267be2262e51a5b0b25b48f491a" PRIMARY KEY ("orgId", "id")
@@ -57,10 +61,14 @@ export class Maintenance1799342000000 implements MigrationInterface {
         "hours" double precision NOT NULL,
         "at" timestamptz NOT NULL,
         "meterReplaced" boolean NOT NULL,
+        "completionId" uuid,
+        "logEntryId" uuid,
         "authorId" uuid NOT NULL,
         CONSTRAINT "PK_2c4a5f8c88da76133f374bf6f03" PRIMARY KEY ("orgId", "id")
       );
       CREATE INDEX "IDX_103c0ce6291b63b4f4220e47aa" ON "engine_hours_readings" ("orgId", "seq");
+      CREATE INDEX "IDX_bdfa4d361f2bdb1854432965f1" ON "engine_hours_readings" ("orgId", "vesselId", "engine", "hours");
+      CREATE INDEX "IDX_2e4f17ce9df5566d1d77e9ba43" ON "engine_hours_readings" ("orgId", "logEntryId");
     `);
   }
 
