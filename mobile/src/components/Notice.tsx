@@ -51,7 +51,14 @@ const useStyles = makeStyles(({ space, radius }) => ({
     padding: space.md,
     borderRadius: radius.lg,
   },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 190, flexDirection: 'row', gap: space.sm },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: 2,
+  },
   words: { flex: 1, gap: 2, justifyContent: 'center' },
   action: { borderWidth: 0, maxWidth: '100%' },
 }));

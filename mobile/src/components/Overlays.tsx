@@ -1,8 +1,12 @@
-import { Toaster } from 'sonner-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { useMotion } from './motion';
 import { useQuestions } from './questions';
 import { QuestionSheet } from './QuestionSheet';
+
+/** A toast must not cover Back, or the action that a person wants next. */
+const UNDER_TITLE_BAR = 76;
 
 const ICONS = {
   success: <Icon name="checkmark-circle" tone="green" />,
@@ -14,21 +18,25 @@ const ICONS = {
 export function Overlays() {
   const { dark } = useTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const motion = useMotion();
   const question = useQuestions(({ waiting }) => waiting[0]);
   return (
     <>
       {question && <QuestionSheet key={question.id} question={question} />}
-      <Toaster
-        theme={dark ? 'dark' : 'light'}
-        icons={ICONS}
-        visibleToasts={2}
-        duration={3000}
-        toastOptions={{
-          toastContainerStyle: styles.holder,
-          style: styles.toast,
-          titleStyle: styles.title,
-        }}
-      />
+      {motion && (
+        <motion.Toaster
+          offset={insets.top + UNDER_TITLE_BAR}
+          positionerStyle={styles.holder}
+          theme={dark ? 'dark' : 'light'}
+          icons={ICONS}
+          visibleToasts={2}
+          toastOptions={{
+            style: styles.toast,
+            titleStyle: styles.title,
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useLayout } from '../hooks/useLayout';
@@ -8,6 +16,10 @@ import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const RISE = 48;
+/** Taps outside are ignored this long, or a double tap would open the sheet and close it again. */
+const ENTRANCE_MS = 300;
 
 interface Props {
   open: boolean;
@@ -40,14 +52,27 @@ function Layer({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | '
   );
 }
 
-/** Rises from the bottom of a phone, and stands in the middle of anything larger. */
-export function Sheet(props: Props) {
-  const { open, title, onClose, children, footer, scroll = true, firm, broad } = props;
+function OpenSheet(props: Props) {
+  const { title, onClose, children, footer, scroll = true, firm, broad } = props;
   const { t } = useTranslation();
   const { compact } = useLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  if (!open) return null;
+  const [rise] = useState(() => new Animated.Value(RISE));
+  const arrived = useRef(false);
+
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const entrance = Animated.timing(rise, {
+      toValue: 0,
+      duration: ENTRANCE_MS,
+      easing: Easing.out(Easing.exp),
+      useNativeDriver,
+    });
+    entrance.start(() => (arrived.current = true));
+    return () => entrance.stop();
+  }, [rise]);
+
   return (
     <Layer title={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -62,13 +87,13 @@ export function Sheet(props: Props) {
       >
         <View
           style={[StyleSheet.absoluteFill, styles.scrim]}
-          onStartShouldSetResponder={() => !firm}
+          onStartShouldSetResponder={() => !firm && arrived.current}
           onResponderRelease={onClose}
         />
         <Animated.View
-          entering={Platform.OS === 'web' ? undefined : FadeInDown.duration(180)}
           style={[
             styles.panel,
+            { transform: [{ translateY: rise }] },
             compact ? { paddingBottom: insets.bottom } : styles.dialog,
             !compact && broad && styles.broad,
             !scroll && styles.tall,
@@ -92,6 +117,11 @@ export function Sheet(props: Props) {
       </KeyboardAvoidingView>
     </Layer>
   );
+}
+
+/** Rises from the bottom of a phone, and stands in the middle of anything larger. */
+export function Sheet(props: Props) {
+  return props.open ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({

@@ -1,11 +1,15 @@
-import { toast } from 'sonner-native';
 import { describeError } from '../utils/format';
+import { loadMotion } from './motion';
 
-const ERROR_MS = 8000;
+const SHOWN_MS = { success: 3000, info: 4000, error: 8000 };
+
+function show(kind: keyof typeof SHOWN_MS, message: string): void {
+  void loadMotion().then(({ toast }) => toast[kind](message, { duration: SHOWN_MS[kind] }));
+}
 
 /** Passing messages. `error` takes a sentence, or whatever was thrown. */
 export const notify = {
-  success: (message: string): void => void toast.success(message),
-  info: (message: string): void => void toast.info(message),
-  error: (error: unknown): void => void toast.error(describeError(error), { duration: ERROR_MS }),
+  success: (message: string) => show('success', message),
+  info: (message: string) => show('info', message),
+  error: (error: unknown) => show('error', describeError(error)),
 };

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import type { MD3Theme, ProviderProps } from 'react-native-paper';
 import type { Theme } from './themes';
 
@@ -25,13 +25,13 @@ export const paperSettings: ProviderProps['settings'] = {
 };
 
 export function paperTheme({ dark, colors, tones, fonts }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: fonts.semibold, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accentInk,
       onPrimary: colors.canvas,
       primaryContainer: colors.accentTint,
@@ -44,12 +44,13 @@ export function paperTheme({ dark, colors, tones, fonts }: Theme): MD3Theme {
       onSurface: colors.ink,
       surfaceVariant: colors.surfaceMuted,
       onSurfaceVariant: colors.inkMuted,
+      onSurfaceDisabled: tones.neutral.fill,
       outline: colors.lineStrong,
       outlineVariant: colors.line,
       error: tones.red.ink,
       backdrop: colors.scrim,
       elevation: {
-        ...base.colors.elevation,
+        ...DefaultTheme.colors.elevation,
         level1: surface,
         level2: surface,
         level3: surface,

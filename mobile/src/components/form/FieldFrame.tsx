@@ -12,10 +12,12 @@ interface Props {
   error?: string;
   anchor?: Ref<View>;
   children: ReactNode;
+  /** Under the hint or error, which stays next to the control. */
+  below?: ReactNode;
 }
 
 /** The label above a control, and its hint or error below. */
-export function FieldFrame({ label, hint, optional, error, anchor, children }: Props) {
+export function FieldFrame({ label, hint, optional, error, anchor, children, below }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -46,6 +48,7 @@ export function FieldFrame({ label, hint, optional, error, anchor, children }: P
           {hint}
         </Text>
       )}
+      {below}
     </View>
   );
 }

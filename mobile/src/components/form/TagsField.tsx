@@ -41,8 +41,15 @@ export function TagsField<Values extends FieldValues>(props: Props<Values>) {
       typed,
     );
 
+  const offers = suggestions && !disabled && (
+    <Suggestions
+      suggestions={suggestions.filter((suggestion) => !added.includes(suggestion))}
+      typed={typed}
+      onPick={add}
+    />
+  );
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} below={offers}>
       {added.length > 0 && (
         <Row gap="sm" wrap>
           {added.map((entry) => (
@@ -74,13 +81,6 @@ export function TagsField<Values extends FieldValues>(props: Props<Values>) {
           />
         }
       />
-      {suggestions && !disabled && (
-        <Suggestions
-          suggestions={suggestions.filter((suggestion) => !added.includes(suggestion))}
-          typed={typed}
-          onPick={add}
-        />
-      )}
     </FieldFrame>
   );
 }

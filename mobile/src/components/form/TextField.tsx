@@ -34,8 +34,11 @@ export function TextField<Values extends FieldValues>(props: Props<Values>) {
       />
     ),
   };
+  const offers = suggestions && !disabled && (
+    <Suggestions suggestions={suggestions} typed={value ?? ''} onPick={setValue} />
+  );
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} below={offers}>
       <Input
         {...input}
         {...(password && secret)}
@@ -43,9 +46,6 @@ export function TextField<Values extends FieldValues>(props: Props<Values>) {
         value={value ?? ''}
         onChangeText={setValue}
       />
-      {suggestions && !disabled && (
-        <Suggestions suggestions={suggestions} typed={value ?? ''} onPick={setValue} />
-      )}
     </FieldFrame>
   );
 }

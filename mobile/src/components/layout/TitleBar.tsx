@@ -98,7 +98,9 @@ export function TitleBar({ title, subtitle, actions, narrow, onBack }: Props) {
       {words}
       <View style={[styles.side, side]}>
         {shown.map(({ variant = 'secondary', ...action }) => (
-          <IconButton key={action.label} {...action} tone={INKS[variant]} />
+          <View key={action.label} style={variant === 'primary' && styles.primary}>
+            <IconButton {...action} tone={INKS[variant]} />
+          </View>
         ))}
         {shown !== actions && <MoreActions actions={actions.slice(shown.length)} />}
       </View>
@@ -117,6 +119,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.line,
   },
   side: { flexDirection: 'row' },
+  primary: { borderRadius: radius.md, backgroundColor: colors.accentTint },
   words: { flex: 1 },
   wide: {
     flexDirection: 'row',

@@ -21,7 +21,13 @@ export const common = {
   minutesAgo: '{{count}} min ago',
   hoursAgo: '{{count}} h ago',
   hours: '{{value}} h',
-  roles: { fleet_manager: 'Fleet manager', dpa: 'DPA', master: 'Master', engineer: 'Engineer', crew: 'Crew' },
+  roles: {
+    fleet_manager: 'Fleet manager',
+    dpa: 'DPA',
+    master: 'Master',
+    engineer: 'Engineer',
+    crew: 'Crew',
+  },
   level: { red: 'Overdue', amber: 'Due soon', green: 'All clear' },
   tally: { red: '{{count}} overdue', amber: '{{count}} due soon', green: '{{count}} in order' },
   reason: {
