@@ -1,1 +1,15 @@
-export const signature = {};
+export const signature = {
+  name: 'Full name',
+  manner: 'How to sign',
+  draw: 'Draw',
+  type: 'Type',
+  pad: 'Signature pad',
+  padHint: 'Sign above the line',
+  clear: 'Clear',
+  nothingDrawn: 'Draw your signature, or choose Type.',
+  typedHint: 'Your name, as typed, is your signature.',
+  sign: 'Sign',
+  drawnBy: 'Signature of {{name}}',
+  typedBy: 'Typed signature of {{name}}',
+  caption: '{{name}} · {{when}}',
+} as const;

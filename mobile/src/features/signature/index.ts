@@ -1,0 +1,2 @@
+export { SignatureView } from './SignatureView';
+export { SigningSheet } from './SigningSheet';
