@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { navigationRef } from '../utils/navigationRef';
 import { AppNavigator } from './AppNavigator';
 
+jest.useFakeTimers();
 jest.mock('./routes', () => {
   const { Text } = jest.requireActual('react-native');
   const { defineRoutes } = jest.requireActual('./defineRoutes');
@@ -27,7 +28,7 @@ jest.mock('./routes', () => {
 const app = (props) => <AppNavigator atHome={false} onReady={jest.fn()} {...props} />;
 const openedWith = (link) => jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
 const expectAt = async (place) =>
-  expect(await screen.findByText(`At ${place}`, {}, { timeout: 20_000 })).toBeOnTheScreen();
+  expect(await screen.findByText(`At ${place}`)).toBeOnTheScreen();
 
 beforeEach(() => void openedWith(null));
 

@@ -1,4 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components';
 import { useLayout } from '../hooks/useLayout';
@@ -12,7 +13,7 @@ import { usePreloadedScreens } from './usePreloadedScreens';
 import { useTabBarOptions } from './useTabBarOptions';
 
 // Off by default on the web, where the Tab key would then wander into the tabs that are hidden.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

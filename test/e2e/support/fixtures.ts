@@ -1,12 +1,12 @@
 import { test as base, expect } from '@playwright/test';
-import { startMailbox } from './mailbox.ts';
+import { startMailCatcher } from '../../support/mail.ts';
 import { launchServer } from './server.ts';
 
 export const test = base.extend({
   mailbox: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
-      const mailbox = await startMailbox();
+      const mailbox = await startMailCatcher();
       await provide(mailbox);
       await mailbox.close();
     },
