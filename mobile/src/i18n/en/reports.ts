@@ -3,6 +3,6 @@ export const reports = {
   declaration: 'Declaration',
   notSigned: 'Not signed',
   pageNumber: { page: 'Page', of: 'of' },
-  signedByHand: 'Signed {{when}} UTC by {{name}}',
-  signedByTyping: 'Typed {{when}} UTC by {{name}}',
+  signedByHand: 'Signed {{when}} by {{name}}',
+  signedByTyping: 'Signed (typed) {{when}} by {{name}}',
 };
