@@ -1,0 +1,3 @@
+export type * from './input';
+export { restSheet } from './restSheet';
+export { describeBreach } from './words';
