@@ -3,6 +3,7 @@ import {
   flatten,
   readPage,
   receivePush,
+  resultOf,
   type Book,
   type Edit,
   type Entry,
@@ -93,7 +94,7 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
 
   results(memberId: string, opIds: string[]) {
     const known = opIds.flatMap((opId) => this.state.operations.get(`${memberId}/${opId}`) ?? []);
-    return Promise.resolve(known.map(({ changes, memberId, ...result }) => result));
+    return Promise.resolve(known.map(resultOf));
   }
 
   uploads(fileKeys: string[]) {

@@ -37,6 +37,8 @@ export * from './status/finding.ts';
 export * from './status/survey.ts';
 export * from './sync/book.ts';
 export * from './sync/edits.ts';
+export * from './sync/handIn.ts';
+export * from './sync/history.ts';
 export * from './sync/pull.ts';
 export * from './sync/push.ts';
 export * from './sync/wire.ts';

@@ -71,18 +71,33 @@ export class BookRepository extends LedgerRepository implements Book {
 
   /** An operation that is judged again, having been held, takes a new place in the log. */
   private async log(operations: LoggedOperation[]): Promise<void> {
-    const rows = operations.map(({ changes, problems, ...result }) => ({
-      ...result,
-      changes: JSON.stringify(changes),
-      problems: problems && JSON.stringify(problems),
-    }));
-    const given = '"memberId", "opId", stamp, outcome, reason, problems, changes';
+    const rows = operations.map(({ changes, problems, ...result }) => {
+      const effects = changes.filter((each) => 'scope' in each);
+      return {
+        ...result,
+        changes: JSON.stringify(changes),
+        problems: problems && JSON.stringify(problems),
+        recordIds: effects.map(({ id }) => id),
+        vesselId: effects
+          .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
+          .find(Boolean),
+      };
+    });
+    const judged = [
+      'outcome',
+      'reason',
+      'problems',
+      'changes',
+      '"recordIds"',
+      '"vesselId"',
+      '"handedIn"',
+    ];
+    const given = `"memberId", "opId", stamp, ${judged.join()}`;
     await this.manager.query(
       `INSERT INTO operations ("orgId", "receivedAt", ${given})
        SELECT $1, $2, ${given} FROM jsonb_populate_recordset(NULL::operations, $3)
-       ON CONFLICT ("memberId", "opId") DO UPDATE SET arrival = excluded.arrival,
-         outcome = excluded.outcome, reason = excluded.reason, problems = excluded.problems,
-         changes = excluded.changes`,
+       ON CONFLICT ("memberId", "opId") DO UPDATE
+       SET ${['arrival', ...judged].map((column) => `${column} = excluded.${column}`).join()}`,
       [this.orgId, new Date(this.now), JSON.stringify(rows)],
     );
   }

@@ -1,5 +1,6 @@
-import type { Snapshot } from '@sternlight/domain';
+import { byId, type Snapshot, type Viewer } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
+import { ApiError } from '../core/errors.ts';
 import { MarkEntity, type LedgerEntity } from '../database/entities/sync.ts';
 import type { RecordsRepository } from './records.repository.ts';
 
@@ -31,6 +32,14 @@ export class LedgerRepository implements Snapshot<string> {
 
   members() {
     return this.records.find('members');
+  }
+
+  /** The caller as the permission table sees them. Refuses one who has been deactivated. */
+  async viewer(memberId: string): Promise<Viewer> {
+    const members = byId(await this.members());
+    const me = members.get(memberId);
+    if (!me?.active) throw new ApiError('deactivated');
+    return { me, members };
   }
 
   scan(after: number, upTo: number) {

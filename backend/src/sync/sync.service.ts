@@ -8,6 +8,7 @@ import {
   type PushRequest,
 } from '@sternlight/domain';
 import type { Caller } from '../core/caller.ts';
+import { ContactsService } from './contacts.service.ts';
 import { LedgerService } from './ledger.service.ts';
 import { NewsService } from './news.service.ts';
 
@@ -16,6 +17,7 @@ export class SyncService {
   constructor(
     private readonly ledger: LedgerService,
     private readonly news: NewsService,
+    private readonly contacts: ContactsService,
   ) {}
 
   push({ orgId, memberId }: Caller, request: PushRequest): Promise<PushReply> {
@@ -28,6 +30,7 @@ export class SyncService {
     request: PullRequest,
     hungUp: AbortSignal,
   ): Promise<Page<string>> {
+    await this.contacts.note(memberId);
     let patient = !!request.wait;
     let wake: () => void = () => undefined;
     const giveUp = () => {

@@ -1,11 +1,15 @@
+import sameValue from 'fast-deep-equal';
 import { v5 as uuidFrom } from 'uuid';
+import type { Target } from '../access/may.ts';
 import type { Viewer } from '../access/policies.ts';
 import type { RecordOf, Table } from '../records/registry.ts';
 import { admit, checkPlace, placed } from './admit.ts';
 import type { StoredRecord, Upload } from './book.ts';
 import { removing, type Edit } from './edits.ts';
-import { Refusal, refuse, type Guard, type GuardContext } from './guard.ts';
+import { Refusal, refuse, type Guard } from './guard.ts';
 import { guards } from './guards/index.ts';
+import { signs } from './handIn.ts';
+import type { Effect } from './history.ts';
 import { merge, type Hand } from './merge.ts';
 import { flatten, type Change } from './wire.ts';
 import type { Workspace } from './workspace.ts';
@@ -24,12 +28,37 @@ function merged(edit: Edit, hand: Hand, workspace: Workspace) {
   return { before, after };
 }
 
+function effectOf(edit: Edit, before: StoredRecord | undefined, after: StoredRecord): Effect {
+  const { vesselId, memberId, parentTable } = after.fields as Target;
+  const names = Object.keys(edit.fields).filter((name) => name in after.fields);
+  const lost = names.filter(
+    (name) =>
+      before &&
+      sameValue(before.fields[name], after.fields[name]) &&
+      !sameValue(edit.fields[name], after.fields[name]),
+  );
+  return {
+    table: edit.table,
+    id: edit.id,
+    fields: Object.fromEntries(
+      names.map((name) => [name, (lost.includes(name) ? edit : after).fields[name]]),
+    ),
+    create: !before,
+    deleted: edit.deleted && after.deleted,
+    ...(lost.length > 0 && { lost }),
+    scope: { vesselId, memberId, parentTable },
+  };
+}
+
 /** Makes an edit on the server's own authority: validated, but neither authorised nor guarded. */
-export function impose(edit: Edit, hand: Hand, workspace: Workspace): void {
+export function impose(edit: Edit, hand: Hand, workspace: Workspace): Effect[] {
   const exists = !!workspace.get(edit.table, edit.id);
-  if (!exists && edit.deleted) return;
+  if (!exists && edit.deleted) return [];
   const complete = exists ? edit : placed(edit, hand.memberId, workspace);
-  workspace.put(merged(complete, { ...hand, overriding: true }, workspace).after);
+  const { before, after } = merged(complete, { ...hand, overriding: true }, workspace);
+  if (after === before) return [];
+  workspace.put(after);
+  return [effectOf(complete, before, after)];
 }
 
 const readable = <T extends Table>(record: StoredRecord | undefined): RecordOf<T> | undefined =>
@@ -44,43 +73,59 @@ function viewerOf({ memberId, vouchedFor }: Circumstances, workspace: Workspace)
   return { me: { ...me, active: true }, members };
 }
 
-function applyChange(change: Change, opId: string, given: Circumstances, workspace: Workspace) {
+function applyChange(
+  change: Change,
+  opId: string,
+  given: Circumstances,
+  workspace: Workspace,
+): Effect[] {
   const viewer = viewerOf(given, workspace);
-  const { before, after } = merged(admit(change, viewer, workspace), given, workspace);
-  if (after === before) return;
+  if (given.vouchedFor && signs(change)) {
+    refuse('not_permitted', 'A signature or approval cannot be accepted on someone’s behalf.');
+  }
+  const edit = admit(change, viewer, workspace);
+  const { before, after } = merged(edit, given, workspace);
+  if (after === before) return [effectOf(edit, before, before)];
 
-  const guard = guards[after.table] as Guard<Table> | undefined;
-  const context = (): GuardContext => ({
-    viewer,
-    now: new Date(given.now).toISOString(),
-    stamp: new Date(given.stamp).toISOString(),
-    get: (table, id) => readable(workspace.get(table, id)),
-    where: <T extends Table>(table: T, field: string, value: string) =>
-      workspace.where(table, field, value).map(flatten<T>),
-    upload: (fileKey) => given.uploads.get(fileKey),
-    idFor: (purpose) => uuidFrom([opId, change.id, purpose].join('/'), viewer.me.id),
-    put: (table, id, fields) =>
-      consequences.push({ table, id, fields, create: false, deleted: false }),
-    remove: (table, id) => consequences.push(removing(table, id)),
-  });
   const consequences: Edit[] = [];
-  const verdict = guard?.({ before: readable(before), after: flatten(after) }, context());
-  if (verdict !== 'instead') workspace.put(after);
-  for (const edit of consequences) impose(edit, given, workspace);
+  const guard = guards[after.table] as Guard<Table> | undefined;
+  const verdict = guard?.(
+    { before: readable(before), after: flatten(after) },
+    {
+      viewer,
+      now: new Date(given.now).toISOString(),
+      stamp: new Date(given.stamp).toISOString(),
+      get: (table, id) => readable(workspace.get(table, id)),
+      where: <T extends Table>(table: T, field: string, value: string) =>
+        workspace.where(table, field, value).map(flatten<T>),
+      upload: (fileKey) => given.uploads.get(fileKey),
+      idFor: (purpose) => uuidFrom([opId, change.id, purpose].join('/'), viewer.me.id),
+      put: (table, id, fields) =>
+        consequences.push({ table, id, fields, create: false, deleted: false }),
+      remove: (table, id) => consequences.push(removing(table, id)),
+    },
+  );
+  const standing = verdict === 'instead' ? before : after;
+  if (standing === after) workspace.put(after);
+  return [
+    ...(standing ? [effectOf(edit, before, standing)] : []),
+    ...consequences.flatMap((each) => impose(each, given, workspace)),
+  ];
 }
 
-/** Applies all of an operation's changes, or none of them and says why. */
+/** Applies all of an operation's changes and gives their effects, or applies none and says why. */
 export function applyOperation(
   opId: string,
   changes: readonly Change[],
   given: Circumstances,
   workspace: Workspace,
-): Refusal | undefined {
+): Effect[] | Refusal {
+  const effects: Effect[] = [];
   let refusal: Refusal | undefined;
   // Going on after a refusal lets the loader learn of every record the operation needs at once.
   for (const change of changes) {
     try {
-      applyChange(change, opId, given, workspace);
+      effects.push(...applyChange(change, opId, given, workspace));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusal ??= error;
@@ -88,5 +133,5 @@ export function applyOperation(
   }
   if (refusal) workspace.rollback();
   else workspace.commit();
-  return refusal;
+  return refusal ?? effects;
 }

@@ -1,4 +1,5 @@
 import type { Table } from '../records/registry.ts';
+import type { Effect } from './history.ts';
 import type { Change, OperationResult, WireRecord } from './wire.ts';
 
 export interface StoredRecord extends WireRecord {
@@ -16,8 +17,18 @@ export interface Upload {
 
 export interface LoggedOperation extends OperationResult {
   memberId: string;
-  changes: Change[];
+  /** Its effects once it is applied; while it is held, its changes as they were sent. */
+  changes: Effect[] | Change[];
+  /** It was held because its sender is deactivated, and waits for a fleet manager. */
+  handedIn: boolean;
 }
+
+export const resultOf = ({
+  memberId,
+  changes,
+  handedIn,
+  ...result
+}: LoggedOperation): OperationResult => result;
 
 /** What one transaction writes. */
 export interface Entry {

@@ -2,8 +2,9 @@ import { v5 as uuidFrom } from 'uuid';
 import * as field from '../records/fields.ts';
 import { groupBy } from '../rules/collections.ts';
 import { applyOperation, impose } from './apply.ts';
-import { checkMark, type Book, type Entry, type LoggedOperation } from './book.ts';
+import { checkMark, resultOf, type Book, type Entry, type LoggedOperation } from './book.ts';
 import type { Edit } from './edits.ts';
+import { Refusal } from './guard.ts';
 import { stampOf } from './stamp.ts';
 import { flatten, type Change, type PushReply, type PushRequest } from './wire.ts';
 import { recordLoader, type Workspace } from './workspace.ts';
@@ -42,15 +43,19 @@ export async function judge(
   return withRecords((workspace) => {
     const logged = operations.map(({ opId, changes, stamp }): LoggedOperation => {
       const given = { ...sender, stamp, now: book.now, uploads };
-      const refusal = applyOperation(opId, changes, given, workspace);
-      return {
-        opId,
-        outcome: refusal ? 'held' : 'applied',
-        ...(refusal && { reason: refusal.reason, problems: refusal.problems }),
-        stamp: new Date(stamp).toISOString(),
-        memberId: sender.memberId,
-        changes,
-      };
+      const handedIn = !workspace.get('members', sender.memberId)?.fields.active;
+      const done = applyOperation(opId, changes, given, workspace);
+      const logged = { opId, stamp: new Date(stamp).toISOString(), memberId: sender.memberId };
+      return done instanceof Refusal
+        ? {
+            ...logged,
+            outcome: 'held',
+            reason: done.reason,
+            problems: done.problems,
+            changes,
+            handedIn,
+          }
+        : { ...logged, outcome: 'applied', changes: done, handedIn: false };
     });
     return entryOf(workspace, logged);
   });
@@ -84,17 +89,18 @@ export async function receivePush(
     await book.write({ ...entry, operations: news });
     if (deviceId) await book.keepLastStamp(memberId, deviceId, previous);
   }
-  for (const { changes, memberId, ...result } of news) results.set(result.opId, result);
+  for (const each of news) results.set(each.opId, resultOf(each));
   return { results: [...sent.keys()].flatMap((opId) => results.get(opId) ?? []), mark: book.mark };
 }
 
 /** Writes what the server itself decides, such as a new member, as an operation of `memberId`. */
 export async function enterEdits(book: Book, memberId: string, opId: string, edits: Edit[]) {
   const stamp = new Date(book.now).toISOString();
-  const changes = edits.map((edit) => ({ ...edit, updatedAt: stamp }));
   const entry = await recordLoader(book)((workspace) => {
-    for (const edit of edits) impose(edit, { memberId, stamp: book.now }, workspace);
-    return entryOf(workspace, [{ opId, outcome: 'applied', stamp, memberId, changes }]);
+    const changes = edits.flatMap((edit) => impose(edit, { memberId, stamp: book.now }, workspace));
+    return entryOf(workspace, [
+      { opId, outcome: 'applied', stamp, memberId, changes, handedIn: false },
+    ]);
   });
   await book.write(entry);
 }

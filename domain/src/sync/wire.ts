@@ -93,6 +93,12 @@ export interface PullReply {
   mark: string;
 }
 
+/** When anyone who works aboard a vessel last synced. Null if none of them ever has. */
+export interface VesselContact {
+  vesselId: string;
+  syncedAt: string | null;
+}
+
 /** A record as rules and screens read it: its fields and its metadata side by side. */
 export const flatten = <T extends Table>({
   fields,

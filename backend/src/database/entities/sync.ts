@@ -21,7 +21,9 @@ export class MarkEntity {
 
 /** The duplicate check, the change history and the held list at once. */
 @Entity('operations')
-@Index(['orgId', 'arrival'], { where: `outcome = 'held'` })
+@Index(['orgId', 'arrival'], { where: '"handedIn"' })
+@Index(['orgId', 'vesselId', 'stamp'])
+@Index(['recordIds'], { type: 'gin' })
 export class OperationEntity {
   @PrimaryColumn('uuid') memberId!: string;
   @PrimaryColumn('text') opId!: string;
@@ -34,6 +36,18 @@ export class OperationEntity {
   /** JSON kept as text, like `changes`: `jsonb` refuses a NUL, and held work may contain one. */
   @Column('text', { nullable: true }) problems!: string | null;
   @Column('text') changes!: string;
+  /** The records that it changed, and the vessel they lie on, for their history. */
+  @Column('uuid', { array: true }) recordIds!: string[];
+  @Column('uuid', { nullable: true }) vesselId!: string | null;
+  @Column('boolean') handedIn!: boolean;
+  /** The fleet manager who accepted or declined it, if it was handed in. */
+  @Column('uuid', { nullable: true }) decidedBy!: string | null;
+}
+
+@Entity('contacts')
+export class ContactEntity {
+  @PrimaryColumn('uuid') memberId!: string;
+  @InstantColumn() syncedAt!: string;
 }
 
 @Entity('devices')
