@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 import type { MemberSession } from '../services/session/types';
-import type { Link } from '../services/sync/loop';
+import type { Link, Outcome } from '../services/sync/loop';
 
 interface SyncStatus {
   link: Link;
+  /** How the last round ended. It stands while the next is tried, so that banners do not flicker. */
+  outcome: Outcome | null;
   /** When a push and a pull last both succeeded, by this device's clock. */
   syncedAt: string | null;
   /** False until a whole pull has finished. Until then nothing may be called green, or empty. */
@@ -16,6 +18,7 @@ interface SyncStatus {
 
 export const useSyncStatus = create<SyncStatus>(() => ({
   link: { state: 'syncing' },
+  outcome: null,
   syncedAt: null,
   complete: false,
   waiting: 0,
@@ -34,7 +37,9 @@ export async function followSync({ replica, changed, link, ended }: MemberSessio
       useSyncStatus.setState({ ...counts, complete, syncedAt: position.syncedAt });
   }
   useSyncStatus.setState(useSyncStatus.getInitialState());
-  link.listen((next) => useSyncStatus.setState({ link: next }));
+  link.listen((next) =>
+    useSyncStatus.setState({ link: next, ...(next.state !== 'syncing' && { outcome: next }) }),
+  );
   changed.listen(() => void recount());
   await recount();
 }

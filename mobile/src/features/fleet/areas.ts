@@ -1,3 +1,5 @@
+import type { Area } from '@sternlight/domain';
+import type { AreaView } from '../../types/area';
 import { certificatesArea } from '../certificates/area';
 import { documentsArea } from '../documents/area';
 import { drillsArea } from '../drills/area';
@@ -8,7 +10,7 @@ import { riskArea } from '../risk/area';
 import { safetyArea } from '../safety/area';
 
 /** A vessel's areas, in the order of its dashboard's tiles. */
-export const areaViews = {
+export const areaViews: Record<Area | 'logbook', AreaView | undefined> = {
   logbook: logbookArea,
   maintenance: maintenanceArea,
   safety: safetyArea,

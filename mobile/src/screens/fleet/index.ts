@@ -1,1 +1,3 @@
-export {};
+export { FleetScreen } from './FleetScreen';
+export { VesselFormScreen } from './VesselFormScreen';
+export { VesselScreen } from './VesselScreen';

@@ -1,4 +1,5 @@
 import { filesCompanion } from '../files/companion';
 import { remindersCompanion } from '../notifier/companion';
+import { vesselSyncsCompanion } from '../sync/vesselSyncs';
 
-export const companions = [filesCompanion, remindersCompanion];
+export const companions = [filesCompanion, remindersCompanion, vesselSyncsCompanion];

@@ -8,7 +8,7 @@ const OWED = 'sternlight.signOutOwed';
 
 const tell = (serverUrl: string, refreshToken?: string) =>
   serverAt(serverUrl)
-    .post('/auth/sign-out', { refreshToken })
+    .post('/auth/logout', { refreshToken })
     .then(
       () => true,
       () => false,

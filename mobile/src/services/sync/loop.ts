@@ -2,15 +2,15 @@ import { failedWith } from '../../api/errors';
 import { backoffMs, pause } from '../../utils/backoff';
 import type { SyncClient } from './client';
 
-export type Link =
-  | { state: 'syncing'; progress?: number }
-  | { state: 'synced' | 'offline' | 'deactivated' }
-  | { state: 'failing'; message: string };
+export type Outcome =
+  { state: 'synced' | 'offline' | 'deactivated' } | { state: 'failing'; message: string };
+
+export type Link = Outcome | { state: 'syncing'; progress?: number };
 
 /** Under the 60 s after which proxies commonly cut a quiet request. */
 const WAIT_SECONDS = 55;
 
-function linkAfter(error: unknown): Link {
+function linkAfter(error: unknown): Outcome {
   if (failedWith(error, 'unreachable')) return { state: 'offline' };
   if (failedWith(error, 'deactivated')) return { state: 'deactivated' };
   return { state: 'failing', message: error instanceof Error ? error.message : String(error) };

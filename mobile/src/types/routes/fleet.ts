@@ -1,1 +1,5 @@
-export type FleetParams = Record<never, never>;
+export type FleetParams = {
+  Fleet: undefined;
+  Vessel: { vesselId: string };
+  VesselForm: { vesselId?: string } | undefined;
+};

@@ -1,0 +1,66 @@
+import { Icon, Notice, ProgressBar, Row, Stack, Text } from '../../components';
+import { syncNow } from '../../hooks/syncNow';
+import { useMinute } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n';
+import { useSyncStatus } from '../../store/sync';
+import { describeError, formatAgo } from '../../utils/format';
+import { inOneLine } from './words';
+
+/** When this device last synced and what waits on it. It is one quiet line while all is well. */
+export function SyncBanner() {
+  const { t } = useTranslation(['fleet', 'common']);
+  const { link, outcome, syncedAt, complete, waiting } = useSyncStatus();
+  const now = useMinute();
+  const facts = inOneLine(
+    syncedAt ? t('sync.last', { when: formatAgo(syncedAt, now) }) : t('sync.never'),
+    waiting > 0 && t('sync.waiting', { count: waiting }),
+  );
+
+  switch (outcome?.state) {
+    case 'deactivated':
+      return (
+        <Notice
+          tone="red"
+          icon="lock-closed"
+          title={t('sync.deactivated')}
+          message={t('sync.deactivatedHint')}
+        />
+      );
+    case 'offline':
+      return (
+        <Notice
+          tone="info"
+          icon="cloud-offline"
+          title={t('sync.offline')}
+          message={`${facts}\n${t(complete ? 'sync.offlineHint' : 'sync.incompleteHint')}`}
+        />
+      );
+    case 'failing':
+      return (
+        <Notice
+          tone="amber"
+          title={t('sync.failing')}
+          message={`${facts}\n${describeError(outcome.message)}`}
+          action={{ label: t('common:retry'), onPress: syncNow }}
+        />
+      );
+  }
+  const progress = link.state === 'syncing' ? (link.progress ?? 0) : 1;
+  return (
+    <Stack gap="sm">
+      <Row gap="sm">
+        <Icon
+          name={complete && waiting === 0 ? 'cloud-done-outline' : 'sync'}
+          size={16}
+          tone="muted"
+        />
+        <Stack grow>
+          <Text variant="caption" tone="muted">
+            {complete ? facts : t('sync.downloading')}
+          </Text>
+        </Stack>
+      </Row>
+      {!complete && <ProgressBar value={progress} label={t('sync.downloading')} />}
+    </Stack>
+  );
+}

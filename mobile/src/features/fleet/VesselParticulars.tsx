@@ -1,0 +1,56 @@
+import { crewOf, ROLES, type Vessel } from '@sternlight/domain';
+import { Avatar, Card, Facts, Row, Section, Stack, Text } from '../../components';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import { flagName } from './flags';
+import { inOneLine } from './words';
+
+export function VesselDetails({ vessel }: { vessel: Vessel }) {
+  const { t } = useTranslation('fleet');
+  return (
+    <Section title={t('dashboard.details')}>
+      <Card>
+        <Facts
+          items={[
+            { label: t('fields.type'), value: t(`types.${vessel.type}`) },
+            { label: t('fields.flag'), value: flagName(vessel.flag) },
+            { label: t('fields.imo'), value: vessel.imo },
+            { label: t('fields.splitRule'), value: t(`splitRules.${vessel.splitRule}`) },
+            { label: t('fields.engines'), value: vessel.engines.join(', '), full: true },
+            !!vessel.governingLaw && {
+              label: t('fields.governingLaw'),
+              value: vessel.governingLaw,
+              full: true,
+            },
+          ]}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function VesselCrew({ vesselId }: { vesselId: string }) {
+  const { t } = useTranslation(['fleet', 'common']);
+  const { members } = useViewer();
+  const crew = crewOf(vesselId, members).sort(
+    (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role),
+  );
+  return (
+    <Section title={t('dashboard.crew')}>
+      <Card>
+        {crew.length === 0 && <Text tone="muted">{t('dashboard.noCrew')}</Text>}
+        {crew.map(({ id, displayName, rank, role }) => (
+          <Row key={id}>
+            <Avatar name={displayName} size={36} />
+            <Stack grow style={{ gap: 0 }}>
+              <Text variant="label">{displayName}</Text>
+              <Text variant="caption" tone="muted">
+                {inOneLine(...new Set([rank, t(`common:roles.${role}`)]))}
+              </Text>
+            </Stack>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}

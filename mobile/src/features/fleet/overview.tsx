@@ -1,0 +1,61 @@
+import { AREAS, type Area } from '@sternlight/domain';
+import { LevelPill, Row, Stack, Text, type Column } from '../../components';
+import { i18n, useTranslation } from '../../i18n';
+import { useTheme } from '../../theme';
+import { areaViews } from './areas';
+import { tallyOf, type Standing } from './useFleet';
+import { VesselPills } from './VesselPills';
+import { describeTally, describeVessel, inOneLine } from './words';
+
+function VesselCell({ standing }: { standing: Standing }) {
+  const { space } = useTheme();
+  const { vessel, contact } = standing;
+  return (
+    <Stack gap="xs" style={{ paddingVertical: space.sm }}>
+      <Text variant="strong" numberOfLines={2}>
+        {vessel.name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {describeVessel(vessel)}
+        {contact && !contact.warning && `\n${contact.label}`}
+      </Text>
+      <Row gap="xs" wrap>
+        <VesselPills standing={standing} />
+      </Row>
+    </Stack>
+  );
+}
+
+function AreaCell({ standing, area }: { standing: Standing; area: Area }) {
+  const { t } = useTranslation('fleet');
+  const counts = tallyOf(standing, area);
+  if (!counts) return <Text tone="muted">–</Text>;
+  const spoken = inOneLine(areaViews[area]?.label(), describeTally(counts) || t('nothingDue'));
+  return (
+    <Stack gap="xs" accessible role="img" aria-label={spoken}>
+      {counts.red > 0 && <LevelPill level="red" label={String(counts.red)} />}
+      {counts.amber > 0 && <LevelPill level="amber" label={String(counts.amber)} />}
+      {counts.level === 'green' && <LevelPill level="green" label="0" />}
+    </Stack>
+  );
+}
+
+const worstFirst = (area: Area) => (a: Standing, b: Standing) => {
+  const [first, second] = [tallyOf(a, area), tallyOf(b, area)];
+  return (second?.red ?? 0) - (first?.red ?? 0) || (second?.amber ?? 0) - (first?.amber ?? 0);
+};
+
+/** The fleet by area, for a wide screen. */
+export const overviewColumns = (): Column<Standing>[] => [
+  {
+    title: i18n.t('fleet:columns.vessel'),
+    flex: 3,
+    cell: (standing) => <VesselCell standing={standing} />,
+    sortBy: ({ vessel }) => vessel.name,
+  },
+  ...AREAS.map((area) => ({
+    title: i18n.t(`fleet:columns.${area}`),
+    cell: (standing: Standing) => <AreaCell standing={standing} area={area} />,
+    compare: worstFirst(area),
+  })),
+];

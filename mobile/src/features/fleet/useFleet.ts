@@ -1,0 +1,43 @@
+import { tally, type Area, type AreaFinding, type Vessel } from '@sternlight/domain';
+import { useMemo } from 'react';
+import { useFindings } from '../../hooks/useFindings';
+import { useRecords } from '../../hooks/useRecords';
+import { useSyncStatus } from '../../store/sync';
+import { useContacts, type Contact } from './useContacts';
+
+/** A vessel, and how things stand aboard. */
+export interface Standing {
+  vessel: Vessel;
+  /** Most urgent first. Undefined while unknown, and for an archived vessel. */
+  findings: AreaFinding[] | undefined;
+  contact: Contact | undefined;
+}
+
+/** The member's vessels by name, the archived among them. Undefined until there is an answer. */
+export function useFleet(): Standing[] | undefined {
+  const vessels = useRecords('vessels');
+  const findings = useFindings();
+  const contacts = useContacts();
+  const complete = useSyncStatus((status) => status.complete);
+
+  return useMemo(() => {
+    if (!vessels || !contacts || (vessels.length === 0 && !complete)) return undefined;
+    return [...vessels]
+      .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
+      .map((vessel) =>
+        vessel.archived
+          ? { vessel, findings: undefined, contact: undefined }
+          : {
+              vessel,
+              findings: findings?.filter(({ vesselIds }) => vesselIds.includes(vessel.id)),
+              contact: contacts.get(vessel.id),
+            },
+      );
+  }, [vessels, findings, contacts, complete]);
+}
+
+/** The counts of a vessel or one of its areas. Nothing is green on a vessel that has gone silent. */
+export function tallyOf({ findings, contact }: Standing, area?: Area) {
+  const counts = findings && tally(findings.filter((finding) => !area || finding.area === area));
+  return counts?.level === 'green' && contact?.warning ? undefined : counts;
+}

@@ -1,0 +1,18 @@
+import type { Tally, Vessel } from '@sternlight/domain';
+import { i18n } from '../../i18n';
+import { flagName } from './flags';
+
+/** Joins whichever parts there are into one line. */
+export const inOneLine = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** `Yacht · Cayman Islands` */
+export const describeVessel = ({ type, flag }: Vessel): string =>
+  inOneLine(i18n.t(`fleet:types.${type}`), flagName(flag));
+
+/** `2 overdue · 1 due soon`, and empty when there is neither. */
+export const describeTally = ({ red, amber }: Tally): string =>
+  inOneLine(
+    red > 0 && i18n.t('tally.red', { count: red }),
+    amber > 0 && i18n.t('tally.amber', { count: amber }),
+  );

@@ -1,0 +1,73 @@
+import { isAshore } from '@sternlight/domain';
+import { ListScreen, Stack } from '../../components';
+import { overviewColumns } from '../../features/fleet/overview';
+import { SummaryLine } from '../../features/fleet/SummaryLine';
+import { SyncBanner } from '../../features/fleet/SyncBanner';
+import { tallyOf, useFleet, type Standing } from '../../features/fleet/useFleet';
+import { useOrganisation } from '../../features/fleet/useOrganisation';
+import { VesselPills } from '../../features/fleet/VesselPills';
+import { describeVessel, inOneLine } from '../../features/fleet/words';
+import { syncNow } from '../../hooks/syncNow';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+
+/** A fleet that fits on the screen needs no search box. */
+const SEARCH_FROM = 7;
+
+const isArchived = ({ vessel }: Standing) => vessel.archived;
+const isInService = ({ vessel }: Standing) => !vessel.archived;
+const textOf = ({ vessel }: Standing) => inOneLine(vessel.name, vessel.imo, describeVessel(vessel));
+
+function cardOf(standing: Standing) {
+  const { vessel, contact } = standing;
+  return {
+    icon: 'boat' as const,
+    tone: tallyOf(standing)?.level ?? ('neutral' as const),
+    title: vessel.name,
+    subtitle: describeVessel(vessel) + (contact && !contact.warning ? `\n${contact.label}` : ''),
+    pill: <VesselPills standing={standing} />,
+  };
+}
+
+export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
+  const { t } = useTranslation('fleet');
+  const { me, can } = useViewer();
+  const organisation = useOrganisation();
+  const fleet = useFleet();
+  const inService = fleet?.filter(isInService) ?? [];
+  const anyArchived = fleet?.some(isArchived);
+  const manages = can('create', 'vessels');
+
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={organisation?.name}
+      items={fleet}
+      keyOf={({ vessel }) => vessel.id}
+      card={cardOf}
+      columns={overviewColumns()}
+      onOpen={({ vessel }) => navigation.navigate('Vessel', { vesselId: vessel.id })}
+      onRefresh={syncNow}
+      search={
+        fleet && fleet.length >= SEARCH_FROM ? { placeholder: t('search'), textOf } : undefined
+      }
+      firstFilter={{ label: t('inService'), test: isInService }}
+      filters={anyArchived ? [{ label: t('archived'), test: isArchived }] : []}
+      add={manages && { label: t('addVessel'), onPress: () => navigation.navigate('VesselForm') }}
+      empty={{
+        icon: 'boat-outline',
+        title: t(anyArchived ? 'empty.allArchived' : 'empty.title'),
+        message: t(`empty.${manages ? 'manager' : isAshore(me.role) ? 'ashore' : 'aboard'}`),
+      }}
+      header={
+        <Stack gap="sm">
+          {inService.length > 0 && (
+            <SummaryLine standings={inService} lead={t('vessels', { count: inService.length })} />
+          )}
+          <SyncBanner />
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { fill, goTo, openApp, press, sync } from './app';
+export { crewedVessel, refusal, startServer } from './server';
