@@ -37,7 +37,7 @@ export async function pagesOf(report: Report) {
         .join(' ')
         .replace(/\s+/g, ' '),
       drawn: glyphs.map(({ unicode }) => unicode).join(''),
-      missingGlyphs: glyphs.filter(({ originalCharCode }) => originalCharCode === 0).length,
+      missingGlyphs: glyphs.filter(({ unicode }) => unicode === '\0').length,
     });
   }
   await task.destroy();
