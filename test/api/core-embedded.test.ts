@@ -1,0 +1,91 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { fsyncSync } from 'node:fs';
+import { join } from 'node:path';
+import { SchedulerRegistry } from '@nestjs/schedule';
+import { startServer } from '@sternlight/backend';
+import { DataSource } from 'typeorm';
+import { expect, test, vi, type TestContext } from 'vitest';
+import { freshStorage } from '../support/storage.ts';
+
+vi.mock('node:fs', async (original) => {
+  const fs = await original<typeof import('node:fs')>();
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
+
+async function embeddedFolder({ onTestFinished }: TestContext) {
+  const { env, discard } = await freshStorage('');
+  onTestFinished(discard);
+  async function start() {
+    const { app, close } = await startServer({ ...env, PORT: '0', LOG_LEVEL: 'error' });
+    onTestFinished(close);
+    return { app, database: app.get(DataSource) };
+  }
+  return { folder: env.DATA_DIR, start };
+}
+
+test('a commit reaches the disk before it is acknowledged', async (context) => {
+  const { database } = await (await embeddedFolder(context)).start();
+  await database.query('CREATE TABLE notes (line text)');
+  vi.mocked(fsyncSync).mockClear();
+
+  await database.query(`INSERT INTO notes VALUES ('oil changed')`);
+
+  expect(fsyncSync).toHaveBeenCalled();
+});
+
+test('of overlapping transactions, exactly those that commit leave rows', async (context) => {
+  const { database } = await (await embeddedFolder(context)).start();
+  await database.query('CREATE TABLE numbers (n integer)');
+
+  await Promise.allSettled(
+    [1, 2, 3, 4].map((n) =>
+      database.transaction(async (manager) => {
+        await manager.query('INSERT INTO numbers VALUES ($1)', [n]);
+        await manager.query('SELECT 1 / ($1::integer % 2)', [n]);
+      }),
+    ),
+  );
+
+  expect(await database.query('SELECT n FROM numbers ORDER BY n')).toEqual([{ n: 1 }, { n: 3 }]);
+});
+
+test('the scheduled jobs run, and give back the space of dead rows', async (context) => {
+  const { app, database } = await (await embeddedFolder(context)).start();
+  await database.query(
+    `INSERT INTO rate_counters SELECT n, 1, 'yesterday' FROM generate_series(1, 5000) n`,
+  );
+  const jobs = app.get(SchedulerRegistry);
+
+  for (const job of jobs.getCronJobs().values()) await job.fireOnTick();
+  await expect.poll(() => database.query('SELECT * FROM rate_counters LIMIT 1')).toEqual([]);
+  await jobs.getCronJob('vacuum').fireOnTick();
+
+  const [{ bytes }] = await database.query(`SELECT pg_relation_size('rate_counters') AS bytes`);
+  expect(Number(bytes)).toBe(0);
+});
+
+test.concurrent('a second server is kept out of a folder in use', async (context) => {
+  const { start } = await embeddedFolder(context);
+  await start();
+
+  await context.expect(start()).rejects.toThrow('Another Sternlight is using');
+});
+
+test.concurrent(
+  'after a kill the server starts by itself, with the last commit',
+  async (context) => {
+    const { folder, start } = await embeddedFolder(context);
+    const script = join(import.meta.dirname, '../support/embedded-writer.ts');
+    const writer = fork(script, [folder], { execArgv: ['--import', 'tsx'] });
+    await once(writer, 'message');
+    writer.kill('SIGKILL');
+    await once(writer, 'exit');
+
+    const { database } = await start();
+
+    context
+      .expect(await database.query('SELECT * FROM last_words'))
+      .toEqual([{ said: 'committed' }]);
+  },
+);
