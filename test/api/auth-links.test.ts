@@ -6,6 +6,7 @@ import { freshEmail, startTestServer, type TestServer } from '../support/server.
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer({
+    LOG_LEVEL: 'silent',
     PUBLIC_URL: 'https://fleet.example.com',
     MAIL_FROM: 'Northstar <office@example.com>',
   });

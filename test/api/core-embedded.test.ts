@@ -65,27 +65,22 @@ test('the scheduled jobs run, and give back the space of dead rows', async (cont
   expect(Number(bytes)).toBe(0);
 });
 
-test.concurrent('a second server is kept out of a folder in use', async (context) => {
+test('a second server is kept out of a folder in use', async (context) => {
   const { start } = await embeddedFolder(context);
   await start();
 
-  await context.expect(start()).rejects.toThrow('Another Sternlight is using');
+  await expect(start()).rejects.toThrow('Another Sternlight is using');
 });
 
-test.concurrent(
-  'after a kill the server starts by itself, with the last commit',
-  async (context) => {
-    const { folder, start } = await embeddedFolder(context);
-    const script = join(import.meta.dirname, '../support/embedded-writer.ts');
-    const writer = fork(script, [folder], { execArgv: ['--import', 'tsx'] });
-    await once(writer, 'message');
-    writer.kill('SIGKILL');
-    await once(writer, 'exit');
+test('after a kill the server starts by itself, with the last commit', async (context) => {
+  const { folder, start } = await embeddedFolder(context);
+  const script = join(import.meta.dirname, '../support/embedded-writer.ts');
+  const writer = fork(script, [folder], { execArgv: ['--import', 'tsx'] });
+  await once(writer, 'message');
+  writer.kill('SIGKILL');
+  await once(writer, 'exit');
 
-    const { database } = await start();
+  const { database } = await start();
 
-    context
-      .expect(await database.query('SELECT * FROM last_words'))
-      .toEqual([{ said: 'committed' }]);
-  },
-);
+  expect(await database.query('SELECT * FROM last_words')).toEqual([{ said: 'committed' }]);
+});

@@ -3,7 +3,7 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { SYNC_LIMITS } from '@sternlight/domain';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import { json, type RequestHandler } from 'express';
+import { json, Router, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Settings } from './settings.ts';
 import { webFiles } from './web-app.ts';
@@ -59,7 +59,9 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
       maxAge: 3600,
     });
   }
-  app.use(compression(), webFiles(settings.WEB_DIR), uncached, cookieParser());
+  app.use(compression());
+  app.use(Router().get('/{*file}', webFiles(settings.WEB_DIR)));
+  app.use(uncached, cookieParser());
   // These limits count bytes after inflation.
   app.use('/sync/push', json({ limit: SYNC_LIMITS.bytes }));
   app.use(json({ limit: USUAL_BODY_BYTES }));

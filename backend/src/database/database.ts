@@ -1,7 +1,6 @@
 import { DataSource, MigrationExecutor } from 'typeorm';
 import type { Settings } from '../core/settings.ts';
 import { StartupError } from '../core/startup-error.ts';
-import { startEmbedded } from './embedded/embedded.ts';
 import * as entities from './entities/index.ts';
 import * as migrations from './migrations/index.ts';
 
@@ -19,7 +18,9 @@ const migrate = (dataSource: DataSource) =>
 
 /** Connects to `DATABASE_URL`, or else starts the embedded database, and brings it up to date. */
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-  const embedded = DATABASE_URL ? undefined : await startEmbedded(DATA_DIR);
+  const embedded = DATABASE_URL
+    ? undefined
+    : await (await import('./embedded/embedded.ts')).startEmbedded(DATA_DIR);
   const dataSource = new DataSource({
     type: 'postgres',
     url: DATABASE_URL,
