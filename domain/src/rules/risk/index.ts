@@ -1,1 +1,24 @@
-export {};
+export * from './actions.ts';
+export {
+  awaitedSigner,
+  bindingReviewDate,
+  reviewVerdict,
+  usualReviewDate,
+  wasApproved,
+  type RiskAssessment,
+  type RiskEdition,
+  type RiskStatus,
+  type RiskVersion,
+} from './assessment.ts';
+export * from './changes.ts';
+export {
+  MOST_HAZARDS,
+  needsJustification,
+  submissionProblems,
+  type HazardContent,
+  type ListedHazard,
+  type RiskContent,
+} from './content.ts';
+export { readRiskAssessments } from './read.ts';
+export * from './score.ts';
+export { riskSigners, signingObstacle, signsAs } from './signOff.ts';
