@@ -59,7 +59,10 @@ const maintenanceCompletions = defineKind({
   author: 'authorId',
   editable: [],
   computed: ['attachmentIds'],
-  lookups: [['vesselId', 'taskId', 'doneAt']],
+  lookups: [
+    ['taskId', 'doneAt'],
+    ['vesselId', 'doneAt'],
+  ],
 });
 
 const engineHoursReadings = defineKind({
@@ -81,7 +84,7 @@ const engineHoursReadings = defineKind({
   lookups: [
     ['vesselId', 'engine', 'at'],
     ['vesselId', 'engine', 'hours'],
-    ['meterReplaced'],
+    ['meterReplaced', 'vesselId'],
     ['logEntryId'],
   ],
 });

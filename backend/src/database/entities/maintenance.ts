@@ -21,6 +21,7 @@ export class MaintenanceTaskEntity extends SyncedEntity implements RecordOf<'mai
 }
 
 @Entity('maintenance_completions')
+@Index(['orgId', 'taskId', 'doneAt'])
 export class MaintenanceCompletionEntity
   extends SyncedEntity
   implements RecordOf<'maintenanceCompletions'>

@@ -48,6 +48,7 @@ export class Maintenance1799342000000 implements MigrationInterface {
         CONSTRAINT "PK_267be2262e51a5b0b25b48f491a" PRIMARY KEY ("orgId", "id")
       );
       CREATE INDEX "IDX_d1cb781f3d28a7273dcb1a09b9" ON "maintenance_completions" ("orgId", "seq");
+      CREATE INDEX "IDX_4685c037647f5438a517dd1f67" ON "maintenance_completions" ("orgId", "taskId", "doneAt");
       CREATE TABLE "engine_hours_readings" (
         "orgId" uuid NOT NULL,
         "id" uuid NOT NULL,

@@ -74,3 +74,7 @@ export function withEngines(before: EngineNames | null, rows: readonly EngineRow
   const freshKeys = keyless.map(({ name }) => ({ was: spare(name), now: name }));
   return { engines, formerEngines: [...formerEngines, ...freshKeys] };
 }
+
+/** Whether the vessel has, or once had, an engine that a record may name so. */
+export const knowsEngine = ({ engines, formerEngines }: EngineNames, stored: string): boolean =>
+  engines.includes(stored) || formerEngines.some(({ was, now }) => [was, now].includes(stored));
