@@ -2,7 +2,7 @@ import 'reflect-metadata';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { Logger } from 'nestjs-pino';
+import { Logger, PinoLogger } from 'nestjs-pino';
 import { AppModule } from './app.module.ts';
 import { configureHttp } from './core/http.ts';
 import { readSettings, type Environment, type Settings } from './core/settings.ts';
@@ -62,6 +62,8 @@ export async function startServer(env: Environment): Promise<RunningServer> {
     );
     configureHttp(app, settings);
     await app.init();
+    // A process has one logger, which an earlier server may have made with another level.
+    PinoLogger.root.level = settings.LOG_LEVEL;
     await listen(app, settings);
     app.useLogger(app.get(Logger));
     return { url: app.get(Site).localUrl(), app, close };
