@@ -65,6 +65,29 @@ const MIGRATIONS = [
 
   -- The latest writes that came from other browser tabs, so that one sent twice applies once.
   CREATE TABLE batches (seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE);
+
+  -- The files in the app's own storage, each under the id of the record that owns it.
+  CREATE TABLE files (
+    id TEXT NOT NULL,
+    memberId TEXT NOT NULL,
+    kind TEXT,
+    state TEXT NOT NULL,
+    since TEXT NOT NULL DEFAULT (strftime('%Y-%m-%d %H:%M:%f')),
+    fileName TEXT NOT NULL,
+    fileKey TEXT,
+    mime TEXT NOT NULL,
+    sizeBytes INTEGER NOT NULL,
+    movedBytes INTEGER NOT NULL DEFAULT 0,
+    failures INTEGER NOT NULL DEFAULT 0,
+    problem TEXT,
+    PRIMARY KEY (id, memberId)
+  );
+  CREATE INDEX files_state ON files (memberId, state, failures, since DESC, sizeBytes);
+
+  -- A chosen file joins the upload queue in the transaction that saves its record.
+  CREATE TRIGGER files_saved AFTER INSERT ON layers WHEN new.creates BEGIN
+    UPDATE files SET state = 'pending', kind = new.kind WHERE id = new.id AND state = 'chosen';
+  END;
   `,
 ];
 

@@ -1,1 +1,2 @@
-export {};
+export * from './deadlines.ts';
+export * from './revisions.ts';

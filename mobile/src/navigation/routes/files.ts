@@ -1,4 +1,3 @@
-import type { FilesParams } from '../../types/routes/files';
 import { defineRoutes } from '../defineRoutes';
 
-export const filesRoutes = defineRoutes<keyof FilesParams>(() => import('../../screens/files'), {});
+export const filesRoutes = defineRoutes<never>(() => import('../../screens/files'), {});

@@ -1,1 +1,5 @@
-export type FilesParams = Record<never, never>;
+export type FilesParams = {
+  /** `fileId` is the id of the attachment or document that owns the file. */
+  File: { fileId: string };
+  Storage: undefined;
+};

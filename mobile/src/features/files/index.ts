@@ -1,0 +1,3 @@
+export { attachmentEdits } from './attachmentEdits';
+export { AttachmentField } from './AttachmentField';
+export { AttachmentStrip } from './AttachmentStrip';

@@ -1,0 +1,63 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { i18n } from '../../i18n';
+import type { Shelf, Shelved } from './types';
+
+/** Left free for records, which matter more than any file. */
+const RESERVE_BYTES = 20 * 1024 * 1024;
+
+const folderOf = ({ memberId, id }: Shelved) =>
+  new Directory(Paths.document, 'files', memberId, id);
+const fileOf = (file: Shelved) => new File(folderOf(file), file.fileName);
+
+function makeRoom(file: Shelved, bytes: number): File {
+  if (Paths.availableDiskSpace < bytes + RESERVE_BYTES) throw new Error(i18n.t('files:deviceFull'));
+  folderOf(file).create({ intermediates: true, idempotent: true });
+  return fileOf(file);
+}
+
+export const shelf: Shelf = {
+  measure: (uri) => Promise.resolve(new File(uri).size),
+
+  async keep(file, uri) {
+    const source = new File(uri);
+    await source.copy(makeRoom(file, source.size));
+  },
+
+  release(uri) {
+    const passing = uri.startsWith(Paths.cache.uri) && new File(uri);
+    if (passing && passing.exists) passing.delete();
+  },
+
+  sizeOf(file) {
+    const kept = fileOf(file);
+    return Promise.resolve(kept.exists ? kept.size : 0);
+  },
+
+  append(file, offset, bytes) {
+    const kept = makeRoom(file, bytes.byteLength);
+    if (offset === 0) kept.create({ overwrite: true });
+    kept.write(new Uint8Array(bytes), { append: true });
+    return Promise.resolve();
+  },
+
+  remove(file) {
+    const folder = folderOf(file);
+    if (folder.exists) folder.delete();
+    return Promise.resolve();
+  },
+
+  uriOf: (file) => Promise.resolve(fileOf(file).uri),
+
+  post: (file, { url, onProgress, ...request }) =>
+    fileOf(file).upload(url, {
+      ...request,
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: file.mime,
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    }),
+
+  share: (file) =>
+    shareAsync(fileOf(file).uri, { mimeType: file.mime, dialogTitle: file.fileName }),
+};

@@ -1,0 +1,30 @@
+import type { KeptFile } from '../../database/repositories/files';
+
+/** Enough of a file to find its bytes. */
+export type Shelved = Pick<KeptFile, 'memberId' | 'id' | 'fileName' | 'mime'>;
+
+export interface Posting {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (bytes: number) => void;
+}
+
+/** Where the bytes of files are kept: the app's own folder on a phone, IndexedDB in a browser. */
+export interface Shelf {
+  /** The size of what a picker or the camera has handed over. */
+  measure(uri: string): Promise<number>;
+  /** Copies that into the app's own storage. */
+  keep(file: Shelved, uri: string): Promise<void>;
+  /** Lets go of a picker's passing copy, or of an address from `uriOf`. */
+  release(uri: string): void;
+  /** How much of a file is here. */
+  sizeOf(file: Shelved): Promise<number>;
+  append(file: Shelved, offset: number, bytes: ArrayBuffer): Promise<void>;
+  remove(file: Shelved): Promise<void>;
+  uriOf(file: Shelved): Promise<string>;
+  /** Sends a file as the multipart field `file`. Rejects only when no answer comes. */
+  post(file: Shelved, posting: Posting): Promise<{ status: number; body: string }>;
+  /** Hands a file out under its own name: to the share sheet, or as a browser's download. */
+  share(file: Shelved): Promise<void>;
+}
