@@ -30,6 +30,7 @@ export function Overlays() {
           positionerStyle={styles.holder}
           theme={dark ? 'dark' : 'light'}
           icons={ICONS}
+          animation={{ enter: motion.FadeIn, exit: motion.FadeOut }}
           visibleToasts={2}
           toastOptions={{
             style: styles.toast,
