@@ -47,6 +47,7 @@ export { useDiscardGuard } from './form/useDiscardGuard';
 export { useField, type FieldProps } from './form/useField';
 
 export { DetailScreen } from './layout/DetailScreen';
+export { FormGate } from './layout/FormGate';
 export { FormScreen } from './layout/FormScreen';
 export { Grid } from './layout/Grid';
 export { ListScreen } from './layout/ListScreen';

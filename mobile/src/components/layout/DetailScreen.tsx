@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
-import { Blank, LoadFailure } from '../Blank';
+import { LoadFailure } from '../Blank';
 import { Card } from '../Card';
 import { IconSquare } from '../IconSquare';
 import type { RecordCardProps } from '../RecordCard';
-import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
+import { NoRecord } from './NoRecord';
 import { Screen, type ScreenProps } from './Screen';
 import { Row, Stack } from './Stack';
 
@@ -55,7 +54,6 @@ function Summary({ title, subtitle, icon, tone, leading, pill, footer }: Summary
 /** One record, with its loading, failed and not-found states. */
 export function DetailScreen<Value>(props: Props<Value>) {
   const { record, error, summary, actions, footer, children, aside, ...screen } = props;
-  const { t } = useTranslation();
   const { wide } = useLayout();
   const styles = useStyles();
 
@@ -67,10 +65,9 @@ export function DetailScreen<Value>(props: Props<Value>) {
     );
   }
   if (record === undefined || record === null) {
-    const missing = { title: t('failure.notFound'), message: t('failure.notFoundHint') };
     return (
       <Screen {...screen}>
-        {record === null ? <Blank icon="compass-outline" {...missing} /> : <Skeleton rows={3} />}
+        <NoRecord loading={record === undefined} />
       </Screen>
     );
   }

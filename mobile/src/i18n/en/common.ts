@@ -105,6 +105,8 @@ export const common = {
     crashHint: 'Everything you saved is safe on this device.',
     notFound: 'This record is not here',
     notFoundHint: 'It was deleted, is not shared with you, or has not reached this device yet.',
+    notPermitted: 'Not permitted',
+    notPermittedHint: 'Your role lets you read this, but not change it.',
   },
   form: {
     optional: 'Optional',
