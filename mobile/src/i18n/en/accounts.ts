@@ -1,1 +1,119 @@
-export const accounts = {};
+export const accounts = {
+  brand: {
+    headline: 'Every vessel in order, in port or mid-ocean.',
+    offline: 'Works for weeks at sea, and syncs when it can',
+    due: 'Shows what is overdue and what is coming up',
+    inspection: 'Keeps ISM, SOLAS and MLC records ready to show',
+  },
+  fields: {
+    email: 'Email',
+    emailExample: 'you@example.com',
+    password: 'Password',
+    passwordHint: 'At least {{min}} characters.',
+    name: 'Your name',
+    nameExample: 'As it should appear on records',
+    organisation: 'Organisation name',
+    organisationExample: 'Your company, or your vessel',
+    code: 'Code from the email',
+    codeExample: '0000 0000',
+  },
+  welcome: {
+    title: 'Welcome aboard',
+    lead: 'Logbooks, maintenance, certificates and hours of rest, for one boat or a whole fleet.',
+    new: 'New to Sternlight?',
+  },
+  ended: {
+    title: 'You were signed out',
+    message:
+      'The session was ended from another device, by a new password or by the server. Unsent work is kept, and is sent when you sign in again.',
+  },
+  signIn: {
+    title: 'Welcome back',
+    lead: 'Sign in to see your vessels.',
+    action: 'Sign in',
+    forgot: 'Forgot password?',
+    or: 'or',
+    byLink: 'Email me a magic link',
+  },
+  create: {
+    title: 'Create an organisation',
+    caption: 'For owners and fleet managers',
+    lead: 'You become its fleet manager, and can then add vessels and invite crew.',
+    action: 'Create organisation',
+  },
+  join: {
+    title: 'Join with an invite',
+    caption: 'For crew and shore staff',
+    lead: 'Your fleet manager has chosen your role and your vessels.',
+    code: 'Invite code',
+    codeExample: 'XXXX-XXXX-XXXX',
+    codeHint: 'From your invite email, or from your fleet manager.',
+    look: 'Continue',
+    existingPassword: 'This address already has an account. Enter its password.',
+    action: 'Join',
+  },
+  mail: {
+    check: 'Check your email',
+    sent: 'Open the link we sent to {{email}}, or type its code here.',
+    resend: 'Send again',
+    resent: 'Another email is on its way',
+    otherAddress: 'Use another address',
+    newLink: 'Ask for a new link',
+  },
+  magicLink: {
+    title: 'Sign in by email',
+    lead: 'We send you a link and a code. Either signs you in, with no password.',
+    send: 'Send magic link',
+    opened: 'This link signs in the person it was sent to, and works once.',
+    use: 'Sign in with this link',
+    withoutMail:
+      'This server has no email set up, so it cannot send a link. Go back and sign in with your password.',
+  },
+  reset: {
+    title: 'Reset your password',
+    lead: 'We send you a link and a code for choosing a new one.',
+    send: 'Send reset email',
+    sent: 'If {{email}} has an account, open the link we sent, or type its code here.',
+    choose: 'Choose a new password',
+    action: 'Save and sign in',
+    withoutMail:
+      'This server has no email set up, so it cannot reset a password. Ask whoever runs it to set up email.',
+  },
+  newcomer: {
+    title: 'Create or join',
+    lead: '{{email}} is confirmed, and does not belong to an organisation yet.',
+  },
+  reclaimed: {
+    title: 'Your address is now confirmed',
+    message:
+      'Anyone could have registered it before, so its earlier password no longer works and other devices were signed out.',
+    choose: 'Set a password',
+    later: 'Later',
+  },
+  already: {
+    title: 'You are signed in as {{name}}',
+    message: 'If you go on as someone else, they take your place here. Your unsent work is kept.',
+    stay: 'Stay signed in',
+  },
+  server: {
+    title: 'Connect to your server',
+    lead: 'Use the address where your organisation opens Sternlight in a browser.',
+    address: 'Server address',
+    example: 'fleet.example.com',
+    malformed: 'Enter an address like fleet.example.com.',
+    silent: 'No Sternlight server answers here. Check the address and your connection.',
+    connect: 'Connect',
+    change: 'Change server',
+    changeFrom: 'Change server from {{host}}',
+  },
+  password: {
+    new: 'New password',
+    effect: 'Your other devices will be signed out. Their unsent work is kept.',
+    changed: 'Password saved. Your other devices were signed out.',
+  },
+  devices: {
+    unnamed: 'Unnamed device',
+    browser: 'Browser',
+    browserOn: 'Browser on {{system}}',
+  },
+} as const;

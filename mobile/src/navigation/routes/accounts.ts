@@ -1,9 +1,26 @@
+import { MAIL_LINK_PATHS } from '@sternlight/domain';
 import type { AccountsParams, SignedOutParams } from '../../types/routes/accounts';
 import { defineRoutes } from '../defineRoutes';
 
 const screens = () => import('../../screens/accounts');
 
-/** A screen that is in both lists opens from its link whether or not anyone is signed in. */
-export const signedOutRoutes = defineRoutes<keyof SignedOutParams>(screens, {});
+const pathOf = (link: keyof typeof MAIL_LINK_PATHS) => MAIL_LINK_PATHS[link].slice(1);
 
-export const accountsRoutes = defineRoutes<keyof AccountsParams>(screens, {});
+/** These are in both lists, so a mailed link opens whether or not anyone is signed in. */
+const mailed = {
+  MagicLink: pathOf('signIn'),
+  ResetPassword: pathOf('reset'),
+  Join: pathOf('join'),
+  CreateOrJoin: 'create-or-join',
+  CreateOrganisation: 'sign-up',
+};
+
+export const signedOutRoutes = defineRoutes<keyof SignedOutParams>(screens, {
+  ...mailed,
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+});
+
+export const accountsRoutes = defineRoutes<keyof AccountsParams>(screens, {
+  ...mailed,
+});

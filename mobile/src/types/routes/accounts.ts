@@ -1,3 +1,18 @@
-export type SignedOutParams = Record<never, never>;
+/** A flow by mail starts with an `email` at most, and goes on from `sentTo` or a link's `token`. */
+type ByMail = { email?: string; sentTo?: string; token?: string } | undefined;
 
-export type AccountsParams = Record<never, never>;
+/** What a mailed link opens or leads on to, whether or not anyone is signed in. */
+export type MailedParams = {
+  MagicLink: ByMail;
+  ResetPassword: ByMail;
+  Join: { code?: string } | undefined;
+  CreateOrJoin: undefined;
+  CreateOrganisation: undefined;
+};
+
+export type SignedOutParams = MailedParams & {
+  Welcome: undefined;
+  SignIn: undefined;
+};
+
+export type AccountsParams = MailedParams;
