@@ -3,7 +3,7 @@ import type { Signature } from '../../records/signature.ts';
 import { creating, editing, foreseeing, removing, type Edit } from '../../sync/edits.ts';
 import type { CalendarDate } from '../calendar.ts';
 import { byId } from '../collections.ts';
-import { awaitedSigner, type RiskAssessment } from './assessment.ts';
+import { nextSigner, type RiskAssessment } from './assessment.ts';
 import {
   hazardContent,
   riskDetails,
@@ -67,7 +67,7 @@ export function signingRisk(
     creating('riskSignatures', id, {
       versionId,
       vesselId: seen.vesselId,
-      role: awaitedSigner(seen) ?? 'master',
+      role: nextSigner(seen),
       ...signature,
     });
   if (seen.status !== 'draft' && seen.latest) return [signing(seen.latest.id)];

@@ -88,6 +88,9 @@ export function awaitedSigner({ status }: Pick<RiskEdition, 'status'>): RiskSign
   return status === 'awaiting_dpa' ? 'dpa' : undefined;
 }
 
+/** Who signs next. The Master may sign a draft, and so submit it. */
+export const nextSigner = (edition: RiskEdition): RiskSigner => awaitedSigner(edition) ?? 'master';
+
 /** A new review date counts only once it is approved. */
 export const bindingReviewDate = (assessment: RiskAssessment): CalendarDate =>
   (assessment.lastApproved ?? assessment).reviewDue;

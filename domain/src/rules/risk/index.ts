@@ -2,6 +2,7 @@ export * from './actions.ts';
 export {
   awaitedSigner,
   bindingReviewDate,
+  nextSigner,
   reviewVerdict,
   usualReviewDate,
   wasApproved,

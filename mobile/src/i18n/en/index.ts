@@ -16,5 +16,6 @@ export { reports } from './reports';
 export { rest } from './rest';
 export { restSheet } from './restSheet';
 export { risk } from './risk';
+export { riskStarters } from './riskStarters';
 export { safety } from './safety';
 export { signature } from './signature';
