@@ -27,8 +27,7 @@ jest.mock('./routes', () => {
 
 const app = (props) => <AppNavigator atHome={false} onReady={jest.fn()} {...props} />;
 const openedWith = (link) => jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
-const expectAt = async (place) =>
-  expect(await screen.findByText(`At ${place}`)).toBeOnTheScreen();
+const expectAt = async (place) => expect(await screen.findByText(`At ${place}`)).toBeOnTheScreen();
 
 beforeEach(() => void openedWith(null));
 
