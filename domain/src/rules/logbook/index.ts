@@ -1,1 +1,4 @@
-export {};
+export * from './entries.ts';
+export * from './entryHours.ts';
+export * from './position.ts';
+export * from './trip.ts';

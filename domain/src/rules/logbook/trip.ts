@@ -1,0 +1,84 @@
+import type { TripPhase } from '../../records/logbook.ts';
+import type { RecordSource } from '../../records/query.ts';
+import type { RecordOf, Vessel } from '../../records/registry.ts';
+import { groupBy } from '../collections.ts';
+import { currentEngineName } from '../maintenance/engines.ts';
+import { hoursRun } from '../maintenance/meters.ts';
+import { hoursBetween } from '../maintenance/readings.ts';
+import { byEntryTime, positionOf, type LogEntry } from './entries.ts';
+import type { LoggedHours } from './entryHours.ts';
+import { milesBetween } from './position.ts';
+
+export type Trip = RecordOf<'trips'>;
+
+/** A trip with its entries and addenda in order of time. */
+export interface TripLog {
+  vessel: Vessel;
+  trip: Trip;
+  entries: LogEntry[];
+}
+
+export async function readTripLogs(
+  source: RecordSource,
+  vessel: Vessel,
+  trips: readonly Trip[],
+): Promise<TripLog[]> {
+  const all = await source.find('logEntries', { where: { tripId: trips.map(({ id }) => id) } });
+  const entries = groupBy(all.sort(byEntryTime), ({ tripId }) => tripId);
+  return trips.map((trip) => ({ vessel, trip, entries: entries.get(trip.id) ?? [] }));
+}
+
+/** The phase that a trip's next entry most likely has. */
+export function nextPhase(entries: readonly LogEntry[]): TripPhase {
+  if (entries.length === 0) return 'pre_trip';
+  return entries.some(({ phase }) => phase === 'post_trip') ? 'post_trip' : 'transit';
+}
+
+/** An entry's hours under the engines' present names. The name is empty if the entry gave none. */
+export function namedHours(vessel: Vessel, { readings, engineHours }: LogEntry): LoggedHours[] {
+  if (readings.length === 0 && engineHours !== null) {
+    return [{ engine: '', hours: engineHours, meterReplaced: false }];
+  }
+  return readings.map((each) => ({ ...each, engine: currentEngineName(vessel, each.engine) }));
+}
+
+export interface TripTotals {
+  /** Until the post-trip entry; without one, until the trip was closed, or until now. */
+  minutes: number;
+  /** From each logged position to the next. Null with fewer than two. */
+  miles: number | null;
+  /** For each engine that was read at least twice. */
+  hoursRun: { engine: string; hours: number }[];
+}
+
+function minutesOf(trip: Trip, entries: readonly LogEntry[], now: string): number {
+  // A trip written up afterwards may have been under way before the start that it was given.
+  const underWayBefore = entries.some(
+    ({ at, phase }) => phase !== 'pre_trip' && at < trip.startedAt,
+  );
+  const start = (underWayBefore ? entries[0]?.at : undefined) ?? trip.startedAt;
+  const end = nextPhase(entries) === 'post_trip' ? entries.at(-1)?.at : trip.closedAt;
+  return Math.max(0, Math.round(hoursBetween(start, end ?? now) * 60));
+}
+
+/** Addenda do not count, so the totals of a closed trip never change. */
+export function tripTotals({ vessel, trip, ...log }: TripLog, now: string): TripTotals {
+  const entries = log.entries.filter(({ phase }) => phase !== 'addendum');
+  const track = entries.flatMap((entry) => positionOf(entry) ?? []);
+  const legs = track.map((position, index) => milesBetween(track[index - 1] ?? position, position));
+  const readings = entries.flatMap((entry) =>
+    namedHours(vessel, entry).map((hours) => ({
+      ...entry,
+      ...hours,
+      logEntryId: entry.id,
+      completionId: null,
+    })),
+  );
+  return {
+    minutes: minutesOf(trip, entries, now),
+    miles: track.length < 2 ? null : legs.reduce((sum, leg) => sum + leg),
+    hoursRun: [...groupBy(readings, ({ engine }) => engine)]
+      .filter(([, ofEngine]) => ofEngine.length > 1)
+      .map(([engine, ofEngine]) => ({ engine, hours: hoursRun(ofEngine) })),
+  };
+}
