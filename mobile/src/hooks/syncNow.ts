@@ -1,8 +1,8 @@
-import type { Link } from '../services/sync/loop';
+import type { Outcome } from '../services/sync/loop';
 import { currentSession } from '../store/session';
 
 /** Starts a round of sync and gives how it ended, for "Sync now" and pull to refresh. */
-export function syncNow(): Promise<Link> {
+export function syncNow(): Promise<Outcome> {
   const session = currentSession();
   return new Promise((resolve) => {
     let begun = false;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { AreaFinding } from '@sternlight/domain';
 import { RecordCard, VerdictPill } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
+import { inOneLine } from '../../utils/inOneLine';
 import { areaViews } from './areas';
-import { inOneLine } from './words';
 
 interface Props {
   finding: AreaFinding;

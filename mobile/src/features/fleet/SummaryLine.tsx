@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Row, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
+import { inOneLine } from '../../utils/inOneLine';
 import type { Standing } from './useFleet';
-import { describeTally, inOneLine } from './words';
+import { describeTally } from './words';
 
 /** How one vessel or several stand, in one line after a dot of the worst colour. */
 export function SummaryLine({ standings, lead }: { standings: Standing[]; lead?: string }) {

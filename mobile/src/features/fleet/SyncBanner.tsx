@@ -1,20 +1,15 @@
 import { Icon, Notice, ProgressBar, Row, Stack, Text } from '../../components';
 import { syncNow } from '../../hooks/syncNow';
-import { useMinute } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { useSyncStatus } from '../../store/sync';
-import { describeError, formatAgo } from '../../utils/format';
-import { inOneLine } from './words';
+import { describeError } from '../../utils/format';
+import { useSyncLine } from './useSyncLine';
 
 /** When this device last synced and what waits on it. It is one quiet line while all is well. */
 export function SyncBanner() {
   const { t } = useTranslation(['fleet', 'common']);
-  const { link, outcome, syncedAt, complete, waiting } = useSyncStatus();
-  const now = useMinute();
-  const facts = inOneLine(
-    syncedAt ? t('sync.last', { when: formatAgo(syncedAt, now) }) : t('sync.never'),
-    waiting > 0 && t('sync.waiting', { count: waiting }),
-  );
+  const { link, outcome, complete, waiting } = useSyncStatus();
+  const facts = useSyncLine();
 
   switch (outcome?.state) {
     case 'deactivated':

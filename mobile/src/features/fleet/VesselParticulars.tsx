@@ -2,8 +2,8 @@ import { crewOf, ROLES, type Vessel } from '@sternlight/domain';
 import { Avatar, Card, Facts, Row, Section, Stack, Text } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
+import { inOneLine } from '../../utils/inOneLine';
 import { flagName } from './flags';
-import { inOneLine } from './words';
 
 export function VesselDetails({ vessel }: { vessel: Vessel }) {
   const { t } = useTranslation('fleet');

@@ -2,10 +2,11 @@ import { AREAS, type Area } from '@sternlight/domain';
 import { LevelPill, Row, Stack, Text, type Column } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { useTheme } from '../../theme';
+import { inOneLine } from '../../utils/inOneLine';
 import { areaViews } from './areas';
 import { tallyOf, type Standing } from './useFleet';
 import { VesselPills } from './VesselPills';
-import { describeTally, describeVessel, inOneLine } from './words';
+import { describeTally, describeVessel } from './words';
 
 function VesselCell({ standing }: { standing: Standing }) {
   const { space } = useTheme();

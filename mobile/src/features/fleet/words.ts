@@ -1,10 +1,7 @@
 import type { Tally, Vessel } from '@sternlight/domain';
 import { i18n } from '../../i18n';
+import { inOneLine } from '../../utils/inOneLine';
 import { flagName } from './flags';
-
-/** Joins whichever parts there are into one line. */
-export const inOneLine = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** `Yacht · Cayman Islands` */
 export const describeVessel = ({ type, flag }: Vessel): string =>

@@ -1,1 +1,62 @@
-export const more = {};
+export const more = {
+  title: 'More',
+  settings: 'Settings',
+  settingsHint: 'Sync, appearance and reminders',
+  version: 'Sternlight {{version}}',
+  groups: { organisation: 'Organisation', you: 'You', device: 'This device', sync: 'Sync' },
+  rename: { action: 'Rename organisation', label: 'New name', confirm: 'Rename' },
+  sync: {
+    now: 'Sync now',
+    status: 'Status',
+    last: 'Last synced',
+    never: 'Never',
+    waiting: 'Changes waiting',
+    server: 'Server',
+    states: {
+      syncing: 'Syncing',
+      synced: 'Up to date',
+      offline: 'Offline',
+      failing: 'Failing',
+      deactivated: 'Access ended',
+    },
+    results: {
+      synced: 'Everything is up to date',
+      offline: 'The server cannot be reached. Your work is saved on this device.',
+      deactivated: 'Your membership has been deactivated.',
+    },
+  },
+  appearance: { title: 'Appearance', system: 'Auto', light: 'Light', dark: 'Dark' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Sternlight?',
+    message: 'Your records leave this device, and you will need a connection to sign in again.',
+    waiting_one:
+      '{{count}} change has not been sent. It stays here, and is sent when you next sign in on this device.',
+    waiting_other:
+      '{{count}} changes have not been sent. They stay here, and are sent when you next sign in on this device.',
+  },
+  attention: {
+    title: 'Needs attention',
+    intro:
+      'The server did not accept these changes, so they are in nobody’s records. They stay here until you dismiss them.',
+    empty: 'Nothing needs attention',
+    emptyHint: 'If the server ever refuses a change of yours, it is kept here with the reason.',
+    arrived: 'A change was not accepted. It is kept under Needs attention.',
+    reasons: { not_permitted: 'Not permitted', invalid: 'Not valid', missing: 'Record missing' },
+    advice: {
+      not_permitted: 'You can copy it for someone who may enter it.',
+      invalid: 'Enter it again with this put right.',
+      missing: 'It is sent again by itself when that arrives.',
+    },
+    andMore_one: 'and {{count}} more record',
+    andMore_other: 'and {{count}} more records',
+    copy: 'Copy',
+    copied: 'Copied',
+    notCopied: 'The clipboard could not be used.',
+    sentAgain: 'Queued to be sent again',
+    dismiss: 'Dismiss',
+    dismissTitle: 'Dismiss this change?',
+    dismissMessage: 'It is removed from this device for good. Copy it first if you still need it.',
+    dismissConfirm: 'Dismiss change',
+  },
+} as const;

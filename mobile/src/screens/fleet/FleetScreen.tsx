@@ -1,16 +1,19 @@
 import { isAshore } from '@sternlight/domain';
 import { ListScreen, Stack } from '../../components';
+import { GettingStarted } from '../../features/fleet/GettingStarted';
+import { HeldNotice } from '../../features/fleet/HeldNotice';
 import { overviewColumns } from '../../features/fleet/overview';
 import { SummaryLine } from '../../features/fleet/SummaryLine';
 import { SyncBanner } from '../../features/fleet/SyncBanner';
 import { tallyOf, useFleet, type Standing } from '../../features/fleet/useFleet';
 import { useOrganisation } from '../../features/fleet/useOrganisation';
 import { VesselPills } from '../../features/fleet/VesselPills';
-import { describeVessel, inOneLine } from '../../features/fleet/words';
+import { describeVessel } from '../../features/fleet/words';
 import { syncNow } from '../../hooks/syncNow';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { inOneLine } from '../../utils/inOneLine';
 
 /** A fleet that fits on the screen needs no search box. */
 const SEARCH_FROM = 7;
@@ -61,12 +64,16 @@ export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
         message: t(`empty.${manages ? 'manager' : isAshore(me.role) ? 'ashore' : 'aboard'}`),
       }}
       header={
-        <Stack gap="sm">
-          {inService.length > 0 && (
-            <SummaryLine standings={inService} lead={t('vessels', { count: inService.length })} />
-          )}
-          <SyncBanner />
-        </Stack>
+        <>
+          <Stack gap="sm">
+            {inService.length > 0 && (
+              <SummaryLine standings={inService} lead={t('vessels', { count: inService.length })} />
+            )}
+            <SyncBanner />
+          </Stack>
+          <HeldNotice />
+          {manages && inService[0] && <GettingStarted vesselId={inService[0].vessel.id} />}
+        </>
       }
     />
   );

@@ -1,64 +1,28 @@
-import { editing, foreseeing, VESSEL_TYPES, type FieldsOf, type Vessel } from '@sternlight/domain';
-import { useMemo } from 'react';
-import { ChoiceField, FormScreen, Screen, Skeleton, TagsField, TextField } from '../../components';
-import { flagOptions } from '../../features/fleet/flags';
-import { useRecordForm } from '../../hooks/useRecordForm';
-import { save, useRecord } from '../../hooks/useRecords';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { Blank, Screen } from '../../components';
+import { NoVessel } from '../../features/fleet/NoVessel';
+import { VesselForm } from '../../features/fleet/VesselForm';
+import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 
-function VesselForm({ vessel }: { vessel: Vessel | null }) {
+export function VesselFormScreen({ navigation, route }: ScreenProps<'VesselForm'>) {
   const { t } = useTranslation('fleet');
-  const navigation = useStackNavigation();
-  const me = useRecord('members', useViewer().me.id);
-  const { form, id, editOf } = useRecordForm('vessels', vessel, { type: 'yacht' });
-  const flags = useMemo(() => flagOptions(vessel?.flag), [vessel?.flag]);
-  const { control } = form;
+  const { can } = useViewer();
+  const id = route.params?.vesselId;
+  const vessel = useRecord('vessels', id);
 
-  async function submit(values: FieldsOf<'vessels'>) {
-    const joining = !vessel && me && editing('members', me, { vesselIds: [...me.vesselIds, id] });
-    await save(editOf(values), ...(joining ? [foreseeing(joining)] : []));
-    navigation.goBack();
+  if (vessel === undefined || (id && !vessel)) return <NoVessel loading={vessel === undefined} />;
+  if (can(vessel ? 'edit' : 'create', 'vessels', { id })) {
+    return <VesselForm vessel={vessel} onSaved={() => navigation.goBack()} />;
   }
-
   return (
-    <FormScreen title={t(vessel ? 'editVessel' : 'addVessel')} form={form} onSubmit={submit}>
-      <TextField control={control} name="name" label={t('fields.name')} autoCapitalize="words" />
-      <ChoiceField
-        control={control}
-        name="type"
-        label={t('fields.type')}
-        options={VESSEL_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
+    <Screen title={t(vessel ? 'editVessel' : 'addVessel')}>
+      <Blank
+        icon="lock-closed-outline"
+        title={t('form.notPermitted')}
+        message={t('form.notPermittedHint')}
       />
-      <ChoiceField
-        control={control}
-        name="flag"
-        label={t('fields.flag')}
-        options={flags}
-        placeholder={t('form.flagPlaceholder')}
-      />
-      <TextField
-        control={control}
-        name="imo"
-        label={t('fields.imo')}
-        hint={t('form.imoHint')}
-        inputMode="numeric"
-        optional
-      />
-      <TagsField control={control} name="engines" label={t('fields.engines')} optional />
-    </FormScreen>
-  );
-}
-
-export function VesselFormScreen({ route }: ScreenProps<'VesselForm'>) {
-  const { t } = useTranslation('fleet');
-  const vessel = useRecord('vessels', route.params?.vesselId);
-  if (vessel !== undefined) return <VesselForm vessel={vessel} />;
-  return (
-    <Screen title={t('editVessel')}>
-      <Skeleton />
     </Screen>
   );
 }

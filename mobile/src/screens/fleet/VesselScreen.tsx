@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { Blank, Button, Notice, Screen, Skeleton, Stack } from '../../components';
+import { Button, Notice, Screen, Stack } from '../../components';
 import { archiveVessel, restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
+import { NoVessel } from '../../features/fleet/NoVessel';
 import { QuickActions } from '../../features/fleet/QuickActions';
 import { SummaryLine } from '../../features/fleet/SummaryLine';
 import { useFleet } from '../../features/fleet/useFleet';
@@ -17,24 +18,14 @@ import type { ScreenProps } from '../../types/routes';
 
 export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
   const { vesselId } = route.params;
-  const { t } = useTranslation(['fleet', 'common']);
+  const { t } = useTranslation('fleet');
   const { wide } = useLayout();
   const { me, can } = useViewer();
   const styles = useStyles();
   const fleet = useFleet();
   const standing = fleet?.find(({ vessel }) => vessel.id === vesselId);
 
-  if (!standing) {
-    const missing = {
-      title: t('common:failure.notFound'),
-      message: t('common:failure.notFoundHint'),
-    };
-    return (
-      <Screen title={t('columns.vessel')}>
-        {fleet ? <Blank icon="compass-outline" {...missing} /> : <Skeleton />}
-      </Screen>
-    );
-  }
+  if (!standing) return <NoVessel loading={!fleet} />;
 
   const { vessel, findings = [], contact } = standing;
   const urgent = findings.filter(

@@ -1,1 +1,3 @@
-export {};
+export { MoreScreen } from './MoreScreen';
+export { NeedsAttentionScreen } from './NeedsAttentionScreen';
+export { SettingsScreen } from './SettingsScreen';

@@ -72,7 +72,7 @@ export async function openSession(identity: Identity, onEnded: () => void): Prom
 
   client.changed.listen(session.announce);
   watchDevice(serverUrl, ending.signal, {
-    reconnect: () => tellAll({ ask: 'restart' }),
+    networkChange: () => tellAll({ ask: 'restart' }),
     foreground: session.syncNow,
   });
   session.syncNow();

@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 
-/** Calls back when the network returns, and when the app comes to the front, until `until` aborts. */
+/** Calls back when the network comes, goes or changes, and when the app comes to the front, until `until` aborts. */
 export function watchDevice(
   serverUrl: string,
   until: AbortSignal,
-  on: { reconnect(): void; foreground(): void },
+  on: { networkChange(): void; foreground(): void },
 ): void {
   // NetInfo's own probe goes to Google. The sync itself shows whether our server can be reached.
   NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
@@ -14,10 +14,12 @@ export function watchDevice(
   const stopWatching = NetInfo.addEventListener(({ isConnected, type }) => {
     const before = network;
     network = !!isConnected && type;
-    if (network && before !== undefined && network !== before) on.reconnect();
+    if (before !== undefined && network !== before) on.networkChange();
   });
-  // Where a browser reports the kind of connection, NetInfo stops listening for `online`.
-  if (Platform.OS === 'web') addEventListener('online', () => on.reconnect(), { signal: until });
+  // Where a browser reports the kind of connection, NetInfo stops listening for these.
+  for (const event of Platform.OS === 'web' ? ['online', 'offline'] : []) {
+    addEventListener(event, () => on.networkChange(), { signal: until });
+  }
 
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') on.foreground();

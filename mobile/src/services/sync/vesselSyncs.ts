@@ -1,12 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isAshore } from '@sternlight/domain';
+import { isAshore, type VesselContact } from '@sternlight/domain';
 import type { Companion, MemberSession } from '../session/types';
-
-/** When someone aboard a vessel last synced. */
-interface VesselSync {
-  vesselId: string;
-  syncedAt: string | null;
-}
 
 /** The name under which a change to the kept answer is announced. */
 export const VESSEL_SYNCS = 'vesselSyncs';
@@ -15,12 +9,14 @@ const keyOf = ({ member }: MemberSession) => `sternlight.vesselSyncs.${member.id
 
 /** The server's last answer, or null if it has given none. */
 export const keptVesselSyncs = async (session: MemberSession) =>
-  JSON.parse((await AsyncStorage.getItem(keyOf(session))) ?? 'null') as VesselSync[] | null;
+  JSON.parse((await AsyncStorage.getItem(keyOf(session))) ?? 'null') as VesselContact[] | null;
 
 async function refresh(session: MemberSession): Promise<void> {
   const [me] = await session.replica.find('members', { where: { id: session.member.id } });
   if (!me || !isAshore(me.role)) return;
-  const { data } = await session.api.get<VesselSync[]>('/sync/vessels', { signal: session.ended });
+  const { data } = await session.api.get<VesselContact[]>('/sync/vessels', {
+    signal: session.ended,
+  });
   await AsyncStorage.setItem(keyOf(session), JSON.stringify(data));
   session.announce([VESSEL_SYNCS]);
 }

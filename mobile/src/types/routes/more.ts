@@ -1,1 +1,5 @@
-export type MoreParams = Record<never, never>;
+export type MoreParams = {
+  More: undefined;
+  Settings: undefined;
+  NeedsAttention: undefined;
+};

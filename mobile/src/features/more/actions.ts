@@ -1,0 +1,37 @@
+import { editing, field, type Organisation } from '@sternlight/domain';
+import { ask, confirm, notify } from '../../components';
+import { syncNow } from '../../hooks/syncNow';
+import { save } from '../../hooks/useRecords';
+import { i18n } from '../../i18n';
+import { signOut } from '../../store/session';
+import { useSyncStatus } from '../../store/sync';
+
+const t = i18n.getFixedT(null, 'more');
+
+export async function syncAndTell(): Promise<void> {
+  const outcome = await syncNow();
+  if (outcome.state === 'synced') notify.success(t('sync.results.synced'));
+  else if (outcome.state === 'failing') notify.error(outcome.message);
+  else notify.error(t(`sync.results.${outcome.state}`));
+}
+
+export async function askToSignOut(): Promise<void> {
+  const count = useSyncStatus.getState().waiting;
+  const unsent = count > 0 ? `${t('signOut.waiting', { count })}\n\n` : '';
+  const question = { title: t('signOut.title'), message: unsent + t('signOut.message') };
+  if (await confirm({ ...question, confirmLabel: t('signOut.action'), danger: true }))
+    await signOut();
+}
+
+export async function renameOrganisation(organisation: Organisation): Promise<void> {
+  const name = await ask({
+    title: t('rename.action'),
+    message: organisation.name,
+    label: t('rename.label'),
+    confirmLabel: t('rename.confirm'),
+  });
+  if (name === null) return;
+  const problem = field.label.safeParse(name).error?.issues[0];
+  if (problem) throw new Error(problem.message);
+  await save(editing('organisations', organisation, { name }));
+}

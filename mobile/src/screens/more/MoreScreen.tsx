@@ -1,0 +1,69 @@
+import Constants from 'expo-constants';
+import { Avatar, Card, MenuGroup, MenuRow, Pill, Row, Screen, Stack, Text } from '../../components';
+import { useOrganisation } from '../../features/fleet/useOrganisation';
+import { useSyncLine } from '../../features/fleet/useSyncLine';
+import { renameOrganisation, syncAndTell } from '../../features/more/actions';
+import { NeedsAttentionRow, SignOutGroup } from '../../features/more/rows';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+import { inOneLine } from '../../utils/inOneLine';
+
+export function MoreScreen({ navigation }: ScreenProps<'More'>) {
+  const { t } = useTranslation(['more', 'common']);
+  const { me, can } = useViewer();
+  const organisation = useOrganisation();
+  const syncLine = useSyncLine();
+
+  return (
+    <Screen narrow title={t('title')}>
+      <Card>
+        <Row gap="lg">
+          <Avatar name={me.displayName} size={64} />
+          <Stack grow gap="xs">
+            <Text variant="heading">{me.displayName}</Text>
+            <Text variant="caption" tone="muted">
+              {inOneLine(me.rank, organisation?.name)}
+            </Text>
+            <Pill tone="accent" label={t(`common:roles.${me.role}`)} />
+          </Stack>
+        </Row>
+      </Card>
+
+      {organisation && can('edit', 'organisations') && (
+        <MenuGroup title={t('groups.organisation')}>
+          <MenuRow
+            icon="business-outline"
+            label={t('rename.action')}
+            onPress={() => renameOrganisation(organisation)}
+          />
+        </MenuGroup>
+      )}
+
+      <MenuGroup title={t('groups.you')}>
+        <MenuRow
+          icon="settings-outline"
+          label={t('settings')}
+          caption={t('settingsHint')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </MenuGroup>
+
+      <MenuGroup title={t('groups.sync')}>
+        <MenuRow
+          icon="sync"
+          label={t('sync.now')}
+          caption={syncLine}
+          chevron={false}
+          onPress={syncAndTell}
+        />
+        <NeedsAttentionRow />
+      </MenuGroup>
+
+      <SignOutGroup />
+      <Text variant="caption" tone="muted" centered>
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { MenuGroup, Screen, Section, Segments } from '../../components';
+import { NeedsAttentionRow, SignOutGroup } from '../../features/more/rows';
+import { SyncCard } from '../../features/more/SyncCard';
+import { useTranslation } from '../../i18n';
+import { useSettings } from '../../store/settings';
+
+const APPEARANCES = [
+  { value: 'system', icon: 'contrast-outline' },
+  { value: 'light', icon: 'sunny-outline' },
+  { value: 'dark', icon: 'moon-outline' },
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation('more');
+  const { appearance, setAppearance } = useSettings();
+  return (
+    <Screen narrow title={t('settings')}>
+      <Section title={t('groups.sync')}>
+        <SyncCard />
+      </Section>
+
+      <Section title={t('appearance.title')}>
+        <Segments
+          label={t('appearance.title')}
+          options={APPEARANCES.map((each) => ({ ...each, label: t(`appearance.${each.value}`) }))}
+          value={appearance}
+          onChange={setAppearance}
+        />
+      </Section>
+
+      <MenuGroup title={t('groups.device')}>
+        <NeedsAttentionRow />
+      </MenuGroup>
+
+      <SignOutGroup />
+    </Screen>
+  );
+}
