@@ -14,8 +14,10 @@ export function selectRecords(viewer: number, table: Table, query: Query): State
     `viewer = ${bind(viewer)} AND kind = '${table}'`,
     withDeleted ? 'shown IS NOT NULL' : `${fieldSql('deleted')} = 0`,
   ];
+  const listed = greatest && where[greatest.per];
+  const seeks = Array.isArray(listed);
   for (const [name, value] of Object.entries(where)) {
-    if (value === undefined) continue;
+    if (value === undefined || (seeks && name === greatest?.per)) continue;
     conditions.push(
       typeof value === 'object' && value
         ? `${fieldSql(name)} IN (SELECT value FROM json_each(${bind(JSON.stringify(value))}))`
@@ -26,11 +28,17 @@ export function selectRecords(viewer: number, table: Table, query: Query): State
   if (range?.to !== undefined) conditions.push(`${fieldSql(range.field)} <= ${bind(range.to)}`);
 
   const matching = `records WHERE ${conditions.join(' AND ')}`;
-  const from = greatest
-    ? `(SELECT ${fieldSql(greatest.per)} AS per, max(${fieldSql(greatest.of)}) AS top
-        FROM ${matching} GROUP BY 1)
-       CROSS JOIN ${matching} AND ${fieldSql(greatest.per)} IS per AND ${fieldSql(greatest.of)} = top`
-    : matching;
+  let from = matching;
+  if (greatest) {
+    const [of, per] = [fieldSql(greatest.of), fieldSql(greatest.per)];
+    // Where the groups are listed, each one's greatest is a step in an index and no history is read.
+    const tops = seeks
+      ? `SELECT DISTINCT wanted.value AS per,
+           (SELECT ${of} FROM ${matching} AND ${per} = wanted.value ORDER BY 1 DESC LIMIT 1) AS top
+         FROM json_each(${bind(JSON.stringify(listed))}) AS wanted`
+      : `SELECT ${per} AS per, max(${of}) AS top FROM ${matching} GROUP BY 1`;
+    from = `(${tops}) CROSS JOIN ${matching} AND ${per} IS per AND ${of} = top`;
+  }
   const order = orderBy ? `ORDER BY ${fieldSql(orderBy)} ${descending ? 'DESC' : ''}` : '';
   return {
     sql: `SELECT '[' || coalesce(group_concat(shown), '') || ']' AS list
