@@ -51,6 +51,7 @@ export { FormGate } from './layout/FormGate';
 export { FormScreen } from './layout/FormScreen';
 export { Grid } from './layout/Grid';
 export { ListScreen } from './layout/ListScreen';
+export { NoRecord } from './layout/NoRecord';
 export { Screen } from './layout/Screen';
 export { Row, Stack } from './layout/Stack';
 export type { ScreenAction } from './layout/TitleBar';

@@ -2,6 +2,7 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components';
+import { useHeldCount } from '../features/more/useHeldCount';
 import { useLayout } from '../hooks/useLayout';
 import { useTranslation } from '../i18n';
 import type { TabParams } from '../types/routes';
@@ -22,6 +23,7 @@ export function MainTabs() {
   const { t } = useTranslation('navigation');
   const { wide } = useLayout();
   const tabBarOptions = useTabBarOptions(wide);
+  const held = useHeldCount();
   usePreloadedScreens();
 
   return (
@@ -36,6 +38,7 @@ export function MainTabs() {
           name={name}
           options={{
             title: t(`tabs.${home}`),
+            ...(home === 'More' && held > 0 && { tabBarBadge: held }),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={icon(focused)} color={color} size={22} />
             ),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COOKIE_SESSION_HEADER } from '@sternlight/domain';
 import { jsonClient, succeeded } from '../../support/client.ts';
-import { crewedVessel } from '../../support/sync.ts';
+import { crewedVessel, pull } from '../../support/sync.ts';
 import { test as base } from './fixtures.ts';
 import { signIn } from './signIn.ts';
 
@@ -40,7 +40,12 @@ export const test = base.extend({
   },
 
   /** A new organisation: `vesselId` of Halcyon, and `manager`, `dpa`, `master`, `engineer`, `crew`. */
-  fleet: async ({ accounts }, provide) => provide(await crewedVessel(accounts)),
+  fleet: async ({ accounts }, provide) => {
+    const fleet = await crewedVessel(accounts);
+    // Until someone aboard has synced, the shore sees a silent vessel.
+    await pull(fleet.master);
+    await provide(fleet);
+  },
 
   /** `pageAs(user, path, contextOptions)` opens the app on a device of their own, signed in. */
   pageAs: ({ server, newDevice }, provide) =>

@@ -6,25 +6,27 @@ import { useSyncStatus } from '../../store/sync';
 import type { AreaView } from '../../types/area';
 import { areaViews } from './areas';
 
-interface FirstStep {
+interface FirstStep extends Pick<AreaView, 'icon' | 'open'> {
   name: 'vessel' | 'crew' | 'maintenance' | 'safety' | 'drills';
   /** It is done once this table holds `least` records. */
   table: Table;
   least: number;
-  open?: AreaView['open'];
 }
 
-const inArea = (name: FirstStep['name'] & Area, table: Table): FirstStep => ({
-  name,
-  table,
-  least: 1,
-  open: areaViews[name]?.open,
-});
+function inArea(name: FirstStep['name'] & Area, table: Table): FirstStep[] {
+  const view = areaViews[name];
+  return view ? [{ ...view, name, table, least: 1 }] : [];
+}
 
 const STEPS: FirstStep[] = [
-  { name: 'vessel', table: 'vessels', least: 1 },
-  { name: 'crew', table: 'members', least: 2 },
-  inArea('maintenance', 'maintenanceTasks'),
+  {
+    name: 'vessel',
+    table: 'vessels',
+    least: 1,
+    icon: 'boat-outline',
+    open: (navigation) => navigation.navigate('VesselForm'),
+  },
+  ...inArea('maintenance', 'maintenanceTasks'),
 ];
 
 const HIDDEN = 'firstStepsHidden';

@@ -29,13 +29,16 @@ function contactAt(syncedAt: string | null, now: number): Contact {
   };
 }
 
-/** By vessel, for shore staff. A vessel with nobody aboard has none. Undefined while it is read. */
-export function useContacts(): Map<string, Contact> | undefined {
+/**
+ * By vessel, for shore staff; a vessel with nobody aboard has none.
+ * Undefined while it is read, and null until the server has first said.
+ */
+export function useContacts(): Map<string, Contact> | null | undefined {
   const ashore = isAshore(useViewer().me.role);
   const now = useMinute();
   const syncs = useLocal([VESSEL_SYNCS, ashore], async (source) => {
     source.dependOn(VESSEL_SYNCS);
-    return (ashore ? await keptVesselSyncs(currentSession()) : null) ?? [];
+    return ashore ? keptVesselSyncs(currentSession()) : [];
   });
   return useMemo(
     () => syncs && new Map(syncs.map((each) => [each.vesselId, contactAt(each.syncedAt, now)])),

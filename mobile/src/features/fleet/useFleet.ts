@@ -9,8 +9,8 @@ import { useContacts, type Contact } from './useContacts';
 export interface Standing {
   vessel: Vessel;
   /** Most urgent first. Undefined while unknown, and for an archived vessel. */
-  findings: AreaFinding[] | undefined;
-  contact: Contact | undefined;
+  findings?: AreaFinding[];
+  contact?: Contact;
 }
 
 /** The member's vessels by name, the archived among them. Undefined until there is an answer. */
@@ -21,18 +21,17 @@ export function useFleet(): Standing[] | undefined {
   const complete = useSyncStatus((status) => status.complete);
 
   return useMemo(() => {
-    if (!vessels || !contacts || (vessels.length === 0 && !complete)) return undefined;
+    if (!vessels || contacts === undefined || (vessels.length === 0 && !complete)) return undefined;
     return [...vessels]
       .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
-      .map((vessel) =>
-        vessel.archived
-          ? { vessel, findings: undefined, contact: undefined }
-          : {
-              vessel,
-              findings: findings?.filter(({ vesselIds }) => vesselIds.includes(vessel.id)),
-              contact: contacts.get(vessel.id),
-            },
-      );
+      .map((vessel): Standing => {
+        if (vessel.archived) return { vessel };
+        const aboard = findings?.filter(({ vesselIds }) => vesselIds.includes(vessel.id));
+        const mayBeSilent = !contacts && tally(aboard ?? []).level === 'green';
+        return mayBeSilent
+          ? { vessel }
+          : { vessel, findings: aboard, contact: contacts?.get(vessel.id) };
+      });
   }, [vessels, findings, contacts, complete]);
 }
 

@@ -24,7 +24,9 @@ export function HeldCard({ change }: { change: HeldChange }) {
         </Text>
       )}
       {!!subject && <Text variant="strong">{subject}</Text>}
-      {facts.length > 0 && <Facts items={facts.map((fact) => ({ ...fact, full: fact.value.length > SHORT_VALUE }))} />}
+      {facts.length > 0 && (
+        <Facts items={facts.map((fact) => ({ ...fact, full: fact.value.length > SHORT_VALUE }))} />
+      )}
     </Stack>
   ));
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from '../../i18n';
 import { currentSession } from '../../store/session';
 import { useSyncStatus } from '../../store/sync';
 import { describeError, formatAgo } from '../../utils/format';
+import { useFileIndex } from '../files/useKept';
 import { syncAndTell } from './actions';
 
 const LOOKS = {
@@ -18,8 +19,9 @@ const LOOKS = {
 export function SyncCard() {
   const { t } = useTranslation(['more', 'common']);
   const { outcome, syncedAt, complete, waiting } = useSyncStatus();
+  const files = useFileIndex(['unsent'], (index) => index.unsent())?.length ?? 0;
   const now = useMinute();
-  const behind = outcome?.state === 'synced' && (waiting > 0 || !complete);
+  const behind = outcome?.state === 'synced' && (waiting + files > 0 || !complete);
   const state = !outcome || behind ? 'syncing' : outcome.state;
   return (
     <Card>
@@ -31,7 +33,8 @@ export function SyncCard() {
           },
           { label: t('sync.last'), value: syncedAt ? formatAgo(syncedAt, now) : t('sync.never') },
           { label: t('sync.waiting'), value: waiting || t('common:none') },
-          { label: t('sync.server'), value: currentSession().serverUrl.replace('https://', '') },
+          { label: t('sync.files'), value: files || t('common:none') },
+          { label: t('sync.server'), value: currentSession().serverUrl, full: true },
         ]}
       />
       {outcome?.state === 'failing' && <Text tone="amber">{describeError(outcome.message)}</Text>}

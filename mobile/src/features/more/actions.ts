@@ -3,8 +3,10 @@ import { ask, confirm, notify } from '../../components';
 import { syncNow } from '../../hooks/syncNow';
 import { save } from '../../hooks/useRecords';
 import { i18n } from '../../i18n';
-import { signOut } from '../../store/session';
+import { filesOf } from '../../services/files/kept';
+import { currentSession, signOut } from '../../store/session';
 import { useSyncStatus } from '../../store/sync';
+import { inOneLine } from '../../utils/inOneLine';
 
 const t = i18n.getFixedT(null, 'more');
 
@@ -16,8 +18,13 @@ export async function syncAndTell(): Promise<void> {
 }
 
 export async function askToSignOut(): Promise<void> {
-  const count = useSyncStatus.getState().waiting;
-  const unsent = count > 0 ? `${t('signOut.waiting', { count })}\n\n` : '';
+  const { waiting } = useSyncStatus.getState();
+  const files = (await filesOf(currentSession()).unsent()).length;
+  const what = inOneLine(
+    waiting > 0 && t('signOut.changes', { count: waiting }),
+    files > 0 && t('signOut.files', { count: files }),
+  );
+  const unsent = what && `${t('signOut.unsent', { what })}\n\n`;
   const question = { title: t('signOut.title'), message: unsent + t('signOut.message') };
   if (await confirm({ ...question, confirmLabel: t('signOut.action'), danger: true }))
     await signOut();

@@ -2,6 +2,8 @@ export const more = {
   title: 'More',
   settings: 'Settings',
   settingsHint: 'Sync, appearance and reminders',
+  storage: 'Storage',
+  storageHint: 'Files kept for offline reading',
   version: 'Sternlight {{version}}',
   groups: { organisation: 'Organisation', you: 'You', device: 'This device', sync: 'Sync' },
   rename: { action: 'Rename organisation', label: 'New name', confirm: 'Rename' },
@@ -11,6 +13,7 @@ export const more = {
     last: 'Last synced',
     never: 'Never',
     waiting: 'Changes waiting',
+    files: 'Files waiting',
     server: 'Server',
     states: {
       syncing: 'Syncing',
@@ -20,7 +23,7 @@ export const more = {
       deactivated: 'Access ended',
     },
     results: {
-      synced: 'Everything is up to date',
+      synced: 'Your records are up to date',
       offline: 'The server cannot be reached. Your work is saved on this device.',
       deactivated: 'Your membership has been deactivated.',
     },
@@ -30,10 +33,12 @@ export const more = {
     action: 'Sign out',
     title: 'Sign out of Sternlight?',
     message: 'Your records leave this device, and you will need a connection to sign in again.',
-    waiting_one:
-      '{{count}} change has not been sent. It stays here, and is sent when you next sign in on this device.',
-    waiting_other:
-      '{{count}} changes have not been sent. They stay here, and are sent when you next sign in on this device.',
+    unsent:
+      'Not sent yet: {{what}}. Unsent work stays here, and goes when you next sign in on this device.',
+    changes_one: '{{count}} change',
+    changes_other: '{{count}} changes',
+    files_one: '{{count}} file',
+    files_other: '{{count}} files',
   },
   attention: {
     title: 'Needs attention',

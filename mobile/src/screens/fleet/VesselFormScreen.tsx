@@ -1,5 +1,4 @@
-import { Blank, Screen } from '../../components';
-import { NoVessel } from '../../features/fleet/NoVessel';
+import { FormGate } from '../../components';
 import { VesselForm } from '../../features/fleet/VesselForm';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -11,18 +10,13 @@ export function VesselFormScreen({ navigation, route }: ScreenProps<'VesselForm'
   const { can } = useViewer();
   const id = route.params?.vesselId;
   const vessel = useRecord('vessels', id);
-
-  if (vessel === undefined || (id && !vessel)) return <NoVessel loading={vessel === undefined} />;
-  if (can(vessel ? 'edit' : 'create', 'vessels', { id })) {
-    return <VesselForm vessel={vessel} onSaved={() => navigation.goBack()} />;
-  }
   return (
-    <Screen title={t(vessel ? 'editVessel' : 'addVessel')}>
-      <Blank
-        icon="lock-closed-outline"
-        title={t('form.notPermitted')}
-        message={t('form.notPermittedHint')}
-      />
-    </Screen>
+    <FormGate
+      title={t(id ? 'editVessel' : 'addVessel')}
+      record={id ? vessel : {}}
+      allowed={() => can(id ? 'edit' : 'create', 'vessels', { id })}
+    >
+      {() => <VesselForm vessel={vessel ?? null} onSaved={() => navigation.goBack()} />}
+    </FormGate>
   );
 }

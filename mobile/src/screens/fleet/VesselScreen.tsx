@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { Button, Notice, Screen, Stack } from '../../components';
+import { Button, NoRecord, Notice, Screen, Stack } from '../../components';
 import { archiveVessel, restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
-import { NoVessel } from '../../features/fleet/NoVessel';
 import { QuickActions } from '../../features/fleet/QuickActions';
 import { SummaryLine } from '../../features/fleet/SummaryLine';
 import { useFleet } from '../../features/fleet/useFleet';
@@ -25,7 +24,13 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
   const fleet = useFleet();
   const standing = fleet?.find(({ vessel }) => vessel.id === vesselId);
 
-  if (!standing) return <NoVessel loading={!fleet} />;
+  if (!standing) {
+    return (
+      <Screen title={t('columns.vessel')}>
+        <NoRecord loading={!fleet} />
+      </Screen>
+    );
+  }
 
   const { vessel, findings = [], contact } = standing;
   const urgent = findings.filter(

@@ -1,8 +1,9 @@
-import { MenuGroup, Screen, Section, Segments } from '../../components';
+import { MenuGroup, MenuRow, Screen, Section, Segments } from '../../components';
 import { NeedsAttentionRow, SignOutGroup } from '../../features/more/rows';
 import { SyncCard } from '../../features/more/SyncCard';
 import { useTranslation } from '../../i18n';
 import { useSettings } from '../../store/settings';
+import type { ScreenProps } from '../../types/routes';
 
 const APPEARANCES = [
   { value: 'system', icon: 'contrast-outline' },
@@ -10,7 +11,7 @@ const APPEARANCES = [
   { value: 'dark', icon: 'moon-outline' },
 ] as const;
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation('more');
   const { appearance, setAppearance } = useSettings();
   return (
@@ -30,6 +31,12 @@ export function SettingsScreen() {
 
       <MenuGroup title={t('groups.device')}>
         <NeedsAttentionRow />
+        <MenuRow
+          icon="server-outline"
+          label={t('storage')}
+          caption={t('storageHint')}
+          onPress={() => navigation.navigate('Storage')}
+        />
       </MenuGroup>
 
       <SignOutGroup />
