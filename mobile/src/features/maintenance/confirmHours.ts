@@ -4,6 +4,7 @@ import {
   readingFinder,
   type Engine,
   type EngineHoursReading,
+  type Neighbours,
   type ReadingDoubt,
 } from '@sternlight/domain';
 import { confirm } from '../../components';
@@ -24,6 +25,8 @@ interface Options {
   ignoring?: readonly string[];
   /** By how many hours `at` may be off. */
   slack?: number;
+  /** A meter's last reading answers only to those before it, and its first to those after. */
+  only?: keyof Neighbours;
 }
 
 type ReadingDraft = Pick<
@@ -31,9 +34,11 @@ type ReadingDraft = Pick<
   'vesselId' | 'engine' | 'hours' | 'at' | 'meterReplaced'
 >;
 
+type Objection = Omit<ReadingDoubt, 'code'> & { code: ReadingDoubt['code'] | 'lowerOnOld' };
+
 const t = i18n.getFixedT(null, 'maintenance', 'doubt');
 
-const explain = ({ code, other }: ReadingDoubt, engine: Engine, hours: number) =>
+const explain = ({ code, other }: Objection, engine: Engine, hours: number) =>
   t(code, {
     engine: engine.name,
     hours: formatHours(hours),
@@ -51,7 +56,7 @@ export async function confirmHours(
   vesselId: string,
   at: string,
   typed: readonly TypedHours[],
-  { ignoring, slack }: Options = {},
+  { ignoring, slack, only }: Options = {},
 ): Promise<ReadingDraft[] | null> {
   const { replica } = currentSession();
   const filled = typed.flatMap(({ hours, ...rest }) =>
@@ -64,14 +69,20 @@ export async function confirmHours(
         at,
         ignoring,
       );
-      const doubts = doubtsAbout({ at, hours }, neighbours, slack);
+      const sides = only ? { [only]: neighbours[only] } : neighbours;
+      const doubts = doubtsAbout({ at, hours }, sides, slack);
       return { field, engine, hours, doubts };
     }),
   );
 
-  const problems = checked.flatMap(({ field, engine, hours, doubts: [gravest] }) =>
-    gravest?.code === 'higher' ? { field, message: explain(gravest, engine, hours) } : [],
-  );
+  const problems = checked.flatMap(({ field, engine, hours, doubts: [gravest] }) => {
+    const refusal = (objection: Objection) => ({
+      field,
+      message: explain(objection, engine, hours),
+    });
+    if (gravest?.code === 'lower' && only) return refusal({ ...gravest, code: 'lowerOnOld' });
+    return gravest?.code === 'higher' ? refusal(gravest) : [];
+  });
   if (problems.length > 0) throw Object.assign(new Error(problems[0]?.message), { problems });
 
   for (const { engine, hours, doubts } of checked) {

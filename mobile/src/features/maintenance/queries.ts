@@ -12,15 +12,29 @@ import {
   type RecordSource,
   type ScheduledTask,
 } from '@sternlight/domain';
-import { useLocal } from '../../hooks/useRecords';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { localQuery, useLocal } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useSyncStatus } from '../../store/sync';
 
 export const mostUrgentFirst = (a: ScheduledTask, b: ScheduledTask): number =>
   byUrgency(a.verdict, b.verdict) || taskName(a).localeCompare(taskName(b));
 
+/** Withholds an answer until the first download has ended: a task without its readings looks green. */
+const useWhole: typeof useLocal = (key, ask) => {
+  const complete = useSyncStatus((status) => status.complete);
+  // Yesterday's answer stands while midnight's is read, so that an open form is not torn down.
+  const { data } = useQuery({
+    ...localQuery(key, ask),
+    enabled: complete,
+    placeholderData: keepPreviousData,
+  });
+  return complete ? data : undefined;
+};
+
 export function useScheduledTasks(vesselId: string) {
   const today = useToday();
-  return useLocal(['scheduledTasks', vesselId, today], async (source) => {
+  return useWhole(['scheduledTasks', vesselId, today], async (source) => {
     const vessels = await source.find('vessels', { where: { id: vesselId } });
     return (await findScheduledTasks(source, vessels, today)).sort(mostUrgentFirst);
   });
@@ -29,7 +43,7 @@ export function useScheduledTasks(vesselId: string) {
 /** Undefined while it is read, and null if the task is not on this device. */
 export function useScheduledTask(taskId: string) {
   const today = useToday();
-  return useLocal(['scheduledTask', taskId, today], async (source) => {
+  return useWhole(['scheduledTask', taskId, today], async (source) => {
     const tasks = await source.find('maintenanceTasks', { where: { id: taskId } });
     const vessels = await source.find('vessels', {
       where: { id: tasks.map((task) => task.vesselId) },

@@ -114,6 +114,7 @@ export const maintenance = {
   },
   doubt: {
     higher: 'A later reading, {{when}}, is only {{other}}. Check the hours and the date.',
+    lowerOnOld: 'The old meter already read {{other}} on {{when}}.',
     lowerTitle: 'Was the meter replaced?',
     lower:
       '{{engine}} already read {{other}} on {{when}}, and {{hours}} is lower. If that earlier reading was mistyped, go back and void it instead.',
@@ -136,7 +137,6 @@ export const maintenance = {
     fromCompletion: 'From a completion',
     fromLog: 'From the logbook',
     newMeter: 'New meter',
-    voided: 'Voided',
     voidOne: 'Void the reading of {{hours}}',
     voidTitle: 'Void this reading?',
     voidMessage: 'It stays in the list, marked as void, and will no longer count.',
@@ -150,7 +150,6 @@ export const maintenance = {
     at: 'Replaced at',
     old: 'Old meter’s last reading',
     fresh: 'New meter shows',
-    oldTooLow: 'The old meter had already shown {{hours}}.',
     saved: 'Meter replaced',
   },
 } as const;
