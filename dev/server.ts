@@ -1,0 +1,60 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const MAIN = join(import.meta.dirname, '../backend/dist/main.js');
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/**
+ * The built server, in a process of its own, on a temporary data folder unless `settings` names
+ * one. It keeps its address and its data over a restart.
+ */
+export async function launchServer(settings: Record<string, string | undefined> = {}) {
+  const PORT = String(await freePort());
+  const url = `http://127.0.0.1:${PORT}`;
+  const dataDir = settings.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'sternlight-')));
+  // Nothing is inherited, so that a DATABASE_URL in the shell never receives made-up records.
+  const env = { HOST: '127.0.0.1', PORT, PUBLIC_URL: url, DATA_DIR: dataDir, ...settings };
+  let child: ChildProcess;
+
+  const running = () => child.exitCode === null && child.signalCode === null;
+  const healthy = async () => (await fetch(`${url}/health`).catch(() => undefined))?.ok;
+
+  async function start() {
+    child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+    while (!(await healthy())) {
+      if (!running()) throw new Error('The server stopped while it was starting.');
+      await sleep(100);
+    }
+  }
+
+  async function stop(signal?: NodeJS.Signals) {
+    if (!running()) return;
+    child.kill(signal);
+    await once(child, 'exit');
+  }
+
+  await start();
+  return {
+    url,
+    dataDir,
+    get pid() {
+      return child.pid;
+    },
+    start,
+    stop,
+    restart: () => stop().then(start),
+    discard: () => stop().then(() => rm(dataDir, { recursive: true })),
+  };
+}
