@@ -1,3 +1,4 @@
+export * from './actions.ts';
 export * from './assess.ts';
 export {
   REST_BREACH_CODES,
@@ -16,6 +17,26 @@ export {
   type CellPeriod,
   type RestCells,
 } from './cells.ts';
+export * from './dates.ts';
+export {
+  isRestRecord,
+  restDaysOf,
+  type RestAmendment,
+  type RestBook,
+  type RestDay,
+  type RestDrafts,
+} from './days.ts';
+export {
+  BLANK_REST,
+  restChanges,
+  restDayId,
+  sameEntry,
+  type Berth,
+  type PackedEntry,
+  type RestEntry,
+} from './entry.ts';
 export type { RestRecord } from './line.ts';
+export { restMonthOf, standingSignature, type MonthSigning, type RestMonth } from './month.ts';
 export * from './nextStart.ts';
 export * from './patterns.ts';
+export { readRestBooks, type MemberRestBook } from './read.ts';

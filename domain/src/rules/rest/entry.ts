@@ -1,0 +1,60 @@
+import { v5 as uuidFrom } from 'uuid';
+import type { CalendarDate } from '../calendar.ts';
+import { CELLS_PER_DAY } from './cells.ts';
+
+/** One person on one vessel: whose record it is, and where it is kept. */
+export interface Berth {
+  memberId: string;
+  vesselId: string;
+}
+
+/** What a person enters for a day. Without cells, the day is unrecorded. */
+export interface RestEntry {
+  restCells: boolean[] | null;
+  leave: boolean;
+  comment: string;
+}
+
+/** An entry as approvals and signatures keep it: a bit a cell, in hexadecimal, and no blanks. */
+export interface PackedEntry {
+  cells?: string;
+  leave?: boolean;
+  comment?: string;
+}
+
+export const BLANK_REST: RestEntry = { restCells: null, leave: false, comment: '' };
+
+/** The same on every device, so that one day entered twice is one record. */
+export const restDayId = ({ memberId, vesselId }: Berth, date: CalendarDate): string =>
+  uuidFrom(`${vesselId}/${date}`, memberId);
+
+/** A day with any work in it is no leave, whatever its flag says. */
+export const isLeave = ({ leave, restCells }: RestEntry): boolean =>
+  leave && !!restCells?.every(Boolean);
+
+export function packEntry(entry: RestEntry): PackedEntry {
+  const bits = entry.restCells?.reduce((number, rest) => number * 2 + Number(rest), 0);
+  return {
+    ...(bits !== undefined && { cells: bits.toString(16).padStart(CELLS_PER_DAY / 4, '0') }),
+    ...(isLeave(entry) && { leave: true }),
+    ...(entry.comment !== '' && { comment: entry.comment }),
+  };
+}
+
+export function unpackEntry({ cells, leave = false, comment = '' }: PackedEntry): RestEntry {
+  const bits = cells && parseInt(cells, 16).toString(2).padStart(CELLS_PER_DAY, '0');
+  return { restCells: bits ? Array.from(bits, (bit) => bit === '1') : null, leave, comment };
+}
+
+/** The parts in which `after` differs: the hours as a whole, the comment, or both. */
+export function restChanges(before: RestEntry, after: RestEntry): Partial<RestEntry> {
+  const [was, now] = [packEntry(before), packEntry(after)];
+  const sameHours = was.cells === now.cells && was.leave === now.leave;
+  return {
+    ...(!sameHours && { restCells: after.restCells, leave: isLeave(after) }),
+    ...(was.comment !== now.comment && { comment: after.comment }),
+  };
+}
+
+export const sameEntry = (a: RestEntry, b: RestEntry): boolean =>
+  Object.keys(restChanges(a, b)).length === 0;
