@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput as NativeInput, View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { makeStyles, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -78,5 +78,12 @@ const useStyles = makeStyles(({ colors, fonts, space, radius, target }) => ({
     outlineStyle: 'solid',
   },
   indented: { paddingLeft: target + 2 },
-  multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    paddingTop: 14,
+    paddingBottom: 14,
+    textAlignVertical: 'top',
+    // Grows with its text, as it does by itself on a phone.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
 }));
