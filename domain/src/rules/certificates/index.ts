@@ -1,1 +1,4 @@
-export {};
+export * from './holdings.ts';
+export * from './matrix.ts';
+export * from './medical.ts';
+export * from './presets.ts';
