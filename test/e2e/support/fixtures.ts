@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { launchServer } from '../../../dev/server.ts';
 import { startMailCatcher } from '../../support/mail.ts';
-import { launchServer } from './server.ts';
 
 export const test = base.extend({
   mailbox: [
