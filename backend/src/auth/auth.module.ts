@@ -45,6 +45,6 @@ import { SignInService } from './sign-in/sign-in.service.ts';
     SignInService,
     TokensService,
   ],
-  exports: [AccountsRepository, EnrolmentService, MembershipsRepository],
+  exports: [AccountsRepository, EnrolmentService, MembershipsRepository, SessionsService],
 })
 export class AuthModule {}

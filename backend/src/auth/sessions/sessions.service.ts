@@ -64,6 +64,12 @@ export class SessionsService {
     return !!presented && this.sessions.end({ id: presented.session.id });
   }
 
+  /** Ends a session whose token a browser is about to lose to another's, since it could not later. */
+  async supersede(refreshToken: string | undefined, by: string): Promise<void> {
+    const old = this.tokens.claimOf(refreshToken ?? '');
+    if (old && old.id !== this.tokens.claimOf(by)?.id) await this.sessions.end({ id: old.id });
+  }
+
   async list(caller: Caller): Promise<SignedInDevice[]> {
     await this.memberships.requireActive(caller);
     const sessions = await this.sessions.listLive(caller.accountId);
