@@ -1,11 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const configured: unknown = Constants.expoConfig?.extra?.serverUrl;
-const ownOrigin = Platform.OS === 'web' ? location.origin : '';
-
-/** The server that this build talks to. On a phone it can be changed at sign-in, and may be empty. */
-export const DEFAULT_SERVER_URL = typeof configured === 'string' ? configured : ownOrigin;
-
-/** The web app talks to the server that it came from. */
+/** On a phone the server can be changed at sign-in. The web app talks to the one it came from. */
 export const SERVER_IS_CHOSEN = Platform.OS !== 'web';
+
+const setting: unknown = Constants.expoConfig?.extra?.serverUrl;
+// In development the page comes from the bundler, and the server is elsewhere.
+const configured = typeof setting === 'string' && (SERVER_IS_CHOSEN || __DEV__) ? setting : null;
+
+/** Empty in a phone build that names no server. */
+export const DEFAULT_SERVER_URL = configured ?? (SERVER_IS_CHOSEN ? '' : location.origin);

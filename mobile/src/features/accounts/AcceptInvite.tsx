@@ -6,10 +6,10 @@ import {
   type InvitePreview,
 } from '@sternlight/domain';
 import { useForm } from 'react-hook-form';
-import { Button, FieldFrame, Form, Input, Pill, RecordCard } from '../../components';
+import { Button, Form, Pill, RecordCard } from '../../components';
 import { useTranslation } from '../../i18n';
 import { admit, entrance, useArrival } from './entrance';
-import { NameField, PasswordField } from './fields';
+import { FixedEmail, NameField, PasswordField } from './fields';
 
 /** Shows what an invite is for, and takes the name and password that accept it. */
 export function AcceptInvite({ code, invite }: { code: string; invite: InvitePreview }) {
@@ -33,15 +33,7 @@ export function AcceptInvite({ code, invite }: { code: string; invite: InvitePre
       />
       <Form form={form} onSubmit={join} submitLabel={t('join.action')}>
         <NameField control={form.control} name="displayName" />
-        <FieldFrame label={t('fields.email')}>
-          <Input
-            label={t('fields.email')}
-            icon="mail-outline"
-            value={email}
-            editable={false}
-            autoComplete="username"
-          />
-        </FieldFrame>
+        <FixedEmail email={email} />
         <PasswordField
           control={form.control}
           name="password"

@@ -3,33 +3,52 @@ import { modelName, osName } from 'expo-device';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { signInRoutes } from '../../api/signIn';
+import { confirm, notify } from '../../components';
 import { i18n } from '../../i18n';
 import { serverAt } from '../../services/session/open';
 import { signIn, useSession } from '../../store/session';
 import { navigationRef } from '../../utils/navigationRef';
+import { confirmEmail } from './account';
 
-const t = i18n.getFixedT(null, 'accounts', 'devices');
+const t = i18n.getFixedT(null, 'accounts');
 
 function deviceName(): string {
-  if (Platform.OS !== 'web') return modelName ?? t('unnamed');
-  return osName ? t('browserOn', { system: osName }) : t('browser');
+  if (Platform.OS !== 'web') return modelName ?? t('devices.unnamed');
+  return osName ? t('devices.browserOn', { system: osName }) : t('devices.browser');
 }
 
 /** The sign-in routes of the chosen server. */
 export const entrance = () => signInRoutes(serverAt(useSession.getState().serverUrl), deviceName());
 
+type Admission = Session & { reclaimed?: boolean };
+
 interface Arrival {
   /** An address that has just been proven, and belongs to no organisation. */
   newcomer?: Newcomer & { reclaimed: boolean };
+  /** The token of a confirmation link, which counts only once its account has signed in. */
+  confirmation?: string;
 }
 
 /** What one sign-in screen hands to the next. It holds secrets, so it stays out of the URL. */
 export const useArrival = create<Arrival>(() => ({}));
 
+async function tellOfReclaiming(): Promise<void> {
+  const wantsPassword = await confirm({
+    title: t('reclaimed.title'),
+    message: t('reclaimed.message'),
+    confirmLabel: t('password.set'),
+    cancelLabel: t('reclaimed.later'),
+  });
+  if (wantsPassword) navigationRef.navigate('ChangePassword');
+}
+
 /** Lets in someone whom the server has given a session. */
-export async function admit(session: Session): Promise<void> {
+export async function admit(session: Admission): Promise<void> {
+  const { confirmation } = useArrival.getState();
   await signIn(session);
   useArrival.setState({}, true);
+  if (session.reclaimed) void tellOfReclaiming();
+  else if (confirmation) await confirmEmail({ token: confirmation }).catch(notify.error);
 }
 
 /** Goes on from a redeemed link or code: into the app, or to "create or join". */

@@ -1,6 +1,6 @@
 import { PASSWORD_LENGTH } from '@sternlight/domain';
 import type { FieldValues } from 'react-hook-form';
-import { TextField, type FieldProps } from '../../components';
+import { FieldFrame, Input, TextField, type FieldProps } from '../../components';
 import { useTranslation } from '../../i18n';
 
 /** The fields of the account forms, each with the hints that keyboards and password managers read. */
@@ -21,6 +21,22 @@ export function EmailField<Values extends FieldValues>(props: Props<Values>) {
       autoCorrect={false}
       {...props}
     />
+  );
+}
+
+/** Tells the person, and their password manager, whose password is being asked for. */
+export function FixedEmail({ email }: { email: string }) {
+  const label = useTranslation('accounts').t('fields.email');
+  return (
+    <FieldFrame label={label}>
+      <Input
+        label={label}
+        icon="mail-outline"
+        value={email}
+        editable={false}
+        autoComplete="username"
+      />
+    </FieldFrame>
   );
 }
 

@@ -10,6 +10,7 @@ const pathOf = (link: keyof typeof MAIL_LINK_PATHS) => MAIL_LINK_PATHS[link].sli
 const mailed = {
   MagicLink: pathOf('signIn'),
   ResetPassword: pathOf('reset'),
+  ConfirmEmail: pathOf('confirm'),
   Join: pathOf('join'),
   CreateOrJoin: 'create-or-join',
   CreateOrganisation: 'sign-up',
@@ -23,4 +24,6 @@ export const signedOutRoutes = defineRoutes<keyof SignedOutParams>(screens, {
 
 export const accountsRoutes = defineRoutes<keyof AccountsParams>(screens, {
   ...mailed,
+  Account: 'account',
+  ChangePassword: 'account/password',
 });

@@ -3,5 +3,5 @@ import { defineRoutes } from '../defineRoutes';
 
 export const recoveryRoutes = defineRoutes<keyof RecoveryParams>(
   () => import('../../screens/recovery'),
-  {},
+  { HandIns: 'members/:memberId/handed-in' },
 );

@@ -8,7 +8,7 @@ import { useForm } from 'react-hook-form';
 import { Button, Form, notify } from '../../components';
 import { entrance, follow } from '../../features/accounts/entrance';
 import { EntrancePage } from '../../features/accounts/EntrancePage';
-import { EmailField, MailedCodeField, PasswordField } from '../../features/accounts/fields';
+import { FixedEmail, MailedCodeField, PasswordField } from '../../features/accounts/fields';
 import { AskForMail, MailHelp } from '../../features/accounts/mailing';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -22,13 +22,14 @@ function NewPassword({ secret }: { secret: MailedSecret }) {
   const { control } = form;
 
   async function reset(request: ResetPasswordRequest) {
-    await follow(await entrance().resetPassword(request));
+    // Every reset ends the old password and sessions and says so, first proof or not.
+    await follow({ ...(await entrance().resetPassword(request)), reclaimed: false });
     notify.success(t('password.changed'));
   }
 
   return (
     <Form form={form} onSubmit={reset} submitLabel={t('reset.action')}>
-      {!secret.token && <EmailField control={control} name="email" disabled />}
+      {!!secret.email && <FixedEmail email={secret.email} />}
       {!secret.token && <MailedCodeField control={control} name="code" />}
       <PasswordField control={control} name="password" label={t('password.new')} isNew />
     </Form>

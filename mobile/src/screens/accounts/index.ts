@@ -1,5 +1,8 @@
-export { CreateOrganisationScreen } from './CreateOrganisationScreen';
+export { AccountScreen } from './AccountScreen';
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { ConfirmEmailScreen } from './ConfirmEmailScreen';
 export { CreateOrJoinScreen } from './CreateOrJoinScreen';
+export { CreateOrganisationScreen } from './CreateOrganisationScreen';
 export { JoinScreen } from './JoinScreen';
 export { MagicLinkScreen } from './MagicLinkScreen';
 export { ResetPasswordScreen } from './ResetPasswordScreen';

@@ -1,1 +1,1 @@
-export {};
+export { HandInsScreen } from './HandInsScreen';

@@ -5,6 +5,7 @@ type ByMail = { email?: string; sentTo?: string; token?: string } | undefined;
 export type MailedParams = {
   MagicLink: ByMail;
   ResetPassword: ByMail;
+  ConfirmEmail: { token?: string } | undefined;
   Join: { code?: string } | undefined;
   CreateOrJoin: undefined;
   CreateOrganisation: undefined;
@@ -15,4 +16,7 @@ export type SignedOutParams = MailedParams & {
   SignIn: undefined;
 };
 
-export type AccountsParams = MailedParams;
+export type AccountsParams = MailedParams & {
+  Account: undefined;
+  ChangePassword: undefined;
+};

@@ -1,1 +1,6 @@
-export type MembersParams = Record<never, never>;
+export type MembersParams = {
+  Members: undefined;
+  Invite: undefined;
+  Member: { memberId: string };
+  MemberForm: { memberId: string };
+};

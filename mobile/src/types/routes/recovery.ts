@@ -1,1 +1,1 @@
-export type RecoveryParams = Record<never, never>;
+export type RecoveryParams = { HandIns: { memberId: string } };

@@ -1,0 +1,37 @@
+import { isTable, signs, type Edit, type HandIn } from '@sternlight/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { localQuery } from '../../hooks/useRecords';
+import { useServerAnswer } from '../../hooks/useServerAnswer';
+import { asManager } from '../members/managing';
+import { describerOf, type EditInWords } from '../records/describe';
+
+/** One thing that a deactivated member did, in words. */
+export interface HandedIn extends Pick<HandIn, 'opId' | 'stamp'> {
+  parts: EditInWords[];
+  /** False when it holds a signature or an approval. */
+  acceptable: boolean;
+}
+
+export const useHandIns = () => useServerAnswer('handIns', () => asManager().handIns());
+
+/** The server has not checked these changes, so one may name a table that does not exist. */
+const editsOf = ({ changes }: HandIn): Edit[] =>
+  changes.flatMap(({ table, id, fields, deleted = false, create = false }) =>
+    isTable(table) ? { table, id, fields, deleted, create } : [],
+  );
+
+/** What one member handed in, oldest first. */
+export function useHandedIn(memberId: string) {
+  const { data, error } = useHandIns();
+  const theirs = data?.filter((handIn) => handIn.memberId === memberId) ?? [];
+  const inWords = localQuery(['handedIn', theirs.map(({ opId }) => opId)], async (source) => {
+    const describe = await describerOf(source, theirs.flatMap(editsOf));
+    return theirs.map((handIn): HandedIn => ({
+      ...handIn,
+      parts: editsOf(handIn).map(describe),
+      acceptable: !handIn.changes.some(signs),
+    }));
+  });
+  const work = useQuery({ ...inWords, enabled: !!data, placeholderData: keepPreviousData }).data;
+  return { work, error };
+}

@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { inviteRequest, type InviteRequest } from '@sternlight/domain';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { FormGate, FormScreen, notify, Sheet, TextField } from '../../components';
+import { ConnectionNotice } from '../../features/accounts/ConnectionNotice';
+import { BerthFields } from '../../features/members/BerthFields';
+import { InviteCode, type UnmailedInvite } from '../../features/members/InviteCode';
+import { asManager } from '../../features/members/managing';
+import { syncNow } from '../../hooks/syncNow';
+import { useRecords } from '../../hooks/useRecords';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+
+function InviteForm({ vesselIds, onDone }: { vesselIds: string[]; onDone: () => void }) {
+  const { t } = useTranslation('members');
+  const [unmailed, setUnmailed] = useState<UnmailedInvite>();
+  const form = useForm({
+    resolver: zodResolver(inviteRequest),
+    defaultValues: { email: '', role: 'crew' as const, rank: '', vesselIds, canLog: false },
+  });
+
+  async function submit(request: InviteRequest) {
+    // The server must first have a vessel that was added on this device.
+    await syncNow();
+    const { email } = request;
+    const { code, expiresAt } = await asManager().invite(request);
+    if (code) return setUnmailed({ email, code, expiresAt });
+    notify.success(t('invite.sent', { email }));
+    onDone();
+  }
+
+  return (
+    <>
+      <FormScreen
+        title={t('invite.title')}
+        form={form}
+        onSubmit={submit}
+        submitLabel={t('invite.send')}
+      >
+        <ConnectionNotice message={t('invite.needsConnection')} />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('fields.email')}
+          inputMode="email"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormProvider {...form}>
+          <BerthFields />
+        </FormProvider>
+      </FormScreen>
+      {unmailed && (
+        <Sheet open firm title={t('code.title')} onClose={onDone}>
+          <InviteCode invite={unmailed} onDone={onDone} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
+  const { t } = useTranslation('members');
+  const { can } = useViewer();
+  const inService = useRecords('vessels')?.flatMap(({ id, archived }) => (archived ? [] : id));
+  return (
+    <FormGate title={t('invite.title')} record={inService} allowed={() => can('edit', 'members')}>
+      {(ids) => (
+        <InviteForm vesselIds={ids.length === 1 ? ids : []} onDone={() => navigation.goBack()} />
+      )}
+    </FormGate>
+  );
+}
