@@ -15,6 +15,7 @@ const CATALOGUE: Record<ErrorCode, [status: number, message: string]> = {
   mail_not_set_up: [409, 'This server cannot send email, because none has been set up on it.'],
   too_large: [413, 'This is larger than the server accepts.'],
   unsupported_type: [415, 'This type of content is not supported.'],
+  bad_range: [416, 'That range lies beyond the end of the file.'],
   rate_limited: [429, 'Too many attempts. Wait a few minutes and try again.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
   mail_failed: [503, 'The email could not be sent. Try again in a few minutes.'],

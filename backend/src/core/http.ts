@@ -1,5 +1,6 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { hours, minutes } from '@nestjs/throttler';
 import { SYNC_LIMITS } from '@sternlight/domain';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
@@ -48,6 +49,8 @@ function describeApi(app: NestExpressApplication): void {
 
 /** What every request passes through before it reaches a controller, in order. */
 export function configureHttp(app: NestExpressApplication, settings: Settings): void {
+  // Node would cut a request after five minutes, and a manual takes hours over a satellite link.
+  Object.assign(app.getHttpServer(), { requestTimeout: hours(6), timeout: minutes(5) });
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   app.use(securityHeaders);

@@ -10,6 +10,8 @@ import { InjectSettings, type Settings } from './settings.ts';
 
 /** Expo names bundles and assets after their content, so those never change. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+/** This page states a stricter policy of its own, which names its one inline script by hash. */
+const PDF_VIEWER = /^pdf-viewer\.\w+\.html/;
 
 /** Serves the built web app, from a `.br` or `.gz` twin where a file has one. */
 export const webFiles = (folder: string): RequestHandler =>
@@ -24,6 +26,9 @@ export const webFiles = (folder: string): RequestHandler =>
           'Cache-Control',
           forGood ? 'public, max-age=31536000, immutable' : 'no-cache',
         );
+        if (PDF_VIEWER.test(basename(path))) {
+          response.setHeader('Content-Security-Policy', "frame-ancestors 'self'");
+        }
       },
     },
   });

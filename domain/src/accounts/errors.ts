@@ -16,6 +16,7 @@ export type ErrorCode =
   | 'mail_not_set_up'
   | 'too_large'
   | 'unsupported_type'
+  | 'bad_range'
   | 'rate_limited'
   | 'internal'
   | 'mail_failed'
