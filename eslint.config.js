@@ -47,7 +47,11 @@ export default defineConfig(
       },
       'import/ignore': ['node_modules'],
     },
-    rules: { eqeqeq: 'error' },
+    rules: {
+      eqeqeq: 'error',
+      // The PDF viewer's page is generated as the app is bundled.
+      'import/no-unresolved': ['error', { ignore: ['pdf-viewer\\.html$'] }],
+    },
   },
   {
     files: [...source, '{dev,bench}/**/*.ts'],
@@ -97,7 +101,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.js', 'scripts/**/*.js', 'mobile/*.js'],
+    files: ['*.js', 'scripts/**/*.js', 'mobile/{,pdf-viewer/}*.js'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
 );

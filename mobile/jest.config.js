@@ -24,6 +24,7 @@ function project(platform) {
       '/node_modules/@react-native/babel-preset/',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
+    moduleNameMapper: { 'pdf-viewer\\.html$': '<rootDir>/test/mocks/viewerPage.ts' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

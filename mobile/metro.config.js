@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const buildPdfViewer = require('./pdf-viewer/build');
+
+// Every way of bundling the app reads this file first, Xcode's and Gradle's too.
+buildPdfViewer();
 
 const config = getDefaultConfig(__dirname);
 

@@ -24,6 +24,7 @@ const appSources = [
   'index.ts',
   'metro.config.js',
   'package.json',
+  'pdf-viewer',
   'public',
   'src',
 ].map((name) => `mobile/${name}`);

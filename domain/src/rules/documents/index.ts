@@ -1,2 +1,3 @@
+export * from './catalogue.ts';
 export * from './deadlines.ts';
 export * from './revisions.ts';

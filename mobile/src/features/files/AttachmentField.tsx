@@ -1,6 +1,6 @@
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { FieldFrame, notify, Row } from '../../components';
-import { discardChosen } from '../../services/files/kept';
+import { discard } from '../../services/files/kept';
 import { currentSession } from '../../store/session';
 import { ATTACHMENTS, changesIn, type AttachmentChanges } from './attachmentEdits';
 import { FileSources } from './FileSources';
@@ -34,7 +34,7 @@ export function AttachmentField<Values extends FieldValues, Output>(props: Props
   const remove = (id: string) => {
     if (!isAdded(id)) return change((now) => ({ removedIds: [...now.removedIds, id] }));
     change((now) => ({ added: now.added.filter((file) => file.id !== id) }));
-    discardChosen(currentSession(), id).catch(notify.error);
+    discard(currentSession(), 'chosen', [id]).catch(notify.error);
   };
 
   return (

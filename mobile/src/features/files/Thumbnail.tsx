@@ -7,7 +7,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import { familyOf, iconOf } from './describe';
-import { isWhole, useDownload, useFileUri } from './useKept';
+import { isLacking, isWhole, useDownload, useFileUri } from './useKept';
 import { useStanding } from './useStanding';
 
 /** A larger picture crosses a metered link only when someone opens it. */
@@ -36,8 +36,11 @@ export function Thumbnail({ file, onRemove }: { file: FileFacts; onRemove?: () =
   const standing = useStanding(file);
   const whole = standing?.kept && isWhole(standing.kept) ? standing.kept : undefined;
   const isPicture = familyOf(file) === 'image';
-  const lacking = useIsFocused() && !!standing && !whole;
-  useDownload('attachments', file, lacking && isPicture && file.sizeBytes <= UNASKED_BYTES);
+  const lacking = useIsFocused() && !!standing && isLacking(standing.kept);
+  useDownload(
+    'attachments',
+    lacking && isPicture && file.sizeBytes <= UNASKED_BYTES ? file : undefined,
+  );
 
   const name = file.fileName || t('file');
   const badge = standing && ['pending', 'uploading', 'failed'].includes(standing.stage) && standing;

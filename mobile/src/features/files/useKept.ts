@@ -22,13 +22,18 @@ export const useFileIndex = <Answer>(
 export const useKept = (id: string) => useFileIndex(['one', id], (files) => files.get(id));
 
 export const isWhole = ({ state }: KeptFile) => state !== 'wanted' && state !== 'dropped';
+/** A dropped file can be asked for again only once its bytes are gone. */
+export const isLacking = (kept: KeptFile | null | undefined) =>
+  kept === null || kept?.state === 'wanted';
 
-/** Has a file downloaded ahead of any others, as soon as the server has it. */
-export function useDownload(table: FileTable, file: FileFacts, needed: boolean): void {
-  const want = useEffectEvent(() => wantFiles(currentSession(), table, [file]));
+/** Has a file downloaded ahead of any others, once the server has it. Gives the way to ask again. */
+export function useDownload(table: FileTable, file: FileFacts | undefined) {
+  const want = () => wantFiles(currentSession(), table, file ? [file] : []);
+  const wantNow = useEffectEvent(want);
   useEffect(() => {
-    if (needed && file.fileKey) want().catch(notify.error);
-  }, [needed, file.id, file.fileKey]);
+    if (file?.fileKey) wantNow().catch(notify.error);
+  }, [file?.id, file?.fileKey]);
+  return want;
 }
 
 /** An address for a kept file's bytes, good for as long as the caller is on screen. */

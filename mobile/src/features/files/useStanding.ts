@@ -15,24 +15,28 @@ const LOOKS = {
   remote: { icon: 'cloud-outline', tone: 'neutral' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-/** With no link nothing has failed: the file is only waiting. */
-function stageOf(file: FileFacts, kept: KeptFile | null, offline: boolean): keyof typeof LOOKS {
+/** Whether an upload has failed. With no link none has: the file is only waiting. */
+export function useHasFailed(kept: KeptFile | null | undefined): boolean {
+  const linked = useSyncStatus(({ link }) => link.state !== 'offline' && link.state !== 'syncing');
+  return kept?.state === 'refused' || (kept?.state === 'pending' && !!kept.problem && linked);
+}
+
+function stageOf(file: FileFacts, kept: KeptFile | null, failed: boolean): keyof typeof LOOKS {
   if (!kept || kept.state === 'dropped') return file.fileKey ? 'remote' : 'pending';
   const moving = kept.movedBytes > 0 && !kept.problem;
   if (kept.state === 'wanted') return moving ? 'downloading' : 'queued';
-  if (kept.state === 'refused') return 'failed';
+  if (failed) return 'failed';
   if (kept.state !== 'pending') return 'here';
-  if (moving) return 'uploading';
-  return kept.problem && !offline ? 'failed' : 'pending';
+  return moving ? 'uploading' : 'pending';
 }
 
 /** Where a file stands between this device and the server, with the words and icon that say so. */
 export function useStanding(file: FileFacts) {
   const { t } = useTranslation('files');
   const kept = useKept(file.id);
-  const offline = useSyncStatus(({ link }) => link.state === 'offline' || link.state === 'syncing');
+  const failed = useHasFailed(kept);
   if (kept === undefined) return undefined;
-  const stage = stageOf(file, kept, offline);
+  const stage = stageOf(file, kept, failed);
   const percent = Math.min(99, Math.floor((100 * (kept?.movedBytes ?? 0)) / file.sizeBytes));
   return { kept, stage, label: t(`state.${stage}`, { percent }), ...LOOKS[stage] };
 }

@@ -1,3 +1,7 @@
+import type { FilesParams } from '../../types/routes/files';
 import { defineRoutes } from '../defineRoutes';
 
-export const filesRoutes = defineRoutes<never>(() => import('../../screens/files'), {});
+export const filesRoutes = defineRoutes<keyof FilesParams>(() => import('../../screens/files'), {
+  File: 'file/:fileId',
+  Storage: 'storage',
+});

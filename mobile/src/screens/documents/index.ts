@@ -1,1 +1,3 @@
-export {};
+export { AddDocumentScreen, EditDocumentScreen, ReviseDocumentScreen } from './formScreens';
+export { DocumentScreen } from './DocumentScreen';
+export { DocumentFolderScreen, DocumentsScreen, VesselDocumentsScreen } from './libraryScreens';

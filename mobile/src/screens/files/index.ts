@@ -1,1 +1,2 @@
-export {};
+export { FileScreen } from './FileScreen';
+export { StorageScreen } from './StorageScreen';

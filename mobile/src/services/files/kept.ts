@@ -5,7 +5,7 @@ import {
   safeFileName,
   type FileTable,
 } from '@sternlight/domain';
-import { FileIndex, type FileFacts } from '../../database/repositories/files';
+import { FileIndex, type FileFacts, type FileState } from '../../database/repositories/files';
 import { newId } from '../../utils/ids';
 import type { MemberSession } from '../session/types';
 import { shelf } from './shelf';
@@ -49,16 +49,20 @@ export async function keepPicked(session: MemberSession, picked: Picked): Promis
     await shelf.keep({ ...file, memberId: session.member.id }, picked.uri);
     return file;
   } catch (error) {
-    await discardChosen(session, id);
+    await discard(session, 'chosen', [id]);
     throw error;
   } finally {
     shelf.release(picked.uri);
   }
 }
 
-/** For a file that is taken off a form before its record is saved. */
-export async function discardChosen(session: MemberSession, id: string): Promise<void> {
-  await filesOf(session).dropIn('chosen', [id]);
+/** Deletes these files from the device, unless they have since left that state. */
+export async function discard(
+  session: MemberSession,
+  state: FileState,
+  ids: readonly string[],
+): Promise<void> {
+  await filesOf(session).dropIn(state, ids);
   await eraseDropped(session);
 }
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { i18n } from '../../i18n';
 import type { Shelf, Shelved } from './types';
@@ -48,6 +49,9 @@ export const shelf: Shelf = {
   },
 
   uriOf: (file) => Promise.resolve(fileOf(file).uri),
+
+  read: (file, position, end) =>
+    readAsStringAsync(fileOf(file).uri, { encoding: 'base64', position, length: end - position }),
 
   post: (file, { url, onProgress, ...request }) =>
     fileOf(file).upload(url, {

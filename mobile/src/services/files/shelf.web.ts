@@ -36,6 +36,7 @@ export const shelf: Shelf = {
     write((store) => store.put(new Blob([bytes]), [memberId, id, offset])),
   remove: (file) => write((store) => store.delete(piecesOf(file))),
   uriOf: async (file) => URL.createObjectURL(await blobOf(file)),
+  read: async (file, begin, end) => (await blobOf(file)).slice(begin, end).arrayBuffer(),
 
   async post(file, { url, onProgress, ...request }) {
     const form = new FormData();

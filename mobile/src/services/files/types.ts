@@ -23,6 +23,8 @@ export interface Shelf {
   append(file: Shelved, offset: number, bytes: ArrayBuffer): Promise<void>;
   remove(file: Shelved): Promise<void>;
   uriOf(file: Shelved): Promise<string>;
+  /** A part of a file, in the form in which the PDF viewer can be sent it: base64 on a phone. */
+  read(file: Shelved, begin: number, end: number): Promise<string | ArrayBuffer>;
   /** Sends a file as the multipart field `file`. Rejects only when no answer comes. */
   post(file: Shelved, posting: Posting): Promise<{ status: number; body: string }>;
   /** Hands a file out under its own name: to the share sheet, or as a browser's download. */

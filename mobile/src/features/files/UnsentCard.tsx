@@ -1,0 +1,38 @@
+import { Button, confirm, RecordCard, Row, Text } from '../../components';
+import type { UnsentFile } from '../../database/repositories/files';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useTranslation } from '../../i18n';
+import { discard } from '../../services/files/kept';
+import { currentSession } from '../../store/session';
+import { describeFile, iconOf } from './describe';
+import { StandingPill } from './StandingPill';
+
+/** A file that only this device has. One whose record is gone can still be opened and saved. */
+export function UnsentCard({ file }: { file: UnsentFile }) {
+  const { t } = useTranslation(['files', 'common']);
+  const navigation = useStackNavigation();
+  const card = { icon: iconOf(file), title: file.fileName, subtitle: describeFile(file) };
+  const open = () => navigation.navigate('File', { fileId: file.id });
+  if (!file.stranded)
+    return <RecordCard {...card} pill={<StandingPill file={file} />} onPress={open} />;
+
+  async function remove() {
+    const sure = await confirm({
+      title: t('storage.deleteTitle', { name: file.fileName }),
+      message: t('storage.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      danger: true,
+    });
+    if (sure) await discard(currentSession(), file.state, [file.id]);
+  }
+  const footer = (
+    <>
+      <Text variant="caption">{t('storage.stranded')}</Text>
+      <Row gap="sm" wrap>
+        <Button variant="secondary" label={t('storage.view')} onPress={open} />
+        <Button variant="danger" label={t('common:delete')} onPress={remove} />
+      </Row>
+    </>
+  );
+  return <RecordCard {...card} tone="amber" footer={footer} />;
+}
