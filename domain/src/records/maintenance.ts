@@ -34,7 +34,7 @@ const maintenanceTasks = defineKind({
   check: ({ intervalDays, intervalMonths, intervalHours, engine }) => [
     (intervalDays ?? intervalMonths ?? intervalHours) === null && {
       field: 'intervalDays',
-      message: 'Give at least one interval: days, months or engine hours.',
+      message: 'Give at least one interval.',
     },
     intervalHours !== null &&
       engine === null && { field: 'engine', message: 'An hours interval needs an engine.' },

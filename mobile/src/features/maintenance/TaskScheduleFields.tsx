@@ -36,59 +36,55 @@ function WarningOffer({ form, unit }: { form: TaskForm; unit: keyof typeof TRIGG
 export function IntervalFields({ form }: { form: TaskForm }) {
   const { control } = form;
   const { t } = useTranslation('maintenance');
+  return (
+    <Section title={t('form.every')}>
+      <FieldRow least={100}>
+        <NumberField control={control} name="intervalHours" label={t('form.intervalHours')} />
+        <NumberField
+          control={control}
+          name="intervalDays"
+          label={t('form.intervalDays')}
+          keypad="whole"
+        />
+        <NumberField
+          control={control}
+          name="intervalMonths"
+          label={t('form.intervalMonths')}
+          keypad="whole"
+        />
+      </FieldRow>
+      <Hint>{t('form.everyHint')}</Hint>
+      <WarningOffer form={form} unit="days" />
+      <WarningOffer form={form} unit="hours" />
+    </Section>
+  );
+}
+
+export function WarningFields({ form: { control } }: { form: TaskForm }) {
+  const { t } = useTranslation('maintenance');
   const [hours, days, months] = useWatch({
     control,
     name: ['intervalHours', 'intervalDays', 'intervalMonths'],
   });
-  const [byHours, byDate] = [!!hours, !!days || !!months];
+  const units = (['hours', 'days'] as const).filter((unit) =>
+    unit === 'hours' ? hours : (days ?? months),
+  );
+  if (units.length === 0) return null;
   return (
-    <>
-      <Section title={t('form.every')}>
-        <FieldRow least={100}>
-          <NumberField control={control} name="intervalHours" label={t('form.intervalHours')} />
+    <Section title={t('form.warning')}>
+      <FieldRow>
+        {units.map((unit) => (
           <NumberField
+            key={unit}
             control={control}
-            name="intervalDays"
-            label={t('form.intervalDays')}
-            keypad="whole"
+            name={TRIGGERS[unit].warning}
+            label={t(`form.${TRIGGERS[unit].warning}`)}
+            placeholder={String(DEFAULT_WARNING[unit])}
+            optional
           />
-          <NumberField
-            control={control}
-            name="intervalMonths"
-            label={t('form.intervalMonths')}
-            keypad="whole"
-          />
-        </FieldRow>
-        <Hint>{t('form.everyHint')}</Hint>
-        <WarningOffer form={form} unit="days" />
-        <WarningOffer form={form} unit="hours" />
-      </Section>
-      {(byHours || byDate) && (
-        <Section title={t('form.warning')}>
-          <FieldRow>
-            {byHours && (
-              <NumberField
-                control={control}
-                name="warnHours"
-                label={t('form.warnHours')}
-                placeholder={String(DEFAULT_WARNING.hours)}
-                optional
-              />
-            )}
-            {byDate && (
-              <NumberField
-                control={control}
-                name="warnDays"
-                label={t('form.warnDays')}
-                placeholder={String(DEFAULT_WARNING.days)}
-                keypad="whole"
-                optional
-              />
-            )}
-          </FieldRow>
-        </Section>
-      )}
-    </>
+        ))}
+      </FieldRow>
+    </Section>
   );
 }
 

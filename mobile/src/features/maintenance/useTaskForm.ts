@@ -11,7 +11,7 @@ import {
   type MaintenanceTask,
   type Vessel,
 } from '@sternlight/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { i18n } from '../../i18n';
@@ -56,20 +56,24 @@ export function useTaskForm(vessel: Vessel, task: MaintenanceTask | null) {
     opening: openingValues(vessel, task),
   }));
   const form: TaskForm = useForm({ resolver: zodResolver(schema), defaultValues: opening });
+  const shownEngine = useRef(opening.engine);
 
-  // One engine's starting hours must not pass to another unnoticed.
   useEffect(
     () =>
       form.subscribe({
-        name: 'engine',
-        exact: true,
         formState: { values: true },
         callback: ({ name, values }) => {
-          if (name !== 'engine') return;
-          form.setValue(
-            'lastDoneHours',
-            values.engine === opening.engine ? opening.lastDoneHours : null,
-          );
+          // One engine's starting hours must not pass to another unnoticed.
+          if (values.engine !== shownEngine.current) {
+            shownEngine.current = values.engine;
+            form.setValue(
+              'lastDoneHours',
+              values.engine === opening.engine ? opening.lastDoneHours : null,
+            );
+          }
+          // The want of any interval is shown on the days, and either of the others meets it.
+          if (name === 'intervalHours' || name === 'intervalMonths')
+            form.clearErrors('intervalDays');
         },
       }),
     [form, opening],

@@ -12,6 +12,13 @@ interface Span {
   months?: number | null;
 }
 
+const NAMED_RHYTHMS = [
+  { name: 'daily', span: { days: 1 } },
+  { name: 'weekly', span: { days: 7 } },
+  { name: 'monthly', span: { months: 1 } },
+  { name: 'yearly', span: { months: 12 } },
+] as const;
+
 /** `250 h or 12 months` */
 export const describeSpan = ({ hours = null, days = null, months = null }: Span): string =>
   either([
@@ -23,6 +30,13 @@ export const describeSpan = ({ hours = null, days = null, months = null }: Span)
 export const describeInterval = (task: MaintenanceTask): string =>
   describeSpan({ hours: task.intervalHours, days: task.intervalDays, months: task.intervalMonths });
 
+/** `Every 250 h or 12 months`, or `Monthly` */
+export function describeRhythm(task: MaintenanceTask): string {
+  const intervals = describeInterval(task);
+  const named = NAMED_RHYTHMS.find(({ span }) => describeSpan(span) === intervals);
+  return named ? t(`interval.${named.name}`) : t('interval.every', { intervals });
+}
+
 /** `1 Mar 2027 at 1000 h`, or whichever half is known. */
 export function describeDone(doneAt: string | null, doneHours: number | null): string {
   const date = doneAt ? formatDate(doneAt) : '';
@@ -30,11 +44,14 @@ export function describeDone(doneAt: string | null, doneHours: number | null): s
   return date && hours ? t('history.at', { date, hours }) : date || hours;
 }
 
+/** Keeps a date on one line where its cell wraps. */
+const unbroken = (words: string) => words.replaceAll(' ', '\u00a0');
+
 /** `1250 h or 31 Mar 2027` */
 export const describeNextDue = ({ nextDueAt, nextDueHours }: ScheduledTask): string =>
   either([
     nextDueHours !== null && (nextDueHours < 0 ? t('task.onOldMeter') : formatHours(nextDueHours)),
-    nextDueAt && formatDate(nextDueAt),
+    nextDueAt && unbroken(formatDate(nextDueAt)),
   ]);
 
 /** `Gearbox · Port` */

@@ -7,6 +7,10 @@ export const maintenance = {
   unit: { hours: 'h', days: 'days', months: 'months' },
   interval: {
     every: 'Every {{intervals}}',
+    daily: 'Daily',
+    weekly: 'Weekly',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
     or: ' or ',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
@@ -67,7 +71,7 @@ export const maintenance = {
     start: 'Starting point',
     startHint: 'The task counts from here until a later completion is recorded.',
     lastDoneAt: 'Last done on',
-    lastDoneHours: 'Last done at, {{engine}}',
+    lastDoneHours: '{{engine}} hours when last done',
     whichMeter: 'The meter has been replaced. Give the date, to tell which one showed these hours.',
     warning: 'Warning',
     warnDays: 'Days ahead',
@@ -127,7 +131,7 @@ export const maintenance = {
   },
   engine: {
     current: 'Current hours',
-    perDay: '{{hours}} a day of late',
+    perDay: 'Lately {{hours}} a day',
     period: 'Period',
     periods: { quarter: '3 months', year: '12 months', all: 'All' },
     chart: 'Engine hours from {{from}} to {{to}}: {{hours}} run',

@@ -4,7 +4,7 @@ import { EngineStrip } from '../../features/maintenance/EngineStrip';
 import { useScheduledTasks } from '../../features/maintenance/queries';
 import { taskColumns } from '../../features/maintenance/taskColumns';
 import { TaskPills, TaskProgress } from '../../features/maintenance/TaskStatus';
-import { describeEquipment, describeInterval } from '../../features/maintenance/words';
+import { describeEquipment, describeRhythm } from '../../features/maintenance/words';
 import { syncNow } from '../../hooks/syncNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -44,10 +44,7 @@ export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenanc
       columns={taskColumns()}
       card={(scheduled) => ({
         title: scheduled.task.title,
-        subtitle: [
-          describeEquipment(scheduled),
-          t('interval.every', { intervals: describeInterval(scheduled.task) }),
-        ]
+        subtitle: [describeEquipment(scheduled), describeRhythm(scheduled.task)]
           .filter(Boolean)
           .join(' · '),
         pill: <TaskPills scheduled={scheduled} />,

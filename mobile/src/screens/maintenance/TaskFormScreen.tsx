@@ -2,7 +2,11 @@ import type { MaintenanceTask, Vessel } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { FormScreen, FormGate, notify, SwitchField, TextField } from '../../components';
 import { TaskEngineFields } from '../../features/maintenance/TaskEngineFields';
-import { IntervalFields, StartFields } from '../../features/maintenance/TaskScheduleFields';
+import {
+  IntervalFields,
+  StartFields,
+  WarningFields,
+} from '../../features/maintenance/TaskScheduleFields';
 import { useTaskForm, type TaskValues } from '../../features/maintenance/useTaskForm';
 import { save, useRecord, useRecords } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -50,6 +54,7 @@ function TaskForm({ title, vessel, task }: Props) {
       <TaskEngineFields form={form} vessel={vessel} isNew={isNew} />
       <IntervalFields form={form} />
       <StartFields form={form} vessel={vessel} />
+      <WarningFields form={form} />
       <SwitchField
         control={control}
         name="critical"

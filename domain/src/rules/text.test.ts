@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { searchable } from './text.ts';
+
+const TITLES = [
+  'Étagère',
+  'Тест',
+  'Łukasz’s Straße',
+  'Watermaker manual',
+  'Engine manual',
+  '100% (b)',
+];
+const find = searchable(TITLES, String);
+
+test.each([
+  ['etagere', ['Étagère']],
+  ['ÉTAG', ['Étagère']],
+  ['тест', ['Тест']],
+  ['lukasz strasse', ['Łukasz’s Straße']],
+  ['manual', ['Watermaker manual', 'Engine manual']],
+  [' manual  water ', ['Watermaker manual']],
+  ['% (', ['100% (b)']],
+  ['.*', []],
+  ['', TITLES],
+])('searching "%s" finds %j', (query, expected) => {
+  expect(find(query)).toEqual(expected);
+});
