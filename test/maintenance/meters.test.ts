@@ -40,6 +40,14 @@ describe('across a meter replacement', () => {
     expect(await boat.schedule()).toMatchObject({ status: 'overdue', nextDueHours: 100 });
   });
 
+  test('voiding the replacement alone turns the job amber, since its hours would stand still', async () => {
+    const boat = boatWith({ lastDoneHours: 3850 });
+    boat.read('03-01', 4000);
+    boat.replace('03-02', 0).deleted = true;
+    boat.read('03-19', 120);
+    expect(await boat.schedule()).toMatchObject({ status: 'due_soon', gap: 'meterFell' });
+  });
+
   test('readings that share a minute count in the order they were entered', async () => {
     const boat = boatWith({ lastDoneHours: 3850 });
     boat.read('03-01', 4000);

@@ -1,4 +1,5 @@
 import type { Query, RecordSource } from '../../records/query.ts';
+import { byId, groupBy } from '../collections.ts';
 import type { Engine } from './engines.ts';
 import { metersOf, type Meter } from './meters.ts';
 import { adjoining, byReadingTime, type EngineHoursReading, type Neighbours } from './readings.ts';
@@ -16,22 +17,12 @@ export const readingFinder =
     return (await Promise.all(found)).flat().sort(byReadingTime);
   };
 
-/** Every reported meter replacement on these vessels. There are few. */
-export const findReplacements = (source: RecordSource, vesselIds: readonly string[]) =>
-  source.find('engineHoursReadings', { where: { meterReplaced: true, vesselId: vesselIds } });
-
-/** An engine's meters, read from no more than each replacement and the highest reading between. */
-export async function findMeters(
-  source: RecordSource,
-  vesselId: string,
-  engine: Engine,
-  replacements: readonly EngineHoursReading[],
-): Promise<Meter[]> {
-  const find = readingFinder(source, vesselId, engine);
-  const own = replacements.filter(
-    (one) => one.vesselId === vesselId && engine.keys.includes(one.engine),
-  );
-  const changes = [...new Set(own.map(({ at }) => at))].sort();
+/** The readings at each reported replacement, and the highest before, between and after them. */
+function aroundReplacements(find: ReadingFinder, readings: readonly EngineHoursReading[]) {
+  const changes = [
+    ...new Set(readings.flatMap(({ at, meterReplaced }) => (meterReplaced ? at : []))),
+  ].sort();
+  if (changes.length === 0) return [];
   const tops = [undefined, ...changes].map((since, index) => {
     const until = changes[index];
     return find({
@@ -41,8 +32,49 @@ export async function findMeters(
       limit: 1,
     });
   });
-  const atChanges = changes.map((at) => find({ where: { at } }));
-  return metersOf((await Promise.all([...tops, ...atChanges])).flat());
+  return [...tops, ...changes.map((at) => find({ where: { at } }))];
+}
+
+/**
+ * Prepares to give the meters of these engines on any of these vessels. The whole fleet is asked at
+ * once, and only for each engine's highest reading, its latest and its replacements.
+ */
+export async function meterFinder(
+  source: RecordSource,
+  vesselIds: readonly string[],
+  engines: readonly Engine[],
+) {
+  const ends = [...new Set(engines.flatMap(({ keys }) => keys))].flatMap((engine) =>
+    (['hours', 'at'] as const).map((of) =>
+      source.find('engineHoursReadings', {
+        where: { vesselId: vesselIds, engine },
+        greatest: { of, per: 'vesselId' },
+      }),
+    ),
+  );
+  const replacements = source.find('engineHoursReadings', {
+    where: { meterReplaced: true, vesselId: vesselIds },
+  });
+  const byVessel = groupBy(
+    (await Promise.all([...ends, replacements])).flat(),
+    ({ vesselId }) => vesselId,
+  );
+
+  async function read(vesselId: string, engine: Engine) {
+    const own = byVessel.get(vesselId)?.filter((one) => engine.keys.includes(one.engine)) ?? [];
+    const more = await Promise.all(
+      aroundReplacements(readingFinder(source, vesselId, engine), own),
+    );
+    return metersOf([...byId([own, ...more].flat()).values()]);
+  }
+
+  const asked = new Map<string, Promise<Meter[]>>();
+  return (vesselId: string, engine: Engine): Promise<Meter[]> => {
+    const key = `${vesselId}/${engine.key}`;
+    const meters = asked.get(key) ?? read(vesselId, engine);
+    asked.set(key, meters);
+    return meters;
+  };
 }
 
 /** Enough to take in the readings that share a neighbour's minute. */

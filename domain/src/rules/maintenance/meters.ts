@@ -7,10 +7,11 @@ import {
   type EngineHoursReading,
 } from './readings.ts';
 
-/** One of the hour meters that an engine has had, by its first reading and its highest. */
+/** One of the hour meters that an engine has had, by its first, highest and latest reading. */
 export interface Meter {
   first: EngineHoursReading;
   top: EngineHoursReading;
+  latest: EngineHoursReading;
 }
 
 /**
@@ -25,8 +26,12 @@ export function metersOf(readings: readonly EngineHoursReading[]): Meter[] {
   const meters: Meter[] = [];
   for (const reading of [...readings].sort(byReadingTime)) {
     const meter = meters.at(-1);
-    if (!meter || replaces(meter, reading)) meters.push({ first: reading, top: reading });
-    else if (reading.hours >= meter.top.hours) meter.top = reading;
+    if (!meter || replaces(meter, reading)) {
+      meters.push({ first: reading, top: reading, latest: reading });
+    } else {
+      meter.latest = reading;
+      if (reading.hours >= meter.top.hours) meter.top = reading;
+    }
   }
   return meters;
 }

@@ -22,10 +22,15 @@ export interface TaskFacts {
   meters: readonly Meter[];
 }
 
+/** Why one of a task's triggers cannot be judged. */
+export type ScheduleGap =
+  'noDate' | 'noHours' | 'noReading' | 'beyondMeter' | 'meterFell' | 'removed';
+
 /** Where a task stands. None of it is stored. */
 export interface TaskSchedule {
   status: (typeof STATUSES)[keyof typeof STATUSES];
   verdict: Verdict;
+  gap: ScheduleGap | null;
   /** How much of the interval is used up, from 0. Null without a starting point. */
   progress: number | null;
   lastDoneAt: CalendarDate | null;
@@ -39,12 +44,15 @@ export interface TaskSchedule {
 
 interface Trigger<Due> {
   verdict: Verdict;
+  gap?: ScheduleGap;
   due?: Due;
   progress?: number;
 }
 
-const NO_START: Verdict = { level: 'amber', reason: { code: 'noStart' } };
-const NO_READING: Verdict = { level: 'amber', reason: { code: 'noReading' } };
+function unjudged(gap: ScheduleGap): Trigger<never> {
+  const code = gap === 'noDate' || gap === 'noHours' ? 'noStart' : 'noReading';
+  return { gap, verdict: { level: 'amber', reason: { code } } };
+}
 
 /** Hours read on an engine that the task has since left say nothing about its present one. */
 export const wasReadOn = (engine: Engine, named: string | null): boolean =>
@@ -76,7 +84,7 @@ function byDate(
   today: CalendarDate,
 ): Trigger<CalendarDate> | undefined {
   if (!intervalDays && !intervalMonths) return undefined;
-  if (!last) return { verdict: NO_START };
+  if (!last) return unjudged('noDate');
   const due = [
     ...(intervalDays ? [plusDays(last, intervalDays)] : []),
     ...(intervalMonths ? [plusMonths(last, intervalMonths)] : []),
@@ -88,29 +96,34 @@ function byDate(
   };
 }
 
+/** What makes a meter's highest reading doubtful as the engine's present hours. */
+function meterGap({ top, latest }: Meter, start: number): ScheduleGap | undefined {
+  // A replacement that was voided, or never reported, would stop the hours for good.
+  if (top.hours - latest.hours > DEFAULT_WARNING.hours) return 'meterFell';
+  return start - top.hours > DEFAULT_WARNING.hours ? 'beyondMeter' : undefined;
+}
+
 function byHours(
   { task, engine, meters }: TaskFacts,
   last: HoursMark | undefined,
 ): Trigger<number> | undefined {
   if (!task.intervalHours) return undefined;
-  if (!last) return { verdict: NO_START };
+  const removed = engine?.fitted ? undefined : 'removed';
+  if (!last) return unjudged(removed ?? 'noHours');
   const start = onCurrentMeter(last, meters);
   const due = exactHours(start + task.intervalHours);
-  const current = meters.at(-1)?.top.hours;
-  // A start far beyond the meter is a slip of the finger, or the meter has long gone unread.
-  if (current === undefined || start - current > DEFAULT_WARNING.hours) {
-    return { due, verdict: NO_READING };
-  }
+  const meter = meters.at(-1);
+  if (!meter) return { ...unjudged(removed ?? 'noReading'), due };
 
-  const hours = exactHours(due - current);
-  if (hours > 0 && !engine?.fitted) return { due, verdict: NO_READING };
-  const warning = task.warnHours ?? DEFAULT_WARNING.hours;
+  const hours = exactHours(due - meter.top.hours);
+  const level =
+    hours <= 0 ? 'red' : hours <= (task.warnHours ?? DEFAULT_WARNING.hours) ? 'amber' : 'green';
+  const gap = removed ?? meterGap(meter, start);
+  if (gap && level === 'green') return { ...unjudged(gap), due };
   return {
     due,
-    verdict: {
-      level: hours <= 0 ? 'red' : hours <= warning ? 'amber' : 'green',
-      reason: { code: 'dueHours', hours },
-    },
+    gap,
+    verdict: { level, reason: { code: 'dueHours', hours } },
     progress: 1 - hours / task.intervalHours,
   };
 }
@@ -123,11 +136,14 @@ export function scheduleOf(facts: TaskFacts, today: CalendarDate): TaskSchedule 
   const [date, hours] = [byDate(task, lastDoneAt, today), byHours(facts, mark)];
 
   const triggers = [date, hours].filter((trigger) => trigger !== undefined);
-  const [verdict = NO_START] = triggers.map((trigger) => trigger.verdict).sort(byUrgency);
+  const [verdict = unjudged('noDate').verdict] = triggers
+    .map((trigger) => trigger.verdict)
+    .sort(byUrgency);
   const shares = triggers.flatMap(({ progress }) => progress ?? []);
   return {
     status: STATUSES[verdict.level],
     verdict,
+    gap: hours?.gap ?? date?.gap ?? null,
     progress: shares.length > 0 ? Math.max(0, ...shares) : null,
     lastDoneAt,
     lastDoneHours: mark?.hours ?? null,

@@ -3,8 +3,7 @@ import type { Vessel } from '../../records/registry.ts';
 import type { CalendarDate } from '../calendar.ts';
 import { byId, groupBy } from '../collections.ts';
 import { engineOf, type Engine } from './engines.ts';
-import { findMeters, findReplacements } from './lookups.ts';
-import type { Meter } from './meters.ts';
+import { meterFinder } from './lookups.ts';
 import { scheduleOf, wasReadOn, type MaintenanceTask, type TaskSchedule } from './schedule.ts';
 
 /** A task with its engine and where it stands. */
@@ -23,22 +22,19 @@ export async function scheduleTasks(
   today: CalendarDate,
 ): Promise<ScheduledTask[]> {
   const fleet = byId(vessels);
-  const [latest, replacements] = await Promise.all([
+  const placed = tasks.flatMap((task) => {
+    const vessel = fleet.get(task.vesselId);
+    return vessel ? { task, engine: task.engine ? engineOf(vessel, task.engine) : null } : [];
+  });
+  const engines = placed.flatMap(({ engine }) => engine ?? []);
+  const [latest, metersOn] = await Promise.all([
     source.find('maintenanceCompletions', {
       where: { taskId: tasks.map(({ id }) => id) },
       greatest: LATEST,
     }),
-    findReplacements(source, [...fleet.keys()]),
+    meterFinder(source, [...fleet.keys()], engines),
   ]);
   const latestByTask = groupBy(latest, ({ taskId }) => taskId);
-
-  const asked = new Map<string, Promise<Meter[]>>();
-  function metersOn(vesselId: string, engine: Engine) {
-    const key = `${vesselId}/${engine.key}`;
-    const meters = asked.get(key) ?? findMeters(source, vesselId, engine, replacements);
-    asked.set(key, meters);
-    return meters;
-  }
 
   /** A completion without hours moves the date alone: the hours run on from the last that gave any. */
   async function completionsOf(task: MaintenanceTask, engine: Engine | null) {
@@ -53,19 +49,13 @@ export async function scheduleTasks(
     return [...last, ...withHours];
   }
 
-  async function schedule(task: MaintenanceTask, vessel: Vessel): Promise<ScheduledTask> {
-    const engine = task.engine ? engineOf(vessel, task.engine) : null;
-    const [completions, meters] = await Promise.all([
-      completionsOf(task, engine),
-      engine ? metersOn(vessel.id, engine) : [],
-    ]);
-    return { task, engine, ...scheduleOf({ task, completions, engine, meters }, today) };
-  }
-
   return Promise.all(
-    tasks.flatMap((task) => {
-      const vessel = fleet.get(task.vesselId);
-      return vessel ? schedule(task, vessel) : [];
+    placed.map(async ({ task, engine }) => {
+      const [completions, meters] = await Promise.all([
+        completionsOf(task, engine),
+        engine ? metersOn(task.vesselId, engine) : [],
+      ]);
+      return { task, engine, ...scheduleOf({ task, completions, engine, meters }, today) };
     }),
   );
 }

@@ -2,6 +2,7 @@ import { readingIdOf, readingOf } from '../../rules/maintenance/completion.ts';
 import { knowsEngine } from '../../rules/maintenance/engines.ts';
 import { anywhereOn, plusHours } from '../../rules/maintenance/readings.ts';
 import { refuse, refuseFuture, type GuardContext, type Guards } from '../guard.ts';
+import { checkLogReading } from './logbook.ts';
 
 function requireEngine(vesselId: string, engine: string, { get }: GuardContext): void {
   const vessel = get('vessels', vesselId);
@@ -58,6 +59,7 @@ export const maintenanceGuards: Guards = {
   // A lower reading is let in: its device may not have seen the others, and the highest counts.
   engineHoursReadings(write, context) {
     const { before, after } = write;
+    checkLogReading(write, context);
     if (before) {
       if (after.completionId) context.remove('maintenanceCompletions', after.completionId);
       return;

@@ -20,7 +20,8 @@ export function CompletionRow({ completion, last }: Props) {
 
   async function voidIt() {
     const question = { title: t('history.voidTitle'), message: t('history.voidMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('void'), danger: true }))) return;
+    if (!(await confirm({ ...question, confirmLabel: t('history.voidConfirm'), danger: true })))
+      return;
     await save(...voidingCompletion(id));
     notify.success(t('history.voided'));
   }

@@ -16,7 +16,8 @@ export function ReadingRow({ reading }: { reading: EngineHoursReading }) {
   async function voidIt() {
     const message = t(completionId ? 'engine.voidWithCompletion' : 'engine.voidMessage');
     const title = t('engine.voidTitle');
-    if (!(await confirm({ title, message, confirmLabel: t('void'), danger: true }))) return;
+    if (!(await confirm({ title, message, confirmLabel: t('engine.voidConfirm'), danger: true })))
+      return;
     await save(...voidingReading(reading));
     notify.success(t('engine.readingVoided'));
   }

@@ -1,10 +1,9 @@
 import {
   ascending,
   byUrgency,
-  findMeters,
-  findReplacements,
   findRunning,
   findScheduledTasks,
+  meterFinder,
   readingFinder,
   scheduleTasks,
   taskName,
@@ -64,7 +63,7 @@ export const useCompletions = (taskId: string, limit?: number) =>
   });
 
 export const metersOn = async (source: RecordSource, vesselId: string, engine: Engine) =>
-  findMeters(source, vesselId, engine, await findReplacements(source, [vesselId]));
+  (await meterFinder(source, [vesselId], [engine]))(vesselId, engine);
 
 /** The highest reading on the engine's current meter, or null if it has never been read. */
 export const useCurrentReading = (vesselId: string, engine: Engine) =>

@@ -48,6 +48,9 @@ export const maintenance = {
     noReading: 'Record the hours of {{engine}}, so that this task can fall due.',
     beyondMeter:
       'This was last done at {{lastDone}}, but {{engine}} was last read at {{current}}. Record its hours, or correct the task.',
+    meterFell:
+      '{{engine}} last read well below the {{current}} it showed earlier. Void the wrong reading, or record when its meter was replaced.',
+    review: 'See readings',
     removed: '{{engine}} is not among this vessel’s engines. Choose another for this task.',
   },
   form: {
@@ -100,6 +103,7 @@ export const maintenance = {
     at: '{{date}} at {{hours}}',
     voidOne: 'Void the completion of {{date}}',
     voidTitle: 'Void this completion?',
+    voidConfirm: 'Void completion',
     voidMessage:
       'It stays in the history, marked as void. Neither it nor its engine hours will count.',
     voided: 'Completion voided',
@@ -143,6 +147,7 @@ export const maintenance = {
     newMeter: 'New meter',
     voidOne: 'Void the reading of {{hours}}',
     voidTitle: 'Void this reading?',
+    voidConfirm: 'Void reading',
     voidMessage: 'It stays in the list, marked as void, and will no longer count.',
     voidWithCompletion: 'It was typed on a completion, which will be voided with it.',
     readingVoided: 'Reading voided',
