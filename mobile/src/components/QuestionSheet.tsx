@@ -9,12 +9,14 @@ import type { Question } from './questions';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
+const passage = field.text(field.TEXT_LIMITS.paragraph).min(1, 'This is required.');
+
 export function QuestionSheet({ question }: { question: Question }) {
   const { title, message, label, confirmLabel, cancelLabel, danger, settle } = question;
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
-  const answer = field.label.safeParse(text);
+  const answer = (question.multiline ? passage : field.label).safeParse(text);
   const error = tried ? answer.error?.issues[0]?.message : undefined;
 
   const decline = () => settle(null);
@@ -44,7 +46,8 @@ export function QuestionSheet({ question }: { question: Question }) {
             value={text}
             invalid={error !== undefined}
             onChangeText={setText}
-            onSubmitEditing={accept}
+            multiline={question.multiline}
+            onSubmitEditing={question.multiline ? undefined : accept}
           />
         </FieldFrame>
       )}

@@ -10,10 +10,14 @@ interface Confirmation {
   danger?: boolean;
 }
 
-export interface Question extends Confirmation {
+/** The text to be typed, if one is asked for. */
+interface Prompt {
+  label: string;
+  multiline?: boolean;
+}
+
+export interface Question extends Confirmation, Partial<Prompt> {
   id: number;
-  /** The label of the text to be typed, if one is asked for. */
-  label?: string;
   settle: (answer: string | null) => void;
 }
 
@@ -22,7 +26,7 @@ export const useQuestions = create<{ waiting: Question[] }>(() => ({ waiting: []
 
 let lastId = 0;
 
-function pose(question: Confirmation & { label?: string }): Promise<string | null> {
+function pose(question: Confirmation & Partial<Prompt>): Promise<string | null> {
   Keyboard.dismiss();
   const id = ++lastId;
   return new Promise((resolve) => {
@@ -41,5 +45,4 @@ export const confirm = async (question: Confirmation): Promise<boolean> =>
   (await pose(question)) !== null;
 
 /** Asks for a text that may not be empty, such as a reason. Gives null if the person backs out. */
-export const ask = (question: Confirmation & { label: string }): Promise<string | null> =>
-  pose(question);
+export const ask = (question: Confirmation & Prompt): Promise<string | null> => pose(question);

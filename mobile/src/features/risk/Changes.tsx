@@ -32,7 +32,7 @@ function Difference({ label, was, now }: { label?: string; was: string; now: str
       {shown.map((side) => (
         <Row key={side} gap="sm" style={styles.line}>
           <Text variant="badge" tone="muted" style={styles.side}>
-            {t(`changes.${side}`)}
+            {t(`changes.${shown.length > 1 ? 'replaced' : 'alone'}.${side}`)}
           </Text>
           <Text tone={side === 'was' ? 'muted' : 'default'} style={styles[side]}>
             {sides[side]}

@@ -3,13 +3,11 @@ import {
   nextSigner,
   RISK_SIGNERS,
   signingObstacle,
-  signingRisk,
   signsAs,
   submissionProblems,
   submittingRisk,
   type RiskAssessment,
   type RiskSigner,
-  type Signature,
 } from '@sternlight/domain';
 import { ask, Button, notify, Row, type Action } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
@@ -17,8 +15,6 @@ import { save } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { newId } from '../../utils/ids';
-import { SigningSheet } from '../signature';
-import { declarationOf } from './words';
 
 /** Gives what the signed-in member can do to move an assessment on, the main action last. */
 export function useSignOffActions(onSign: (seen: RiskAssessment) => void) {
@@ -35,7 +31,8 @@ export function useSignOffActions(onSign: (seen: RiskAssessment) => void) {
       title: t('sendBack.title', { version }),
       message: t('sendBack.message'),
       label: t('sendBack.label'),
-      confirmLabel: t('sendBack.action'),
+      multiline: true,
+      confirmLabel: t('sendBack.confirm'),
     });
     if (comment === null || !latest) return;
     const at = new Date().toISOString();
@@ -74,26 +71,5 @@ export function SignOffBar({ actions }: { actions: readonly Action[] }) {
         <Button key={action.label} {...action} large={!wide} style={{ flexGrow: 1 }} />
       ))}
     </Row>
-  );
-}
-
-/** Signs `seen`, the assessment as it was on screen, whatever a sync has brought in since. */
-export function RiskSigning({ seen, onClose }: { seen: RiskAssessment; onClose: () => void }) {
-  const { t } = useTranslation('risk');
-  const { me } = useViewer();
-  const signer = nextSigner(seen);
-  async function sign(signature: Signature) {
-    await save(...signingRisk(seen, newId(), { ...signature, memberId: me.id }));
-    notify.success(t(`signOff.done.${signer}`));
-  }
-  return (
-    <SigningSheet
-      open
-      title={t(`signOff.signAs.${signer}`)}
-      declaration={declarationOf(signer, seen)}
-      signerName={me.displayName}
-      onSign={sign}
-      onClose={onClose}
-    />
   );
 }

@@ -26,13 +26,13 @@ export function stageOf({ deleted, latest, status }: RiskAssessment): Stage {
 export const gradeName = (scale: keyof RiskRating, grade: number): string =>
   t(scale, { returnObjects: true })[grade - 1] ?? '';
 
-/** `20 High` */
+/** `High · 20` */
 export const describeScore = (score: number): string =>
   t('score', { score, band: t(`band.${riskBand(score)}`) });
 
-/** `4 × 5 = 20 High` */
+/** `High · 20 (4 × 5)` */
 export const describeRating = (rating: RiskRating): string =>
-  `${rating.likelihood} × ${rating.severity} = ${describeScore(riskScore(rating))}`;
+  `${describeScore(riskScore(rating))} (${rating.likelihood} × ${rating.severity})`;
 
 /** What a signer states by signing. */
 export const declarationOf = (signer: RiskSigner, { title, version }: RiskEdition): string =>

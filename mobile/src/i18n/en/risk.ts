@@ -71,7 +71,7 @@ export const risk = {
   likelihood: ['Rare', 'Unlikely', 'Possible', 'Likely', 'Almost certain'],
   severity: ['Negligible', 'Minor', 'Moderate', 'Major', 'Catastrophic'],
   band: { low: 'Low', medium: 'Medium', high: 'High' },
-  score: '{{score}} {{band}}',
+  score: '{{band}} · {{score}}',
   working: '{{likelihood}} × {{severity}}',
   matrix: {
     heading: 'Risk matrix',
@@ -110,13 +110,14 @@ export const risk = {
     title: 'Send version {{version}} back?',
     message: 'The assessment becomes a draft again, and sign-off starts afresh.',
     label: 'What has to change',
+    confirm: 'Send',
     by: '{{name}} sent version {{version}} back',
   },
   revising: {
     warning:
       'Saving a change starts a new version, which must be signed afresh. Version {{version}} is then superseded, and stays readable.',
-    notApproved: 'This version is not approved',
-    lastApproved: 'The last approved one is version {{version}}.',
+    notApproved: 'Not yet approved',
+    lastApproved: 'Version {{version}} was the last to be approved.',
     read: 'Read version {{version}}',
     superseded: 'This version is superseded',
     supersededHint: 'It is kept as it was submitted, with the signatures it was given.',
@@ -131,8 +132,8 @@ export const risk = {
     added: 'Hazard added',
     changed: 'Hazard changed',
     removed: 'Hazard removed',
-    was: 'Was',
-    now: 'Now',
+    replaced: { was: 'Was', now: 'Now' },
+    alone: { was: 'Removed', now: 'Added' },
   },
   versions: 'Other versions',
   review: {
