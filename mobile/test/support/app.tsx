@@ -59,3 +59,9 @@ export async function fill(label, text) {
   fireEvent.changeText(field, text);
   await act(async () => fireEvent(field, 'blur'));
 }
+
+export const expectText = (text) =>
+  waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
+
+export const expectGone = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));

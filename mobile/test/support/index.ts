@@ -1,2 +1,2 @@
-export { fill, goTo, openApp, press, sync } from './app';
+export { expectGone, expectText, fill, goTo, openApp, press, sync } from './app';
 export { crewedVessel, refusal, startServer } from './server';

@@ -1,7 +1,7 @@
 import {
   editing,
   foreseeing,
-  kinds,
+  SPLIT_RULES,
   VESSEL_TYPES,
   withEngines,
   type EngineRow,
@@ -17,8 +17,6 @@ import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { EnginesField, filledIn } from './EnginesField';
 import { flagOptions } from './flags';
-
-const SPLIT_RULES = kinds.vessels.schema.shape.splitRule.unwrap().options;
 
 const atOpening = (vessel: Vessel | null) => ({
   vessel,

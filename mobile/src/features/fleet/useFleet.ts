@@ -18,10 +18,13 @@ export function useFleet(): Standing[] | undefined {
   const vessels = useRecords('vessels');
   const findings = useFindings();
   const contacts = useContacts();
-  const complete = useSyncStatus((status) => status.complete);
+  const moreToCome = useSyncStatus(
+    ({ complete, outcome }) => !complete && outcome?.state !== 'deactivated',
+  );
 
   return useMemo(() => {
-    if (!vessels || contacts === undefined || (vessels.length === 0 && !complete)) return undefined;
+    if (!vessels || contacts === undefined || (vessels.length === 0 && moreToCome))
+      return undefined;
     return [...vessels]
       .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
       .map((vessel): Standing => {
@@ -32,7 +35,7 @@ export function useFleet(): Standing[] | undefined {
           ? { vessel }
           : { vessel, findings: aboard, contact: contacts?.get(vessel.id) };
       });
-  }, [vessels, findings, contacts, complete]);
+  }, [vessels, findings, contacts, moreToCome]);
 }
 
 /** The counts of a vessel or one of its areas. Nothing is green on a vessel that has gone silent. */

@@ -14,6 +14,7 @@ import {
   describeValue,
   isBlank,
   namesRecords,
+  withoutBlanks,
   type FactInWords,
   type Setting,
 } from './values';
@@ -34,7 +35,7 @@ type Known = Map<unknown, { table: Table; record: Fields }>;
 /** The first of these that a record has is what people know it by. */
 const TITLES = ['title', 'displayName', 'name', 'fileName'];
 /** A record with no title is known by its day or time. */
-const TIMES = ['date', 'startedAt', 'at'];
+const TIMES = ['date', 'month', 'startedAt', 'at'];
 /** An attachment belongs to a completion, that to a task, and that to a vessel. */
 const GENERATIONS = 3;
 
@@ -81,6 +82,10 @@ export async function describerOf(source: RecordSource, edits: readonly Edit[]) 
 
   function titleOf(id: unknown, candidates: string[]): string {
     const found = known.get(id);
+    const { from, to } = found?.record ?? {};
+    if (from && to && typeof from === 'string' && typeof to === 'string') {
+      return i18n.t('records:passage', { from, to });
+    }
     const field = candidates.find((name) => !isBlank(found?.record[name]));
     if (!found || !field) return '';
     return describeValue(field, found.record[field], settingOf(found.table, found.record));
@@ -94,16 +99,16 @@ export async function describerOf(source: RecordSource, edits: readonly Edit[]) 
     const owners = [kindOf(table).parent?.field ?? '', 'memberId', 'vesselId'].map((field) =>
       setting.titleOf(String(record[field])),
     );
-    const isNews = ({ field, value }: FactInWords) =>
-      !isBlank(fields[field]) &&
-      fields[field] !== false &&
-      !(TITLES.includes(field) && value === title);
     return {
       edit,
       record,
       what: i18n.t(`records:actions.${actionOf(edit)}`, { kind: kindLabel(table) }),
       subject: inOneLine(...new Set([title, ...owners])),
-      facts: describeFields(fields, setting).filter((fact) => !create || isNews(fact)),
+      facts: create
+        ? describeFields(withoutBlanks(fields), setting).filter(
+            ({ field, value }) => !TITLES.includes(field) || value !== title,
+          )
+        : describeFields(fields, setting),
     };
   };
 }

@@ -3,8 +3,12 @@ import { i18n } from '../../i18n';
 
 /** Fields that place a record or that the app keeps for itself. They tell a reader nothing. */
 const BOOKKEEPING = new Set([
+  'afterClosing',
+  'approvalId',
+  'closedBy',
   'completionId',
   'createdAt',
+  'editorId',
   'fileKey',
   'followsId',
   'formerEngines',
@@ -22,6 +26,7 @@ const BOOKKEEPING = new Set([
   'sizeBytes',
   'submittedAt',
   'userId',
+  'utcOffset',
   'vesselId',
 ]);
 

@@ -1,5 +1,4 @@
 import {
-  currentEngineName,
   field as schemas,
   formatDate,
   kindOf,
@@ -10,8 +9,8 @@ import {
 import * as z from 'zod';
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/format';
-import { flagName } from '../fleet/flags';
 import { choiceLabel, fieldLabel } from './labels';
+import { NOTATIONS } from './notations';
 
 /** What it takes to read a record's values. */
 export interface Setting {
@@ -37,20 +36,27 @@ export function choicesOf(schema: unknown): unknown[] {
 export const isBlank = (value: unknown) =>
   (value ?? '') === '' || (Array.isArray(value) && value.length === 0);
 
+/** Of a whole record, only what someone filled in or switched on is worth reading. */
+export const withoutBlanks = (fields: Fields): Fields =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => !isBlank(value) && value !== false),
+  );
+
 export const namesRecords = (field: string) => /Ids?$/.test(field);
 
-function describeText(field: string, text: string, { table, vessel, titleOf }: Setting): string {
+function describeText(field: string, text: string, { table, record, titleOf }: Setting): string {
   if (namesRecords(field)) return titleOf(text) || i18n.t('records:elsewhere');
-  if (field === 'flag') return flagName(text);
-  if (field === 'engine' && vessel) return currentEngineName(vessel, text);
   if (choicesOf(kindOf(table).schema.shape[field]).includes(text)) return choiceLabel(field, text);
   if (schemas.date.safeParse(text).success) return formatDate(text);
-  return schemas.instant.safeParse(text).success ? formatDateTime(text) : text;
+  const offset = typeof record.utcOffset === 'number' ? record.utcOffset : undefined;
+  return schemas.instant.safeParse(text).success ? formatDateTime(text, offset) : text;
 }
 
 /** A value as people read it. It may be one that the server refused, so nothing is assumed of it. */
 export function describeValue(field: string, value: unknown, setting: Setting): string {
   if (isBlank(value)) return i18n.t('notSet');
+  const noted = NOTATIONS[field]?.(value, setting.vessel);
+  if (noted) return noted;
   if (typeof value === 'string') return describeText(field, value, setting);
   if (typeof value === 'number') return String(value);
   if (typeof value === 'boolean') return i18n.t(value ? 'yes' : 'no');
@@ -58,7 +64,7 @@ export function describeValue(field: string, value: unknown, setting: Setting): 
     const entries = value.map((entry) => describeValue(field, entry, setting));
     return entries.join(typeof value[0] === 'object' ? '\n' : ', ');
   }
-  return describeFields(value as Fields, setting)
+  return describeFields(withoutBlanks(value as Fields), setting)
     .map((fact) => `${fact.label}: ${fact.value}`)
     .join(' · ');
 }
