@@ -76,7 +76,13 @@ describe('Fleet', () => {
   });
 
   test('getting started ticks off what is done, and can be hidden', async () => {
-    const { server, vesselId, manager } = await crewedVessel();
+    const server = startServer();
+    const manager = await server.enrol({ role: 'fleet_manager', displayName: 'Marta Quist' });
+    const vesselId = await server.put(manager, 'vessels', {
+      name: 'Tern',
+      type: 'yacht',
+      flag: 'MT',
+    });
     await openApp(manager);
     await expectText('Schedule a maintenance task');
     await server.put(manager, 'maintenanceTasks', { ...OVERDUE, vesselId });

@@ -1,12 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { crewOf, ROLES, type Vessel } from '@sternlight/domain';
-import { Avatar, Card, Facts, Row, Section, Stack, Text } from '../../components';
+import { Avatar, Button, Card, Facts, Row, Section, Stack, Text } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
-import { inOneLine } from '../../utils/inOneLine';
+import { archiveVessel } from './archiving';
 import { flagName } from './flags';
 
 export function VesselDetails({ vessel }: { vessel: Vessel }) {
   const { t } = useTranslation('fleet');
+  const navigation = useNavigation();
+  const { can } = useViewer();
+  const archive = async () => {
+    if (await archiveVessel(vessel)) navigation.goBack();
+  };
   return (
     <Section title={t('dashboard.details')}>
       <Card>
@@ -24,6 +30,14 @@ export function VesselDetails({ vessel }: { vessel: Vessel }) {
             },
           ]}
         />
+        {!vessel.archived && can('remove', 'vessels', vessel) && (
+          <Button
+            variant="secondary"
+            icon="archive-outline"
+            label={t('archive.action')}
+            onPress={archive}
+          />
+        )}
       </Card>
     </Section>
   );
@@ -31,12 +45,17 @@ export function VesselDetails({ vessel }: { vessel: Vessel }) {
 
 export function VesselCrew({ vesselId }: { vesselId: string }) {
   const { t } = useTranslation(['fleet', 'common']);
-  const { members } = useViewer();
+  const navigation = useNavigation();
+  const { members, can } = useViewer();
+  const manage = {
+    label: t('dashboard.manageCrew'),
+    onPress: () => navigation.navigate('Members'),
+  };
   const crew = crewOf(vesselId, members).sort(
     (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role),
   );
   return (
-    <Section title={t('dashboard.crew')}>
+    <Section title={t('dashboard.crew')} action={can('edit', 'members') && manage}>
       <Card>
         {crew.length === 0 && <Text tone="muted">{t('dashboard.noCrew')}</Text>}
         {crew.map(({ id, displayName, rank, role }) => (
@@ -45,7 +64,7 @@ export function VesselCrew({ vesselId }: { vesselId: string }) {
             <Stack grow style={{ gap: 0 }}>
               <Text variant="label">{displayName}</Text>
               <Text variant="caption" tone="muted">
-                {inOneLine(...new Set([rank, t(`common:roles.${role}`)]))}
+                {rank || t(`common:roles.${role}`)}
               </Text>
             </Stack>
           </Row>

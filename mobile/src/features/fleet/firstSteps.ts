@@ -26,7 +26,16 @@ const STEPS: FirstStep[] = [
     icon: 'boat-outline',
     open: (navigation) => navigation.navigate('VesselForm'),
   },
+  {
+    name: 'crew',
+    table: 'members',
+    least: 2,
+    icon: 'person-add-outline',
+    open: (navigation) => navigation.navigate('Invite'),
+  },
   ...inArea('maintenance', 'maintenanceTasks'),
+  ...inArea('safety', 'safetyItems'),
+  ...inArea('drills', 'drillTypes'),
 ];
 
 const HIDDEN = 'firstStepsHidden';

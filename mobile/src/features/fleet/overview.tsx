@@ -1,5 +1,6 @@
 import { AREAS, type Area } from '@sternlight/domain';
-import { LevelPill, Row, Stack, Text, type Column } from '../../components';
+import { View } from 'react-native';
+import { Icon, LevelPill, Row, Stack, Text, type Column } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { useTheme } from '../../theme';
 import { inOneLine } from '../../utils/inOneLine';
@@ -29,14 +30,24 @@ function VesselCell({ standing }: { standing: Standing }) {
 
 function AreaCell({ standing, area }: { standing: Standing; area: Area }) {
   const { t } = useTranslation('fleet');
+  const { space } = useTheme();
   const counts = tallyOf(standing, area);
-  if (!counts) return <Text tone="muted">–</Text>;
+  if (!counts)
+    return (
+      <Text tone="muted" style={{ paddingLeft: space.lg }}>
+        –
+      </Text>
+    );
   const spoken = inOneLine(areaViews[area]?.label(), describeTally(counts) || t('nothingDue'));
   return (
     <Stack gap="xs" accessible role="img" aria-label={spoken}>
       {counts.red > 0 && <LevelPill level="red" label={String(counts.red)} />}
       {counts.amber > 0 && <LevelPill level="amber" label={String(counts.amber)} />}
-      {counts.level === 'green' && <LevelPill level="green" label="0" />}
+      {counts.level === 'green' && (
+        <View style={{ paddingLeft: space.md }}>
+          <Icon name="checkmark" tone="green" />
+        </View>
+      )}
     </Stack>
   );
 }

@@ -1,13 +1,9 @@
-import { Button, Facts, LevelPill, Notice, RecordCard, Row, Stack, Text } from '../../components';
+import { Button, LevelPill, Notice, RecordCard, Row, Stack } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { formatDateTime } from '../../utils/format';
+import { EditList } from '../records/EditList';
 import { askToDismiss, copyContent, mayTryAgain, tryAgain, type HeldChange } from './held';
-
-/** An import is one operation of hundreds of records. Copy gives them all. */
-const MOST_PARTS = 5;
-/** The characters that fit in half a row. */
-const SHORT_VALUE = 24;
 
 /** One refused change: what it was, why it was refused, what it held, and what can be done. */
 export function HeldCard({ change }: { change: HeldChange }) {
@@ -16,19 +12,6 @@ export function HeldCard({ change }: { change: HeldChange }) {
   const { parts, faults, reason, madeAt } = change;
   const level = reason === 'missing' ? 'amber' : 'red';
 
-  const content = parts.slice(0, MOST_PARTS).map(({ what, subject, facts }, index) => (
-    <Stack key={index} gap="sm">
-      {index > 0 && (
-        <Text variant="overline" tone="muted">
-          {what}
-        </Text>
-      )}
-      {!!subject && <Text variant="strong">{subject}</Text>}
-      {facts.length > 0 && (
-        <Facts items={facts.map((fact) => ({ ...fact, full: fact.value.length > SHORT_VALUE }))} />
-      )}
-    </Stack>
-  ));
   return (
     <RecordCard
       title={parts[0]?.what ?? ''}
@@ -41,10 +24,7 @@ export function HeldCard({ change }: { change: HeldChange }) {
             title={faults.join('\n')}
             message={t(`attention.advice.${reason}`)}
           />
-          {content}
-          {parts.length > MOST_PARTS && (
-            <Text tone="muted">{t('attention.andMore', { count: parts.length - MOST_PARTS })}</Text>
-          )}
+          <EditList parts={parts} />
           <Row gap="sm" wrap>
             {mayTryAgain(viewer, change) && (
               <Button

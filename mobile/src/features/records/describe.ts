@@ -33,7 +33,7 @@ export interface EditInWords {
 type Known = Map<unknown, { table: Table; record: Fields }>;
 
 /** The first of these that a record has is what people know it by. */
-const TITLES = ['title', 'displayName', 'name', 'fileName'];
+const TITLES = ['title', 'displayName', 'name', 'fileName', 'equipment'];
 /** A record with no title is known by its day or time. */
 const TIMES = ['date', 'month', 'startedAt', 'at'];
 /** An attachment belongs to a completion, that to a task, and that to a vessel. */

@@ -6,12 +6,15 @@ const BOOKKEEPING = new Set([
   'afterClosing',
   'approvalId',
   'closedBy',
+  'closedById',
   'completionId',
   'createdAt',
   'editorId',
   'fileKey',
   'followsId',
   'formerEngines',
+  'formerExpiresAt',
+  'formerSerial',
   'id',
   'image',
   'lastDoneEngine',
@@ -25,6 +28,7 @@ const BOOKKEEPING = new Set([
   'readAt',
   'sizeBytes',
   'submittedAt',
+  'uploadedAt',
   'userId',
   'utcOffset',
   'vesselId',
@@ -35,13 +39,12 @@ export function isBookkeeping(table: Table, field: string): boolean {
   return BOOKKEEPING.has(field) || field === parent?.field || field === author;
 }
 
-const lookUp = (key: string, context?: string): string =>
-  i18n.t(key, { ns: 'records', context, defaultValue: '' });
+const lookUp = (key: string): string => i18n.t(key, { ns: 'records', defaultValue: '' });
 
 export const kindLabel = (table: Table) => lookUp(`kinds.${table}`);
 
 /** Empty for a field that is not shown. */
 export const fieldLabel = (table: Table, field: string) =>
-  isBookkeeping(table, field) ? '' : lookUp(`fields.${field}`, table);
+  isBookkeeping(table, field) ? '' : lookUp(`fields.${field}`);
 
 export const choiceLabel = (field: string, choice: string) => lookUp(`values.${field}.${choice}`);

@@ -41,6 +41,7 @@ export const fleet = {
     showMore: 'Show {{count}} more',
     details: 'Vessel details',
     crew: 'Crew',
+    manageCrew: 'Manage',
     noCrew: 'Nobody is assigned to this vessel.',
     logbook: 'Trips and entries',
     archived: 'This vessel is archived',

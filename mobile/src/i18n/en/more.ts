@@ -1,5 +1,9 @@
 export const more = {
   title: 'More',
+  members: 'Members',
+  membersHint: 'Invites, roles and vessels',
+  account: 'Account',
+  accountHint: 'Email, password and devices',
   settings: 'Settings',
   settingsHint: 'Sync, appearance and reminders',
   storage: 'Storage',

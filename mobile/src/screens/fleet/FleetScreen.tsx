@@ -15,8 +15,8 @@ import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { inOneLine } from '../../utils/inOneLine';
 
-/** A fleet that fits on the screen needs no search box. */
-const SEARCH_FROM = 7;
+/** A fleet that fits on the screen needs no search box or filters. */
+const LARGE_FLEET = 7;
 
 const isArchived = ({ vessel }: Standing) => vessel.archived;
 const isInService = ({ vessel }: Standing) => !vessel.archived;
@@ -34,13 +34,19 @@ function cardOf(standing: Standing) {
 }
 
 export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation(['fleet', 'common']);
   const { me, can } = useViewer();
   const organisation = useOrganisation();
   const fleet = useFleet();
   const inService = fleet?.filter(isInService) ?? [];
   const anyArchived = fleet?.some(isArchived);
   const manages = can('create', 'vessels');
+  const large = inService.length >= LARGE_FLEET;
+  const levels = (['red', 'amber'] as const).map((level) => ({
+    label: t(`common:level.${level}`),
+    test: (standing: Standing) => !!tallyOf(standing)?.[level],
+  }));
+  const archived = { label: t('archived'), test: isArchived };
 
   return (
     <ListScreen
@@ -52,11 +58,9 @@ export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
       columns={overviewColumns()}
       onOpen={({ vessel }) => navigation.navigate('Vessel', { vesselId: vessel.id })}
       onRefresh={syncNow}
-      search={
-        fleet && fleet.length >= SEARCH_FROM ? { placeholder: t('search'), textOf } : undefined
-      }
+      search={large ? { placeholder: t('search'), textOf } : undefined}
       firstFilter={{ label: t('inService'), test: isInService }}
-      filters={anyArchived ? [{ label: t('archived'), test: isArchived }] : []}
+      filters={[large ? levels : [], anyArchived ? archived : []].flat()}
       add={manages && { label: t('addVessel'), onPress: () => navigation.navigate('VesselForm') }}
       empty={{
         icon: 'boat-outline',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Button, NoRecord, Notice, Screen, Stack } from '../../components';
-import { archiveVessel, restoreVessel } from '../../features/fleet/archiving';
+import { NoRecord, Notice, Screen, Stack } from '../../components';
+import { restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
 import { QuickActions } from '../../features/fleet/QuickActions';
@@ -36,14 +36,11 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
   const urgent = findings.filter(
     ({ level, awaits }) => level !== 'green' || awaits?.includes(me.id),
   );
-  const mayArchive = can('edit', 'vessels', vessel, ['archived']);
+  const mayRestore = can('edit', 'vessels', vessel, ['archived']);
   const edit = can('edit', 'vessels', vessel) && {
     icon: 'create-outline' as const,
     label: t('editVessel'),
     onPress: () => navigation.navigate('VesselForm', { vesselId }),
-  };
-  const archive = async () => {
-    if (await archiveVessel(vessel)) navigation.popToTop();
   };
   const quickActions = !vessel.archived && <QuickActions vesselId={vesselId} />;
 
@@ -61,7 +58,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
           title={t('dashboard.archived')}
           message={t('dashboard.archivedHint')}
           action={
-            mayArchive && { label: t('archive.restore'), onPress: () => restoreVessel(vessel) }
+            mayRestore && { label: t('archive.restore'), onPress: () => restoreVessel(vessel) }
           }
         />
       ) : (
@@ -78,14 +75,6 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
         <Stack gap="lg" grow={wide}>
           {wide && quickActions}
           <VesselCrew vesselId={vesselId} />
-          {mayArchive && !vessel.archived && (
-            <Button
-              variant="secondary"
-              icon="archive-outline"
-              label={t('archive.action')}
-              onPress={archive}
-            />
-          )}
         </Stack>
       </View>
     </Screen>

@@ -33,6 +33,12 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
       {organisation && can('edit', 'organisations') && (
         <MenuGroup title={t('groups.organisation')}>
           <MenuRow
+            icon="people-outline"
+            label={t('members')}
+            caption={t('membersHint')}
+            onPress={() => navigation.navigate('Members')}
+          />
+          <MenuRow
             icon="business-outline"
             label={t('rename.action')}
             onPress={() => renameOrganisation(organisation)}
@@ -41,6 +47,12 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
       )}
 
       <MenuGroup title={t('groups.you')}>
+        <MenuRow
+          icon="person-outline"
+          label={t('account')}
+          caption={t('accountHint')}
+          onPress={() => navigation.navigate('Account')}
+        />
         <MenuRow
           icon="settings-outline"
           label={t('settings')}
