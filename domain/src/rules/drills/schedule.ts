@@ -11,6 +11,9 @@ export type DrillRecord = RecordOf<'drillRecords'>;
 
 const WARNING_DAYS = 7;
 
+/** When to suggest a drill that has never been held: soon enough to show amber until it is. */
+export const firstDrillDate = (today: CalendarDate): CalendarDate => plusDays(today, WARNING_DAYS);
+
 /** The day a drill was held by the ship's clock, wherever it is read. */
 export const drillDate = ({ at, utcOffset }: DrillRecord): CalendarDate =>
   plusHours(at, (utcOffset ?? 0) / 60).slice(0, 10);
@@ -51,17 +54,21 @@ export interface HeldDrill {
 export async function readHeldDrills(
   source: RecordSource,
   vesselIds: readonly string[],
-  from: CalendarDate,
+  from?: CalendarDate,
   to?: CalendarDate,
 ): Promise<HeldDrill[]> {
   const where = { vesselId: vesselIds };
-  const range = { field: 'at', from: anywhereOn(from).from, to: to && anywhereOn(to).to } as const;
+  const range = {
+    field: 'at',
+    from: from && anywhereOn(from).from,
+    to: to && anywhereOn(to).to,
+  } as const;
   const [types, records] = await Promise.all([
     source.find('drillTypes', { where, withDeleted: true }).then(byId),
     source.find('drillRecords', { where, range, orderBy: 'at' }),
   ]);
   return records.flatMap((record) => {
     const [type, date] = [types.get(record.drillTypeId), drillDate(record)];
-    return type && date >= from && date <= (to ?? date) ? { type, record, date } : [];
+    return type && date >= (from ?? date) && date <= (to ?? date) ? { type, record, date } : [];
   });
 }

@@ -1,0 +1,72 @@
+import type { EntryThread, LogEntry, Vessel } from '@sternlight/domain';
+import { Icon, Row, Stack, Text, TrailRow, type IconName } from '../../components';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { inOneLine } from '../../utils/inOneLine';
+import { Addendum, LatePill } from './Addendum';
+import { describeEntry, type NameOf } from './words';
+
+export const PHASE_ICONS: Record<LogEntry['phase'], IconName> = {
+  pre_trip: 'clipboard-outline',
+  transit: 'navigate-outline',
+  post_trip: 'flag-outline',
+  addendum: 'attach',
+};
+
+interface Props extends EntryThread {
+  vessel: Vessel;
+  nameOf: NameOf;
+  last: boolean;
+  onPress: () => void;
+}
+
+/** One entry on a trip's timeline, with its addenda. */
+export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
+  const { t } = useTranslation('logbook');
+  const styles = useStyles();
+  const says = describeEntry(vessel, entry);
+  const figures: [IconName, string][] = [
+    ['location-outline', says.position],
+    ['compass-outline', inOneLine(says.course, says.speed)],
+    ['partly-sunny-outline', says.weather],
+    ['water-outline', says.seaState],
+    ['speedometer-outline', inOneLine(...says.hours.split('\n'))],
+  ];
+  const given = figures.filter(([, text]) => text);
+  const body = (
+    <Stack gap="sm">
+      <LatePill entry={entry} />
+      {given.length > 0 && (
+        <Row wrap style={styles.figures}>
+          {given.map(([icon, text]) => (
+            <Row key={icon} gap="xs" style={styles.figure}>
+              <Icon name={icon} size={16} tone="muted" />
+              <Text variant="caption" selectable style={styles.figure}>
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      )}
+      {!!says.notes && <Text selectable>{says.notes}</Text>}
+      {addenda.map((addendum) => (
+        <Addendum key={addendum.id} {...{ vessel, addendum, nameOf }} />
+      ))}
+    </Stack>
+  );
+  return (
+    <TrailRow
+      {...row}
+      icon={PHASE_ICONS[entry.phase]}
+      tone={entry.phase === 'transit' ? 'neutral' : 'accent'}
+      title={says.time}
+      caption={inOneLine(t(`phase.${entry.phase}`), nameOf(entry.authorId))}
+      body={body}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  figures: { columnGap: space.md, rowGap: space.xs },
+  figure: { flexShrink: 1, alignItems: 'flex-start' },
+}));

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Screen, Section, Segments, Skeleton, Stack } from '../../components';
+import { DrillCalendar } from '../../features/drills/DrillCalendar';
+import { DrillSchedule } from '../../features/drills/DrillSchedule';
+import { MusterWarning } from '../../features/drills/MusterWarning';
+import { useDrillStandings, type DrillStanding } from '../../features/drills/queries';
+import { syncNow } from '../../hooks/syncNow';
+import { useLayout } from '../../hooks/useLayout';
+import { useRecord } from '../../hooks/useRecords';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+
+const VIEWS = ['calendar', 'schedule'] as const;
+
+function Overview({ vesselId, standings }: { vesselId: string; standings: DrillStanding[] }) {
+  const { t } = useTranslation('drills');
+  const { wide } = useLayout();
+  const styles = useStyles();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
+  const calendar = <DrillCalendar vesselId={vesselId} schedule={standings} />;
+  const schedule = <DrillSchedule vesselId={vesselId} standings={standings} />;
+  const warning = <MusterWarning vesselId={vesselId} />;
+
+  if (standings.length === 0) return schedule;
+  if (wide) {
+    return (
+      <View style={styles.columns}>
+        <Stack grow gap="lg">
+          {calendar}
+        </Stack>
+        <Stack grow gap="lg">
+          {warning}
+          <Section title={t('schedule')}>{schedule}</Section>
+        </Stack>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Segments
+        label={t('view')}
+        options={VIEWS.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'schedule' && warning}
+      {{ calendar, schedule }[view]}
+    </>
+  );
+}
+
+export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
+  const { vesselId } = route.params;
+  const { t } = useTranslation('drills');
+  const { wide } = useLayout();
+  const vessel = useRecord('vessels', vesselId);
+  const standings = useDrillStandings(vesselId);
+  const inCommand = useViewer().can('create', 'drillTypes', { vesselId });
+  const record = () => navigation.navigate('DrillRecordForm', { vesselId });
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={vessel?.name}
+      onRefresh={syncNow}
+      actions={[
+        inCommand && {
+          icon: 'add',
+          label: t('type.add'),
+          onPress: () => navigation.navigate('DrillTypeForm', { vesselId }),
+        },
+        {
+          icon: 'list-outline',
+          label: t('history.title'),
+          onPress: () => navigation.navigate('DrillHistory', { vesselId }),
+        },
+      ]}
+      footer={
+        inCommand &&
+        !!standings?.length && <Button large={!wide} label={t('record.add')} onPress={record} />
+      }
+    >
+      {standings ? <Overview vesselId={vesselId} standings={standings} /> : <Skeleton />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  columns: { flexDirection: 'row', gap: space.xxl },
+}));

@@ -1,0 +1,85 @@
+import type { FieldsOf, Trip } from '@sternlight/domain';
+import { FieldRow, FormGate, FormScreen, NumberField, TextField } from '../../components';
+import { MusterWarning } from '../../features/drills/MusterWarning';
+import { useTrips } from '../../features/logbook/queries';
+import { deviceOffset } from '../../features/logbook/shipClock';
+import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { save, useRecord } from '../../hooks/useRecords';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+
+/** How many trips back the form looks for ports to suggest. */
+const RECENT_TRIPS = 30;
+
+interface Props {
+  title: string;
+  vesselId: string;
+  trip: Trip | null;
+  recent: readonly Trip[];
+}
+
+function TripForm({ title, vesselId, trip, recent }: Props) {
+  const { t } = useTranslation('logbook');
+  const navigation = useStackNavigation();
+  const { form, id, editOf } = useRecordForm('trips', trip, {
+    vesselId,
+    from: recent[0]?.to ?? '',
+    startedAt: new Date().toISOString(),
+    utcOffset: deviceOffset(),
+  });
+  const { control } = form;
+  const suggestions = recent.flatMap(({ from, to }) => [from, to]);
+  const port = { control, suggestions, autoCapitalize: 'words', optional: true } as const;
+
+  async function submit(values: FieldsOf<'trips'>) {
+    await save(editOf(values));
+    if (trip) navigation.goBack();
+    else navigation.replace('Trip', { tripId: id });
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      onSubmit={submit}
+      submitLabel={trip ? undefined : t('trip.start')}
+    >
+      {!trip && <MusterWarning vesselId={vesselId} />}
+      <FieldRow least={240}>
+        <TextField {...port} name="from" label={t('trip.from')} />
+        <TextField {...port} name="to" label={t('trip.to')} />
+      </FieldRow>
+      <NumberField
+        control={control}
+        name="personsAboard"
+        label={t('trip.personsAboard')}
+        icon="people-outline"
+        keypad="whole"
+        optional
+      />
+      <ShipTimeFields control={control} name="startedAt" label={t('trip.startedAt')} />
+    </FormScreen>
+  );
+}
+
+export function TripFormScreen({ route }: ScreenProps<'TripForm'>) {
+  const { vesselId, tripId } = route.params;
+  const { t } = useTranslation('logbook');
+  const { can } = useViewer();
+  const trip = useRecord('trips', tripId);
+  const vessel = useRecord('vessels', vesselId);
+  const trips = useTrips(vesselId, RECENT_TRIPS);
+  const title = t(tripId ? 'trip.edit' : 'newTrip');
+  return (
+    <FormGate
+      title={title}
+      record={(tripId ? trip : vessel) && trips}
+      allowed={() => trip?.status !== 'closed' && can('edit', 'trips', trip ?? { vesselId })}
+    >
+      {(recent) => <TripForm {...{ title, vesselId, recent }} trip={trip ?? null} />}
+    </FormGate>
+  );
+}
