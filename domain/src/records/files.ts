@@ -26,7 +26,12 @@ export const checkFile = ({ fileKey, mime }: { fileKey: string | null; mime: str
 const attachments = defineKind({
   access: 'parent',
   fields: {
-    parentTable: field.choice(['maintenanceCompletions', 'faultLogs', 'certificates']),
+    parentTable: field.choice([
+      'maintenanceCompletions',
+      'safetyServices',
+      'faultLogs',
+      'certificates',
+    ]),
     parentId: field.id,
     vesselId: field.optional(field.id),
     memberId: field.optional(field.id),
