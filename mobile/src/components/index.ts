@@ -46,6 +46,7 @@ export { TextField } from './form/TextField';
 export { useDiscardGuard } from './form/useDiscardGuard';
 export { useField, type FieldProps } from './form/useField';
 
+export { Columns } from './layout/Columns';
 export { DetailScreen } from './layout/DetailScreen';
 export { FormGate } from './layout/FormGate';
 export { FormScreen } from './layout/FormScreen';

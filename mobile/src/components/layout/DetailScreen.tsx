@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
 import { LoadFailure } from '../Blank';
 import { Card } from '../Card';
 import { IconSquare } from '../IconSquare';
 import type { RecordCardProps } from '../RecordCard';
 import { Text } from '../Text';
+import { Columns } from './Columns';
 import { NoRecord } from './NoRecord';
 import { Screen, type ScreenProps } from './Screen';
 import { Row, Stack } from './Stack';
@@ -54,8 +53,6 @@ function Summary({ title, subtitle, icon, tone, leading, pill, footer }: Summary
 /** One record, with its loading, failed and not-found states. */
 export function DetailScreen<Value>(props: Props<Value>) {
   const { record, error, summary, actions, footer, children, aside, ...screen } = props;
-  const { wide } = useLayout();
-  const styles = useStyles();
 
   if (error) {
     return (
@@ -74,10 +71,7 @@ export function DetailScreen<Value>(props: Props<Value>) {
   return (
     <Screen {...screen} actions={actions?.(record)} footer={footer?.(record)}>
       <Summary {...summary(record)} />
-      <View style={wide ? styles.columns : styles.column}>
-        <View style={[styles.column, wide && styles.main]}>{children(record)}</View>
-        {aside && <View style={[styles.column, wide && styles.aside]}>{aside(record)}</View>}
-      </View>
+      <Columns aside={aside?.(record)}>{children(record)}</Columns>
     </Screen>
   );
 }
@@ -85,8 +79,4 @@ export function DetailScreen<Value>(props: Props<Value>) {
 const useStyles = makeStyles(({ space }) => ({
   summary: { gap: space.lg },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xxl },
-  column: { gap: space.lg },
-  main: { flex: 3 },
-  aside: { flex: 2 },
 }));
