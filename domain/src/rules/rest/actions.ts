@@ -57,11 +57,12 @@ export function enteringRest(
   const before = stored ?? BLANK_REST;
   const fields = fieldsOfChange(restChanges(before, { ...before, ...change }), date, today);
   if (Object.keys(fields).length === 0) return [];
-  return [
-    stored
-      ? editing('restDays', stored, fields)
-      : creating('restDays', restDayId(berth, date), { ...berthOf(berth), date, ...fields }),
-  ];
+  if (stored) return [editing('restDays', stored, fields)];
+
+  const entered = { ...berthOf(berth), date, ...fields };
+  const whole = creating('restDays', restDayId(berth, date), entered);
+  // A comment alone must not blank the hours that another device has recorded meanwhile.
+  return fields.restCells ? [whole] : [foreseeing(whole), { ...whole, fields: entered }];
 }
 
 export const confirmingPlans = (days: readonly RestDay[]): Edit[] =>

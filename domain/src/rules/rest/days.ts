@@ -89,7 +89,8 @@ export function restDaysOf(book: RestBook, today: CalendarDate, drafts?: RestDra
     const verdict = verdicts[state]?.get(date);
     const approvalId = stored.get(date)?.approvalId;
     const approval = approvalId ? approvals.get(approvalId) : undefined;
-    const seen = approval?.days.find((day) => day.date === date);
+    const redrawn = drafts?.get(date)?.restCells !== undefined;
+    const seen = redrawn ? undefined : approval?.days.find((day) => day.date === date);
     const breaches = REST_BREACH_CODES.filter(
       (code) => verdict?.breaches.includes(code) || seen?.breaches?.includes(code),
     );
@@ -111,3 +112,7 @@ export function restDaysOf(book: RestBook, today: CalendarDate, drafts?: RestDra
     };
   });
 }
+
+/** The first plan, from today on, that would be in breach. */
+export const breachAhead = (days: readonly RestDay[], today: CalendarDate): RestDay | undefined =>
+  days.find(({ state, date, compliant }) => state === 'planned' && date >= today && !compliant);

@@ -19,18 +19,19 @@ export {
 } from './cells.ts';
 export * from './dates.ts';
 export {
+  breachAhead,
   isRestRecord,
   restDaysOf,
   type RestAmendment,
   type RestBook,
   type RestDay,
-  type RestDrafts,
 } from './days.ts';
 export {
   BLANK_REST,
   restChanges,
   restDayId,
   sameEntry,
+  unpackEntry,
   type Berth,
   type PackedEntry,
   type RestEntry,

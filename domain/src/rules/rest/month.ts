@@ -20,8 +20,6 @@ export interface RestMonth {
   unapproved: RestDay[];
   /** Plans whose day has come. */
   toConfirm: RestDay[];
-  /** Plans, from today on, that would be in breach. */
-  breachesAhead: RestDay[];
   restHours: number;
   seafarer: MonthSigning | undefined;
   master: MonthSigning | undefined;
@@ -44,7 +42,6 @@ function bestOf(signings: MonthSigning[]): MonthSigning | undefined {
 export function restMonthOf(book: RestBook, today: CalendarDate): RestMonth {
   const days = restDaysOf(book, today);
   const recorded = days.filter(({ state }) => state === 'recorded');
-  const plans = days.filter(({ state }) => state === 'planned');
   const differs = (copy: Copy, day: RestDay) =>
     !sawEntry(copy, day.date, day.state === 'recorded' ? day : BLANK_REST);
   const datesWhere = (test: (day: RestDay) => boolean) => days.filter(test).map(({ date }) => date);
@@ -55,8 +52,7 @@ export function restMonthOf(book: RestBook, today: CalendarDate): RestMonth {
     recorded,
     inBreach: recorded.filter(({ compliant }) => !compliant),
     unapproved: days.filter(isOpen),
-    toConfirm: plans.filter(({ date }) => date <= today),
-    breachesAhead: plans.filter(({ date, compliant }) => date >= today && !compliant),
+    toConfirm: days.filter(({ state, date }) => state === 'planned' && date <= today),
     restHours: recorded.reduce((hours, { verdict }) => hours + (verdict?.restHours ?? 0), 0),
     seafarer: bestOf(
       book.signatures.map((signature) => ({

@@ -5,7 +5,8 @@ import { plusDays } from '../calendar.ts';
 import { ascending, groupBy } from '../collections.ts';
 import { REST_CONTEXT_DAYS } from './assess.ts';
 import { datesIn, monthOf, type DateSpan } from './dates.ts';
-import type { RestAmendment, RestBook } from './days.ts';
+import type { RestAmendment, RestApproval, RestBook, StoredRestDay } from './days.ts';
+import { unpackEntry } from './entry.ts';
 
 export type MemberRestBook = RestBook & { member: Member };
 
@@ -51,6 +52,13 @@ function perMember<Row extends { memberId: string }>(rows: Row[]) {
   return ({ id }: Member): Row[] => groups.get(id) ?? [];
 }
 
+/** An edit still queued on a device never passes for what the Master approved. */
+function asApproved(row: StoredRestDay, approvals: readonly RestApproval[]): StoredRestDay {
+  const approval = approvals.find(({ id }) => id === row.approvalId);
+  const seen = approval?.days.find(({ date }) => date === row.date);
+  return seen ? { ...row, ...unpackEntry(seen), planned: false } : row;
+}
+
 /** The books of a vessel over some dates, by name: everyone's, or one member's. */
 export async function readRestBooks(
   source: RecordSource,
@@ -80,7 +88,7 @@ export async function readRestBooks(
     vesselId,
     span,
     splitRule,
-    rows: rows(member),
+    rows: rows(member).map((row) => asApproved(row, approvals(member))),
     approvals: approvals(member),
     signatures: signatures(member),
     unlocks: unlocks(member),

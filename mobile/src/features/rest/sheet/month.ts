@@ -8,6 +8,7 @@ import {
   type RestBreachCode,
   type RestVerdict,
 } from '@sternlight/domain';
+import { inOneLine } from '../../../utils/inOneLine';
 import type { RestSheetInput, SheetApproval, SheetPerson } from './input';
 import { letterOf, t } from './words';
 
@@ -22,8 +23,6 @@ export interface SheetLine {
   approval: SheetApproval | null;
   remarks: string;
 }
-
-const joined = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** What the Master saw, where that is not what the sheet's own reading finds now. */
 function asApproved(approval: SheetApproval, verdict: RestVerdict, input: RestSheetInput) {
@@ -52,7 +51,7 @@ export function linesOf(person: SheetPerson, input: RestSheetInput): SheetLine[]
     const verdict = verdicts.get(date);
     if (!day?.restCells || !verdict) {
       const why = t(away.has(date) ? 'day.elsewhere' : 'day.unrecorded');
-      const remarks = date > today ? '' : joined([why, day?.comment]);
+      const remarks = date > today ? '' : inOneLine(why, day?.comment);
       return { date, verdict: null, breaches: [], leave: false, approval: null, remarks };
     }
 
@@ -65,13 +64,13 @@ export function linesOf(person: SheetPerson, input: RestSheetInput): SheetLine[]
       ),
       leave,
       approval,
-      remarks: joined([
+      remarks: inOneLine(
         leave && t('day.leave'),
         away.has(date) && t('day.alsoElsewhere'),
         day.amendmentWaiting && t('day.amendment'),
         day.comment,
         approval && asApproved(approval, verdict, input),
-      ]),
+      ),
     };
   });
 }
