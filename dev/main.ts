@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { startServer } from '@sternlight/backend';
 import { concurrently } from 'concurrently';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './fleet/cast.ts';
 import { buildFleet } from './fleet/index.ts';
+import { launchServer } from './server.ts';
 
 const DATA_DIR = join(import.meta.dirname, '.data');
 const { PORT = '3000', APP_PORT = '8081', SMTP_PORT = '1025', INBOX_PORT = '1080' } = process.env;
@@ -15,8 +15,8 @@ async function seedOnce() {
   console.log('Building the sample fleet…');
   const draft = `${DATA_DIR}-new`;
   await rm(draft, { recursive: true, force: true });
-  const server = await startServer({ DATA_DIR: draft, PORT: '0', LOG_LEVEL: 'error' });
-  await buildFleet(server.url).finally(server.close);
+  const server = await launchServer({ DATA_DIR: draft });
+  await buildFleet(server.url).finally(server.stop);
   await rename(draft, DATA_DIR);
 }
 

@@ -28,5 +28,7 @@ export async function buildFleet(serverUrl: string, plan = SAMPLE_FLEET): Promis
     await seed(yard);
     await yard.flush();
   }
+  // A pull is what counts as hearing from a vessel.
+  for (const { master } of yard.vessels) await master.transport.pull({});
   return yard;
 }
