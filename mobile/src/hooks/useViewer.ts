@@ -1,15 +1,17 @@
 import { byId, may, type Action, type Table, type Target } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { currentSession } from '../store/session';
+import { useDeactivated } from '../store/sync';
 import { useRecords } from './useRecords';
 
 /** The signed-in member, everyone in the organisation, and what the permission table allows. */
 export function useViewer() {
   const roster = useRecords('members');
+  const deactivated = useDeactivated();
   return useMemo(() => {
     const members = [...(roster ?? [])].sort((a, b) => a.displayName.localeCompare(b.displayName));
     const known = byId(members);
-    const { member } = currentSession();
+    const member = { ...currentSession().member, active: !deactivated };
     const viewer = { me: known.get(member.id) ?? member, members: known };
     return {
       viewer,
@@ -20,5 +22,5 @@ export function useViewer() {
       can: (action: Action, table: Table, target?: Target, fields?: readonly string[]) =>
         may(viewer, action, table, target, fields),
     };
-  }, [roster]);
+  }, [roster, deactivated]);
 }

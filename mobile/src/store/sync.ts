@@ -25,6 +25,9 @@ export const useSyncStatus = create<SyncStatus>(() => ({
   held: 0,
 }));
 
+export const useDeactivated = () =>
+  useSyncStatus(({ outcome }) => outcome?.state === 'deactivated');
+
 /** Keeps the status true to a session until it ends. */
 export async function followSync({ replica, changed, link, ended }: MemberSession): Promise<void> {
   async function recount() {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { COOKIE_SESSION_HEADER } from '@sternlight/domain';
 import { jsonClient, succeeded } from '../../support/client.ts';
 import { crewedVessel, pull } from '../../support/sync.ts';
 import { test as base } from './fixtures.ts';
@@ -48,7 +47,7 @@ export const test = base.extend({
   },
 
   /** `pageAs(user, path, contextOptions)` opens the app on a device of their own, signed in. */
-  pageAs: ({ server, newDevice }, provide) =>
+  pageAs: ({ newDevice }, provide) =>
     provide(async (user, path = '/fleet', options = {}) => {
       const page = await newDevice(options);
       await signIn(page, user, path);

@@ -12,15 +12,6 @@ export function SyncBanner() {
   const facts = useSyncLine();
 
   switch (outcome?.state) {
-    case 'deactivated':
-      return (
-        <Notice
-          tone="red"
-          icon="lock-closed"
-          title={t('sync.deactivated')}
-          message={t('sync.deactivatedHint')}
-        />
-      );
     case 'offline':
       return (
         <Notice
@@ -40,22 +31,23 @@ export function SyncBanner() {
         />
       );
   }
-  const progress = link.state === 'syncing' ? (link.progress ?? 0) : 1;
+  const progress = link.state === 'syncing' ? link.progress : undefined;
+  const downloading = !complete || progress !== undefined;
   return (
     <Stack gap="sm">
       <Row gap="sm">
         <Icon
-          name={complete && waiting === 0 ? 'cloud-done-outline' : 'sync'}
+          name={downloading || waiting > 0 ? 'sync' : 'cloud-done-outline'}
           size={16}
           tone="muted"
         />
         <Stack grow>
           <Text variant="caption" tone="muted">
-            {complete ? facts : t('sync.downloading')}
+            {downloading ? t('sync.downloading') : facts}
           </Text>
         </Stack>
       </Row>
-      {!complete && <ProgressBar value={progress} label={t('sync.downloading')} />}
+      {downloading && <ProgressBar value={progress ?? 0} label={t('sync.downloading')} />}
     </Stack>
   );
 }

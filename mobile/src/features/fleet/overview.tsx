@@ -57,17 +57,26 @@ const worstFirst = (area: Area) => (a: Standing, b: Standing) => {
   return (second?.red ?? 0) - (first?.red ?? 0) || (second?.amber ?? 0) - (first?.amber ?? 0);
 };
 
+/** Widths are in characters, so that every heading fits at 1024 px. */
+const SORT_ARROW = 2.2;
+
+function areaColumn(area: Area): Column<Standing> {
+  const title = i18n.t(`fleet:columns.${area}`);
+  return {
+    title,
+    flex: title.length + SORT_ARROW,
+    cell: (standing) => <AreaCell standing={standing} area={area} />,
+    compare: worstFirst(area),
+  };
+}
+
 /** The fleet by area, for a wide screen. */
 export const overviewColumns = (): Column<Standing>[] => [
   {
     title: i18n.t('fleet:columns.vessel'),
-    flex: 3,
+    flex: 18,
     cell: (standing) => <VesselCell standing={standing} />,
     sortBy: ({ vessel }) => vessel.name,
   },
-  ...AREAS.map((area) => ({
-    title: i18n.t(`fleet:columns.${area}`),
-    cell: (standing: Standing) => <AreaCell standing={standing} area={area} />,
-    compare: worstFirst(area),
-  })),
+  ...AREAS.map(areaColumn),
 ];

@@ -18,13 +18,10 @@ export function useFleet(): Standing[] | undefined {
   const vessels = useRecords('vessels');
   const findings = useFindings();
   const contacts = useContacts();
-  const moreToCome = useSyncStatus(
-    ({ complete, outcome }) => !complete && outcome?.state !== 'deactivated',
-  );
+  const complete = useSyncStatus((status) => status.complete);
 
   return useMemo(() => {
-    if (!vessels || contacts === undefined || (vessels.length === 0 && moreToCome))
-      return undefined;
+    if (!vessels || contacts === undefined || (vessels.length === 0 && !complete)) return undefined;
     return [...vessels]
       .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
       .map((vessel): Standing => {
@@ -35,7 +32,7 @@ export function useFleet(): Standing[] | undefined {
           ? { vessel }
           : { vessel, findings: aboard, contact: contacts?.get(vessel.id) };
       });
-  }, [vessels, findings, contacts, moreToCome]);
+  }, [vessels, findings, contacts, complete]);
 }
 
 /** The counts of a vessel or one of its areas. Nothing is green on a vessel that has gone silent. */

@@ -55,7 +55,7 @@ export const more = {
     advice: {
       not_permitted: 'You can copy it for someone who may enter it.',
       invalid: 'Enter it again with this put right.',
-      missing: 'It is sent again by itself when that arrives.',
+      missing: 'It is sent again by itself if that arrives. Otherwise, enter it again.',
     },
     andMore_one: 'and {{count}} more record',
     andMore_other: 'and {{count}} more records',

@@ -1,5 +1,5 @@
 import { isAshore } from '@sternlight/domain';
-import { ListScreen, Stack } from '../../components';
+import { Blank, ListScreen, Screen, Stack } from '../../components';
 import { GettingStarted } from '../../features/fleet/GettingStarted';
 import { HeldNotice } from '../../features/fleet/HeldNotice';
 import { overviewColumns } from '../../features/fleet/overview';
@@ -12,6 +12,7 @@ import { describeVessel } from '../../features/fleet/words';
 import { syncNow } from '../../hooks/syncNow';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
+import { useDeactivated } from '../../store/sync';
 import type { ScreenProps } from '../../types/routes';
 import { inOneLine } from '../../utils/inOneLine';
 
@@ -37,6 +38,7 @@ export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
   const { t } = useTranslation(['fleet', 'common']);
   const { me, can } = useViewer();
   const organisation = useOrganisation();
+  const deactivated = useDeactivated();
   const fleet = useFleet();
   const inService = fleet?.filter(isInService) ?? [];
   const anyArchived = fleet?.some(isArchived);
@@ -48,6 +50,19 @@ export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
   }));
   const archived = { label: t('archived'), test: isArchived };
 
+  if (deactivated) {
+    return (
+      <Screen title={t('title')}>
+        <HeldNotice />
+        <Blank
+          icon="lock-closed-outline"
+          tone="red"
+          title={t('sync.deactivated')}
+          message={t('sync.deactivatedHint')}
+        />
+      </Screen>
+    );
+  }
   return (
     <ListScreen
       title={t('title')}

@@ -1,6 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 
+/** Configuring NetInfo drops its listeners, among them those of other members' sessions. */
+let configured = false;
+
 /** Calls back when the network comes, goes or changes, and when the app comes to the front, until `until` aborts. */
 export function watchDevice(
   serverUrl: string,
@@ -8,7 +11,13 @@ export function watchDevice(
   on: { networkChange(): void; foreground(): void },
 ): void {
   // NetInfo's own probe goes to Google. The sync itself shows whether our server can be reached.
-  NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
+  if (!configured) {
+    NetInfo.configure({
+      reachabilityUrl: `${serverUrl}/health`,
+      reachabilityShouldRun: () => false,
+    });
+    configured = true;
+  }
 
   let network: string | false | undefined;
   const stopWatching = NetInfo.addEventListener(({ isConnected, type }) => {
