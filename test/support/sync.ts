@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { flatten } from '@sternlight/domain';
-import { connectAs, startClient } from '../../dev/device.ts';
 import { startStandIn } from '../../dev/stand-in/server.ts';
 import { jsonClient, succeeded } from './client.ts';
 
@@ -90,6 +89,8 @@ export async function crewedVessel(server) {
 
 /** The app's real sync client and database, signed in as `user` and synced once. */
 export async function deviceOf(server, user, options = {}) {
+  // Loaded on demand: Playwright, which uses the rest of this file, cannot import the app's source.
+  const { connectAs, startClient } = await import('../../dev/device.ts');
   const { transport } = connectAs(server.url, user.member.id, user);
   const client = await startClient(user.member.id, transport, options);
   await client.sync();
