@@ -8,6 +8,8 @@ export const SESSION_DEFAULTS: CreateAxiosDefaults = {
   headers: { [COOKIE_SESSION_HEADER.name]: COOKIE_SESSION_HEADER.value },
 };
 
+export const SESSION_IN_COOKIE = true;
+
 const accessTokens = new Map<string, Tokens>();
 
 export const vaultOf = (memberId: string): TokenVault => ({

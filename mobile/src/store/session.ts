@@ -3,25 +3,37 @@ import type { Session } from '@sternlight/domain';
 import { create } from 'zustand';
 import { DEFAULT_SERVER_URL } from '../config/server';
 import { queryClient, refreshTables } from '../hooks/queryClient';
+import {
+  keepAsSharer,
+  keepAsSole,
+  listSharers,
+  soleMember,
+  type Sharer,
+} from '../services/session/identities';
 import { openSession } from '../services/session/open';
-import { endOnServer, settleSignOut } from '../services/session/signOut';
+import { dismiss, revokeTokens, settleSignOut, waiveSignOut } from '../services/session/signOut';
 import type { Identity, MemberSession } from '../services/session/types';
+import { stopSyncingFor, syncForAbsent } from '../services/sharing/absent';
 import { joinTabs } from '../services/tabs';
-import { vaultOf } from '../services/tokens';
+import { SESSION_IN_COOKIE, vaultOf } from '../services/tokens';
 import { followSync } from './sync';
 
-const IDENTITY = 'sternlight.identity';
 const SERVER_URL = 'sternlight.server';
 
 interface SessionState {
-  /** `failed` means that the device's database would not open. Nothing is deleted to recover. */
+  /**
+   * A locked shared device is `signedOut`. `failed` means that the device's storage would not open,
+   * and nothing is deleted to recover.
+   */
   status: 'starting' | 'signedOut' | 'signedIn' | 'failed';
   /** The latest session. It outlives sign-out, so that screens on their way out can still draw. */
   session: MemberSession | null;
   /** The server to sign in to. */
   serverUrl: string;
-  /** The server ended the last session, where the person did not. */
+  /** The last session ended without the person asking for that. */
   endedByServer: boolean;
+  /** Those who share this device by PIN, whoever is at it included. Empty if it is not shared. */
+  sharers: Sharer[];
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -29,6 +41,7 @@ export const useSession = create<SessionState>(() => ({
   session: null,
   serverUrl: DEFAULT_SERVER_URL,
   endedByServer: false,
+  sharers: [],
 }));
 
 /** The signed-in member's session, for code that only runs while there is one. */
@@ -44,29 +57,54 @@ const tabs = joinTabs<'changed'>(
   () => void resumeSession(),
 );
 
-async function enter(identity: Identity): Promise<void> {
-  const session = await openSession(identity, () => {
-    if (!session.ended.aborted) void signOut({ endedByServer: true });
-  });
-  queryClient.clear();
-  session.changed.listen(refreshTables);
-  session.link.listen(({ state }) => {
-    if (state === 'deactivated') void session.forget();
-  });
-  await followSync(session);
-  useSession.setState({ status: 'signedIn', session, endedByServer: false });
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Changes to who is on the device come from taps, tabs and the server, and must not overlap. */
+export function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(change);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
 }
 
-/** Takes up whoever is signed in on this device, at start and whenever that changes. */
-export async function resumeSession(): Promise<void> {
+export const recountSharers = async () => useSession.setState({ sharers: await listSharers() });
+
+/** Acts on the server's word about a session, unless that session has been closed meanwhile. */
+const whileOpen = (session: MemberSession, act: () => Promise<void>) =>
+  void inTurn(async () => session.ended.aborted || act()).catch(console.error);
+
+async function leave(session: MemberSession, endedByServer: boolean): Promise<null> {
+  await dismiss(session, () => tabs.tellOthers('changed'));
+  useSession.setState({ endedByServer });
+  return null;
+}
+
+/** Says whether they are in. A phone restored from a backup has the member but not their tokens. */
+async function enter(identity: Identity): Promise<boolean> {
+  const hasTokens = SESSION_IN_COOKIE || !!(await vaultOf(identity.member.id).load());
+  const session: MemberSession = await openSession(identity, () =>
+    whileOpen(session, () => handOver(() => leave(session, true))),
+  );
+  if (!hasTokens) return leave(session, true).then(() => false);
+  session.changed.listen(refreshTables);
+  await followSync(session);
+  useSession.setState({ status: 'signedIn', session, endedByServer: false });
+  return true;
+}
+
+/** Closes the present session, and opens that of whomever `next` gives. Call it `inTurn`. */
+export async function handOver(next: () => Promise<Identity | null>): Promise<void> {
   try {
     const { status, session } = useSession.getState();
     if (status === 'signedIn') useSession.setState({ status: 'starting' });
     await session?.close();
-    const serverUrl = (await AsyncStorage.getItem(SERVER_URL)) ?? DEFAULT_SERVER_URL;
-    const identity = await AsyncStorage.getItem(IDENTITY);
-    useSession.setState({ serverUrl });
-    if (identity) return await enter(JSON.parse(identity) as Identity);
+    const identity = await next();
+    await recountSharers();
+    await syncForAbsent(
+      useSession.getState().sharers.filter(({ member }) => member.id !== identity?.member.id),
+      (absent) => whileOpen(absent, () => dismiss(absent).then(recountSharers)),
+    );
+    queryClient.clear();
+    if (identity && (await enter(identity))) return;
     useSession.setState({ status: 'signedOut' });
     void settleSignOut();
   } catch (error) {
@@ -75,33 +113,41 @@ export async function resumeSession(): Promise<void> {
   }
 }
 
+/** Takes up whoever is signed in, at start and when another tab changes that. A shared device locks. */
+export const resumeSession = (): Promise<void> =>
+  inTurn(() =>
+    handOver(async () => {
+      const serverUrl = (await AsyncStorage.getItem(SERVER_URL)) ?? DEFAULT_SERVER_URL;
+      useSession.setState({ serverUrl });
+      return soleMember();
+    }),
+  );
+
 export async function setServerUrl(serverUrl: string): Promise<void> {
   await AsyncStorage.setItem(SERVER_URL, serverUrl);
   useSession.setState({ serverUrl });
 }
 
-/** Starts on the session that an account route has just given. */
-export async function signIn({ member, accessToken, refreshToken }: Session): Promise<void> {
-  const identity: Identity = { member, serverUrl: useSession.getState().serverUrl };
-  await settleSignOut({ superseded: true });
-  await vaultOf(member.id).save({ accessToken, refreshToken });
-  await AsyncStorage.setItem(IDENTITY, JSON.stringify(identity));
-  tabs.tellOthers('changed');
-  await resumeSession();
-}
+/** Starts on the session that an account route has just given. On a shared device it takes a `pin`. */
+export const signIn = ({ member, accessToken, refreshToken }: Session, pin?: string) =>
+  inTurn(() =>
+    handOver(async () => {
+      const { serverUrl, session: previous } = useSession.getState();
+      const identity = { member, serverUrl };
+      const sole = await soleMember();
+      if (previous && sole && sole.member.id !== member.id) await leave(previous, false);
+      await stopSyncingFor(member.id);
+      await revokeTokens(serverUrl, member.id);
+      await waiveSignOut();
+      await vaultOf(member.id).save({ accessToken, refreshToken });
+      await (pin ? keepAsSharer(identity, pin) : keepAsSole(identity));
+      tabs.tellOthers('changed');
+      return identity;
+    }),
+  );
 
 /** Works offline. Unsent work stays, to be sent when the same member signs in again. */
-export async function signOut({ endedByServer = false } = {}): Promise<void> {
+export function signOut(): Promise<void> {
   const session = currentSession();
-  await session.close();
-  useSession.setState({ status: 'starting' });
-  try {
-    await AsyncStorage.removeItem(IDENTITY);
-    tabs.tellOthers('changed');
-    await endOnServer(session);
-    await session.forget();
-  } finally {
-    queryClient.clear();
-    useSession.setState({ status: 'signedOut', endedByServer });
-  }
+  return inTurn(() => handOver(() => leave(session, false)));
 }

@@ -58,6 +58,7 @@ export const members = {
   },
   deactivate: {
     action: 'Deactivate',
+    confirm: 'Deactivate member',
     question: 'Deactivate {{name}}?',
     effect:
       'They lose access as soon as this reaches the server. Their records stay, and work they had not sent comes to you for review.',
@@ -67,6 +68,7 @@ export const members = {
   },
   reactivate: {
     action: 'Reactivate',
+    confirm: 'Reactivate member',
     question: 'Reactivate {{name}}?',
     effect: 'They get their role and vessels back, also on devices where they never signed out.',
     done: '{{name}} is active again',

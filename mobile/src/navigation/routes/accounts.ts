@@ -12,6 +12,7 @@ const mailed = {
   ResetPassword: pathOf('reset'),
   ConfirmEmail: pathOf('confirm'),
   Join: pathOf('join'),
+  ArrivalPin: 'sign-in/pin',
   CreateOrJoin: 'create-or-join',
   CreateOrganisation: 'sign-up',
 };
@@ -20,10 +21,12 @@ export const signedOutRoutes = defineRoutes<keyof SignedOutParams>(screens, {
   ...mailed,
   Welcome: 'welcome',
   SignIn: 'sign-in',
+  Unlock: 'unlock/:memberId',
 });
 
 export const accountsRoutes = defineRoutes<keyof AccountsParams>(screens, {
   ...mailed,
   Account: 'account',
+  ChoosePin: 'account/pin',
   ChangePassword: 'account/password',
 });

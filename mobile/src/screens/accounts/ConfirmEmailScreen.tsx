@@ -13,10 +13,7 @@ import { describeError } from '../../utils/format';
 /** The mail alone would let an address's owner vouch for whoever registered it. */
 function SignInFirst({ token }: { token: string }) {
   const { t } = useTranslation('accounts');
-  useEffect(() => {
-    useArrival.setState({ confirmation: token });
-    return () => useArrival.setState({ confirmation: undefined });
-  }, [token]);
+  useEffect(() => useArrival.setState({ confirmation: token }), [token]);
   return (
     <EntrancePage title={t('confirm.title')} lead={t('confirm.signInFirst')}>
       <PasswordSignIn />

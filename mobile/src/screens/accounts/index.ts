@@ -1,5 +1,7 @@
 export { AccountScreen } from './AccountScreen';
+export { ArrivalPinScreen } from './ArrivalPinScreen';
 export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { ChoosePinScreen } from './ChoosePinScreen';
 export { ConfirmEmailScreen } from './ConfirmEmailScreen';
 export { CreateOrJoinScreen } from './CreateOrJoinScreen';
 export { CreateOrganisationScreen } from './CreateOrganisationScreen';
@@ -7,4 +9,5 @@ export { JoinScreen } from './JoinScreen';
 export { MagicLinkScreen } from './MagicLinkScreen';
 export { ResetPasswordScreen } from './ResetPasswordScreen';
 export { SignInScreen } from './SignInScreen';
+export { UnlockScreen } from './UnlockScreen';
 export { WelcomeScreen } from './WelcomeScreen';

@@ -1,19 +1,18 @@
-import { Avatar, Button, Card, DetailScreen, Section, Text } from '../../components';
+import { Avatar, Card, DetailScreen, Section } from '../../components';
+import { AccessCard } from '../../features/members/AccessCard';
 import { positionOf } from '../../features/members/berth';
 import { BerthFacts } from '../../features/members/BerthFacts';
 import { ManagersOnly } from '../../features/members/ManagersOnly';
-import { askToDeactivate, askToReactivate, useEmails } from '../../features/members/managing';
+import { useEmails } from '../../features/members/managing';
 import { StatusPill } from '../../features/members/roster';
 import { HandInNotices } from '../../features/recovery/HandInNotices';
 import { useRecord } from '../../hooks/useRecords';
-import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 
 function MemberDetail({ route, navigation }: ScreenProps<'Member'>) {
   const { t } = useTranslation(['members', 'common']);
   const { memberId } = route.params;
-  const { members } = useViewer();
   const emails = useEmails();
   const email = emails.data?.get(memberId) ?? t(emails.error ? 'emailOffline' : 'common:loading');
 
@@ -36,24 +35,7 @@ function MemberDetail({ route, navigation }: ScreenProps<'Member'>) {
       ]}
       aside={(member) => (
         <Section title={t('access')}>
-          <Card>
-            <Text tone="muted">
-              {t(member.active ? `roleHints.${member.role}` : 'deactivate.standing')}
-            </Text>
-            {member.active ? (
-              <Button
-                variant="danger"
-                label={t('deactivate.action')}
-                onPress={() => askToDeactivate(member, members)}
-              />
-            ) : (
-              <Button
-                variant="secondary"
-                label={t('reactivate.action')}
-                onPress={() => askToReactivate(member)}
-              />
-            )}
-          </Card>
+          <AccessCard member={member} />
         </Section>
       )}
     >

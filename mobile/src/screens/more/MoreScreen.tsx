@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { Avatar, Card, MenuGroup, MenuRow, Pill, Row, Screen, Stack, Text } from '../../components';
+import { SharedDeviceRows } from '../../features/accounts/tablet/SharedDeviceRows';
 import { useOrganisation } from '../../features/fleet/useOrganisation';
 import { useSyncLine } from '../../features/fleet/useSyncLine';
 import { renameOrganisation, syncAndTell } from '../../features/more/actions';
@@ -29,6 +30,8 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
           </Stack>
         </Row>
       </Card>
+
+      <SharedDeviceRows />
 
       {organisation && can('edit', 'organisations') && (
         <MenuGroup title={t('groups.organisation')}>

@@ -22,14 +22,18 @@ export const serverAt = (baseURL: string) => publicApi({ ...SESSION_DEFAULTS, ba
 let connection: Promise<Database> | undefined;
 
 /** Opens a member's records and starts syncing them. It needs neither a network nor a token. */
-export async function openSession(identity: Identity, onEnded: () => void): Promise<MemberSession> {
+export async function openSession(
+  identity: Identity,
+  onEnded: () => void,
+  { transportOf = syncTransport, beside = companions } = {},
+): Promise<MemberSession> {
   const { member, serverUrl } = identity;
   const database = await (connection ??= connect());
   const replica = await openReplica(database, member.id, newId);
   const server = serverAt(serverUrl);
   const credentials = credentialsOf(member.id, server, vaultOf(member.id), onEnded);
   const api = memberApi(server, credentials);
-  const client = new SyncClient(replica, syncTransport(api), { now: () => new Date(), newId });
+  const client = new SyncClient(replica, transportOf(api), { now: () => new Date(), newId });
   const loop = new SyncLoop(client, (link) => tellAll({ link }));
   const ending = new AbortController();
   const name = `sync-${member.id}`;
@@ -71,13 +75,16 @@ export async function openSession(identity: Identity, onEnded: () => void): Prom
   };
 
   client.changed.listen(session.announce);
+  session.link.listen(({ state }) => {
+    if (state === 'deactivated') void session.forget();
+  });
   watchDevice(serverUrl, ending.signal, {
     networkChange: () => tellAll({ ask: 'restart' }),
     foreground: session.syncNow,
   });
   session.syncNow();
   const running = inOneTab(name, ending.signal, async () => {
-    await Promise.all([...companions.map((each) => each.run(session)), loop.run(ending.signal)]);
+    await Promise.all([...beside.map((each) => each.run(session)), loop.run(ending.signal)]);
   });
   return session;
 }

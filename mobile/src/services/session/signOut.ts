@@ -1,31 +1,60 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { vaultOf } from '../tokens';
+import type { RefreshRequest } from '@sternlight/domain';
+import { SESSION_IN_COOKIE, vaultOf } from '../tokens';
+import { dropIdentity } from './identities';
 import { serverAt } from './open';
-import type { Identity } from './types';
+import type { MemberSession } from './types';
 
-/** Holds a server's address while its cookie outlives a sign-out, since only it can end that. */
+/** Holds whose cookie has outlived a sign-out. Only the server can end that. */
 const OWED = 'sternlight.signOutOwed';
 
-const tell = (serverUrl: string, refreshToken?: string) =>
+interface Owed {
+  serverUrl: string;
+  memberId: string;
+}
+
+/** Ends a session on its server, and says whether the server heard. */
+export const endOnServer = (serverUrl: string, session: RefreshRequest): Promise<boolean> =>
   serverAt(serverUrl)
-    .post('/auth/logout', { refreshToken })
+    .post('/auth/logout', session)
     .then(
       () => true,
       () => false,
     );
 
-/** Ends a browser's session that was left while offline, unless a new one has taken its cookie. */
-export async function settleSignOut({ superseded = false } = {}): Promise<void> {
-  const serverUrl = await AsyncStorage.getItem(OWED);
-  if (serverUrl && (superseded || (await tell(serverUrl)))) await AsyncStorage.removeItem(OWED);
+/** For when a new session has taken the cookie, which ends the old one. */
+export const waiveSignOut = () => AsyncStorage.removeItem(OWED);
+
+const settleAgain = () => void settleSignOut();
+
+/** Ends a browser's signed-out session, now or as soon as the network is back. */
+export async function settleSignOut(): Promise<void> {
+  const owed = await AsyncStorage.getItem(OWED);
+  if (!owed) return;
+  const { serverUrl, memberId } = JSON.parse(owed) as Owed;
+  addEventListener('online', settleAgain, { once: true });
+  if (await endOnServer(serverUrl, { memberId })) await waiveSignOut();
 }
 
 /** Destroys the member's tokens, and tells the server without waiting for it. */
-export async function endOnServer({ member, serverUrl }: Identity): Promise<void> {
-  const vault = vaultOf(member.id);
+export async function revokeTokens(serverUrl: string, memberId: string): Promise<void> {
+  const vault = vaultOf(memberId);
   const refreshToken = (await vault.load())?.refreshToken;
   await vault.clear();
-  if (refreshToken) return void tell(serverUrl, refreshToken);
-  await AsyncStorage.setItem(OWED, serverUrl);
-  void settleSignOut();
+  if (refreshToken) void endOnServer(serverUrl, { refreshToken });
+}
+
+/**
+ * Takes a member off this device, offline too: their PIN, tokens and records, but no unsent work.
+ * The records are cleared only once other tabs have let go of them, which `tellTabs` asks for.
+ */
+export async function dismiss(session: MemberSession, tellTabs?: () => void): Promise<void> {
+  const { serverUrl, member } = session;
+  await session.close();
+  await dropIdentity(member.id);
+  await revokeTokens(serverUrl, member.id);
+  const owed: Owed = { serverUrl, memberId: member.id };
+  if (SESSION_IN_COOKIE) await AsyncStorage.setItem(OWED, JSON.stringify(owed));
+  tellTabs?.();
+  await session.forget();
 }

@@ -2,11 +2,12 @@
 type ByMail = { email?: string; sentTo?: string; token?: string } | undefined;
 
 /** What a mailed link opens or leads on to, whether or not anyone is signed in. */
-export type MailedParams = {
+type MailedParams = {
   MagicLink: ByMail;
   ResetPassword: ByMail;
   ConfirmEmail: { token?: string } | undefined;
   Join: { code?: string } | undefined;
+  ArrivalPin: undefined;
   CreateOrJoin: undefined;
   CreateOrganisation: undefined;
 };
@@ -14,9 +15,11 @@ export type MailedParams = {
 export type SignedOutParams = MailedParams & {
   Welcome: undefined;
   SignIn: undefined;
+  Unlock: { memberId: string };
 };
 
 export type AccountsParams = MailedParams & {
   Account: undefined;
+  ChoosePin: undefined;
   ChangePassword: undefined;
 };
