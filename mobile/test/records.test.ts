@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
-import { creating, editing, kindOf, removing, TABLES, withEngines } from '@sternlight/domain';
+import {
+  creating,
+  editing,
+  kindOf,
+  removing,
+  restCellsOf,
+  TABLES,
+  withEngines,
+} from '@sternlight/domain';
 import { describerOf } from '../src/features/records/describe';
 import { choiceLabel, fieldLabel, isBookkeeping, kindLabel } from '../src/features/records/labels';
 import { choicesOf } from '../src/features/records/values';
@@ -81,5 +89,20 @@ test('a completion is known by its task, and is voided where others are deleted'
   expect(await inWords(server, removing('maintenanceCompletions', id))).toEqual([
     'Task completion voided',
     'Oil change · Halcyon',
+  ]);
+});
+
+test('a day of rest reads as its periods, under its person', async () => {
+  const { server, vesselId, crew } = await crewedVessel();
+  const restCells = restCellsOf([
+    { start: 0, end: 13 },
+    { start: 40, end: 48 },
+  ]);
+  const day = { vesselId, memberId: crew.member.id, date: '2026-02-14', restCells };
+  expect(await inWords(server, creating('restDays', randomUUID(), day))).toEqual([
+    'Hours of rest added',
+    'Олена Коваль · Halcyon',
+    'Date: 14 Feb 2026',
+    'Rest: 00:00–06:30, 20:00–24:00',
   ]);
 });

@@ -4,6 +4,7 @@ import {
   formatDate,
   restPeriodsOf,
   timeOfCell,
+  unpackEntry,
   type Vessel,
 } from '@sternlight/domain';
 import * as z from 'zod';
@@ -32,6 +33,7 @@ export const NOTATIONS: Partial<Record<string, Notation>> = {
   lat: notation(z.number(), (degrees) => formatCoordinate('lat', degrees)),
   lon: notation(z.number(), (degrees) => formatCoordinate('lon', degrees)),
   restCells: notation(z.array(z.boolean()), restPeriods),
+  cells: notation(z.hex(), (cells) => restPeriods(unpackEntry({ cells }).restCells ?? [])),
   days: notation(z.array(z.object({ date: z.iso.date() })), (days) =>
     days.map(({ date }) => formatDate(date, 'd')).join(', '),
   ),

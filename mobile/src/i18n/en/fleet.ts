@@ -36,7 +36,6 @@ export const fleet = {
     neverExplanation: 'Anything recorded aboard is missing here.',
   },
   dashboard: {
-    quickActions: 'Quick actions',
     mostUrgent: 'Most urgent',
     showMore: 'Show {{count}} more',
     details: 'Vessel details',

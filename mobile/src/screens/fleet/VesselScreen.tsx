@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { NoRecord, Notice, Screen, Stack } from '../../components';
+import { Columns, NoRecord, Notice, Screen, Stack } from '../../components';
 import { restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
@@ -9,18 +8,14 @@ import { useFleet } from '../../features/fleet/useFleet';
 import { VesselCrew, VesselDetails } from '../../features/fleet/VesselParticulars';
 import { describeVessel } from '../../features/fleet/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useLayout } from '../../hooks/useLayout';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
-import { makeStyles } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
 export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('fleet');
-  const { wide } = useLayout();
   const { me, can } = useViewer();
-  const styles = useStyles();
   const fleet = useFleet();
   const standing = fleet?.find(({ vessel }) => vessel.id === vesselId);
 
@@ -42,7 +37,6 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
     label: t('editVessel'),
     onPress: () => navigation.navigate('VesselForm', { vesselId }),
   };
-  const quickActions = !vessel.archived && <QuickActions vesselId={vesselId} />;
 
   return (
     <Screen
@@ -65,24 +59,12 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
         <SummaryLine standings={[standing]} />
       )}
       {!!contact?.warning && <Notice tone="amber" icon="cloud-offline" message={contact.warning} />}
+      {!vessel.archived && <QuickActions vesselId={vesselId} />}
       <AreaTiles standing={standing} />
-      <View style={wide ? styles.columns : styles.column}>
-        <Stack gap="lg" style={wide && styles.main}>
-          {!wide && quickActions}
-          {urgent.length > 0 && <MostUrgent findings={urgent} />}
-          <VesselDetails vessel={vessel} />
-        </Stack>
-        <Stack gap="lg" grow={wide}>
-          {wide && quickActions}
-          <VesselCrew vesselId={vesselId} />
-        </Stack>
-      </View>
+      <Columns aside={<VesselCrew vesselId={vesselId} />}>
+        {urgent.length > 0 && <MostUrgent findings={urgent} />}
+        <VesselDetails vessel={vessel} />
+      </Columns>
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  columns: { flexDirection: 'row', gap: space.xxl },
-  column: { gap: space.lg },
-  main: { flex: 1.8 },
-}));
