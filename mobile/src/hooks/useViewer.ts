@@ -2,14 +2,16 @@ import { byId, may, type Action, type Table, type Target } from '@sternlight/dom
 import { useMemo } from 'react';
 import { currentSession } from '../store/session';
 import { useDeactivated } from '../store/sync';
-import { useRecords } from './useRecords';
+import { useLocal } from './useRecords';
 
 /** The signed-in member, everyone in the organisation, and what the permission table allows. */
 export function useViewer() {
-  const roster = useRecords('members');
+  const roster = useLocal(['roster'], async (source) =>
+    (await source.find('members')).sort((a, b) => a.displayName.localeCompare(b.displayName)),
+  );
   const deactivated = useDeactivated();
   return useMemo(() => {
-    const members = [...(roster ?? [])].sort((a, b) => a.displayName.localeCompare(b.displayName));
+    const members = roster ?? [];
     const known = byId(members);
     const member = { ...currentSession().member, active: !deactivated };
     const viewer = { me: known.get(member.id) ?? member, members: known };
