@@ -16,11 +16,11 @@ async function signByTyping() {
   await press('Sign');
 }
 
-/** Halcyon with one assessment of one hazard, signed by those in `signers`. */
+/** Halcyon with one assessment of one hazard, overdue for review and signed by those in `signers`. */
 async function withAssessment(...signers) {
   const fleet = await crewedVessel();
   const { server, manager, vesselId } = fleet;
-  const details = { vesselId, title: 'Mast work', reviewDue: '2150-01-01' };
+  const details = { vesselId, title: 'Mast work', reviewDue: '2020-06-30' };
   const assessmentId = await server.put(manager, 'riskAssessments', details);
   const hazardId = await server.put(manager, 'hazards', {
     assessmentId,
@@ -134,7 +134,7 @@ test('editing an approved assessment shows the change, and the old version keeps
 test('a periodic review is a new version with a new date', async () => {
   const { manager, assessmentId, onServer } = await withAssessment('master', 'dpa');
   await openApp(manager, 'RiskAssessment', { assessmentId });
-  await choose('Review');
+  await press('Review now');
   await fill('Next review due', '1 Jan 2020');
   await press('Submit review');
   await sees('Choose a date after today.');

@@ -1,6 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { versionIdOf } from '../../domain/src/rules/risk/content.ts';
-import { approve, arrive, deskOf, draftOn, FALL } from '../support/risk.ts';
+import { approve, arrive, deskOf, draftOn, FALL, versionOf } from '../support/risk.ts';
 import { startTestServer } from '../support/server.ts';
 import { attempt, CATAMARAN, change, crewedVessel, push, put, seenBy } from '../support/sync.ts';
 
@@ -20,23 +19,8 @@ const sendBack = (user, versionId, role, comment = 'Add the radar.') =>
   attempt(user, 'riskSendBacks', { versionId, role, comment, at: now() });
 const stored = async (table, wanted) => (await seenBy(fleet.manager, table)).find(wanted);
 
-/** A version of a new assessment, as any client may send it. */
-async function copyOf(hazards = [FALL], justification = '') {
-  const assessmentId = await draftOn(fleet, hazards);
-  const fields = {
-    assessmentId,
-    followsId: null,
-    title: 'Work aloft',
-    activity: 'Changing the anchor light',
-    reviewDue: '2150-01-01',
-    justification,
-    hazards: hazards.map((hazard) => ({ id: assessmentId, ...hazard })),
-  };
-  return { fields, id: versionIdOf(fields) };
-}
-
 async function submitted() {
-  const { fields, id } = await copyOf();
+  const { fields, id } = await versionOf(fleet);
   return put(fleet.manager, 'riskVersions', fields, { id });
 }
 
@@ -68,7 +52,7 @@ test('a status and signatures pushed as fields of the assessment approve nothing
 });
 
 test('engineers and crew write no part of an assessment', async () => {
-  const { fields, id } = await copyOf();
+  const { fields, id } = await versionOf(fleet);
   const { assessmentId } = fields;
   for (const user of [fleet.engineer, fleet.crew]) {
     expect([
@@ -127,19 +111,19 @@ test.each([
     undefined,
   ],
 ])('submitting a version with %s', async (_, hazards, justification, faulty) => {
-  const { fields, id } = await copyOf(hazards, justification);
+  const { fields, id } = await versionOf(fleet, hazards, justification);
   const [{ outcome, problems }] = await push(fleet.master, change('riskVersions', fields, { id }));
   expect([outcome, problems?.[0].field]).toEqual([faulty ? 'held' : 'applied', faulty]);
 });
 
 test('no other text can be entered under the id that a signature will point at', async () => {
-  const { fields, id } = await copyOf();
+  const { fields, id } = await versionOf(fleet);
   const other = { ...fields, hazards: [{ ...fields.hazards[0], controls: 'None' }] };
   expect(await attempt(fleet.manager, 'riskVersions', other, { id })).toBe('invalid');
 });
 
 test('the server numbers a version, whatever number is sent', async () => {
-  const { fields, id } = await copyOf();
+  const { fields, id } = await versionOf(fleet);
   await put(fleet.master, 'riskVersions', { ...fields, version: 9, overtaken: true }, { id });
   expect(await stored('riskVersions', (row) => row.id === id)).toMatchObject({
     version: 1,

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { approve, deskOf, draftOn } from '../support/risk.ts';
-import { seenBy } from '../support/sync.ts';
+import { draftOn, versionOf } from '../support/risk.ts';
+import { put, seenBy } from '../support/sync.ts';
 import { expect, goOffline, goOnline, test } from './support/crew.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -46,23 +46,20 @@ test('check 6: an engineer cannot sign, the Master signs, then the DPA approves'
 
 for (const role of ['crew', 'engineer']) {
   test(`check 11: every risk screen is read-only for the ${role} role`, async ({
-    server,
     fleet,
     pageAs,
   }) => {
-    const id = await draftOn(fleet);
-    const master = await deskOf(server, fleet.master, id);
-    await approve(master, await deskOf(server, fleet.dpa, id));
-    await master.editHazard({ controls: 'Harness and a second line' });
-    await master.submit();
-    await master.sync();
+    const version = await versionOf(fleet);
+    const id = version.fields.assessmentId;
+    await put(fleet.master, 'riskVersions', version.fields, { id: version.id });
+    await put(fleet.master, 'riskAssessments', { activity: 'Any work on the mast' }, { id });
 
     const list = `/fleet/vessels/${fleet.vesselId}/risk`;
     const page = await pageAs(fleet[role], list);
     const writing = page.getByRole('button', {
       name: /^(New|Add|Edit|Delete|Copy|Undo|Review$|Sign as|Submit|Send back|More actions)/,
     });
-    for (const next of [/^Work aloft/, /^Read version 1/]) {
+    for (const next of [/^Work aloft/, /^Version 1/]) {
       await expect(page.getByRole('button', { name: next })).toBeVisible();
       await expect(writing).toHaveCount(0);
       await page.getByRole('button', { name: next }).click();

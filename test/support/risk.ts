@@ -6,8 +6,15 @@ import {
   removing,
   signingRisk,
   submittingRisk,
+  versionIdOf,
 } from '@sternlight/domain';
 import { deviceOf, put } from './sync.ts';
+
+const ALOFT = {
+  title: 'Work aloft',
+  activity: 'Changing the anchor light',
+  reviewDue: '2150-01-01',
+};
 
 export const FALL = {
   description: 'Fall from the mast',
@@ -22,15 +29,25 @@ export const FALL = {
 export async function draftOn({ manager, vesselId }, hazards = [FALL], details = {}) {
   const assessmentId = await put(manager, 'riskAssessments', {
     vesselId,
-    title: 'Work aloft',
-    activity: 'Changing the anchor light',
-    reviewDue: '2150-01-01',
+    ...ALOFT,
     ...details,
   });
   for (const [position, hazard] of hazards.entries()) {
     await put(manager, 'hazards', { assessmentId, position, ...hazard });
   }
   return assessmentId;
+}
+
+/** The first version of a new draft, as any client may send it. */
+export async function versionOf(fleet, hazards = [FALL], justification = '') {
+  const fields = {
+    ...ALOFT,
+    assessmentId: await draftOn(fleet, hazards),
+    followsId: null,
+    justification,
+    hazards: hazards.map((hazard) => ({ id: randomUUID(), ...hazard })),
+  };
+  return { fields, id: versionIdOf(fields) };
 }
 
 /** A member's real device with one assessment open. It is offline but for each `sync`. */

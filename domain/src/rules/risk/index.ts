@@ -16,6 +16,7 @@ export {
   MOST_HAZARDS,
   needsJustification,
   submissionProblems,
+  versionIdOf,
   type HazardContent,
   type ListedHazard,
   type RiskContent,

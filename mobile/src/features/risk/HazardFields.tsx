@@ -1,4 +1,4 @@
-import { RISK_SCALE, riskBand, riskScore, type DraftOf, type RiskRating } from '@sternlight/domain';
+import { riskBand, riskScore, type DraftOf, type RiskRating } from '@sternlight/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Notice, Row, Stack, Text, TextField, type FieldProps } from '../../components';

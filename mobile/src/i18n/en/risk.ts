@@ -58,7 +58,7 @@ export const risk = {
     grade: '{{label}} {{grade}}, {{name}}',
     scaleHint: 'From 1, {{least}}, to 5, {{most}}',
     controls: 'Controls',
-    controlsHint: 'What is done to lower the risk. Put each on a line of its own.',
+    controlsHint: 'What is done to lower the risk, one to a line.',
     noControls: 'No controls listed',
     residualLikelihood: 'Residual likelihood',
     residualSeverity: 'Residual severity',
@@ -138,6 +138,7 @@ export const risk = {
   versions: 'Other versions',
   review: {
     action: 'Review',
+    now: 'Review now',
     title: 'Periodic review',
     message:
       'If the hazards and controls still hold, set the next review date. That makes a new version, for the Master and the DPA to sign.',

@@ -53,6 +53,7 @@ function AssessmentForm({ vesselId, assessment, starter }: Props) {
         name="activity"
         label={t('fields.activity')}
         hint={t('fields.activityHint')}
+        optional
         multiline
       />
       <DateField control={control} name="reviewDue" label={t('fields.reviewDue')} />

@@ -47,9 +47,20 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
   const mayEdit = !!assessment && can('edit', 'riskAssessments', assessment);
   const review = assessment && reviewVerdict(assessment, today);
   const shown = assessment && assessment.status !== 'draft' ? assessment.latest : null;
-  const moves = assessment ? signOffActions(assessment) : [];
   const editHazard = (hazardId?: string) =>
     navigation.navigate('HazardForm', { assessmentId, ...(hazardId && { hazardId }) });
+
+  const reviewing = (seen: RiskAssessment): ScreenAction => ({
+    label: t('review.action'),
+    icon: 'refresh',
+    onPress: () => setOpen({ Sheet: ReviewSheet, seen }),
+  });
+
+  const nextSteps = (seen: RiskAssessment) => {
+    const due = mayEdit && seen.status === 'approved' && review?.level !== 'green';
+    const actions = due ? [{ ...reviewing(seen), label: t('review.now') }] : signOffActions(seen);
+    return actions.length > 0 && <SignOffBar actions={actions} />;
+  };
 
   const editing = (seen: RiskAssessment): Maybe<ScreenAction>[] => {
     const { status, latest } = seen;
@@ -59,11 +70,7 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
         icon: 'create-outline',
         onPress: () => navigation.navigate('EditRiskAssessment', { assessmentId }),
       },
-      status === 'approved' && {
-        label: t('review.action'),
-        icon: 'refresh',
-        onPress: () => setOpen({ Sheet: ReviewSheet, seen }),
-      },
+      status === 'approved' && reviewing(seen),
       status === 'draft' &&
         latest?.sendBacks.length === 0 && {
           label: t('revising.revert'),
@@ -111,7 +118,7 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
             <VersionList versions={versions} shown={shown} />
           </>
         )}
-        footer={() => moves.length > 0 && <SignOffBar actions={moves} />}
+        footer={nextSteps}
       >
         {(seen) => (
           <>
