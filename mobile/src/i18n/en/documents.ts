@@ -47,6 +47,7 @@ export const documents = {
     title: 'Delete {{title}}?',
     message_one: 'It will be removed for everyone.',
     message_other: 'All {{count}} revisions will be removed for everyone.',
+    confirm: 'Delete document',
     revision: 'Delete this revision',
     revisionTitle: 'Delete revision {{number}}?',
     revisionMessage: 'The other revisions stay, and the newest of them is the current one.',

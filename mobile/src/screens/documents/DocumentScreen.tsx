@@ -44,7 +44,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
       title: t('remove.title', { title }),
       message: t('remove.message', { count: revisions.length }),
     };
-    if (!(await confirm({ ...question, confirmLabel: t('common:delete'), danger: true }))) return;
+    if (!(await confirm({ ...question, confirmLabel: t('remove.confirm'), danger: true }))) return;
     await save(...revisions.map(({ id }) => removing('documents', id)));
     const fromViewer = navigation.getState().routes.at(-2)?.name === 'File';
     navigation.pop(fromViewer ? 2 : 1);
