@@ -51,6 +51,7 @@ const viewer = new PDFViewer({
 });
 linkService.setViewer(viewer);
 
+let page = 1;
 let transport: AppTransport | undefined;
 let unlock: ((password: string) => void) | undefined;
 
@@ -79,6 +80,7 @@ async function open(sizeBytes: number) {
 function obey(message: ToViewer) {
   switch (message.type) {
     case 'open':
+      page = message.page;
       return open(message.sizeBytes).catch(() => tell({ type: 'failed' }));
     case 'bytes': {
       const { begin, bytes } = message;
@@ -99,18 +101,24 @@ function obey(message: ToViewer) {
   }
 }
 
-const tellPlace = () =>
-  tell({ type: 'place', page: viewer.currentPageNumber, pages: viewer.pagesCount });
-eventBus.on('pagechanging', tellPlace);
-eventBus.on('pagesinit', () => {
-  viewer.currentScaleValue = 'auto';
+/** A page that lies hidden under another screen has no size, and loses its place. */
+function fit() {
+  if (!viewer.getPageView(0) || !container.offsetParent) return;
+  const reading = page;
+  if ((viewer.currentScaleValue || 'auto') === 'auto') viewer.currentScaleValue = 'auto';
+  if (container.scrollTop === 0 || viewer.currentPageNumber !== reading)
+    viewer.currentPageNumber = reading;
+  viewer.update();
+}
+
+const tellPlace = () => tell({ type: 'place', page, pages: viewer.pagesCount });
+eventBus.on('pagechanging', () => {
+  page = viewer.currentPageNumber;
   tellPlace();
 });
-
-addEventListener('resize', () => {
-  if (viewer.currentScaleValue === 'auto' && innerWidth > 0) viewer.currentScaleValue = 'auto';
-  viewer.update();
-});
+eventBus.on('pagesinit', fit);
+eventBus.on('pagesinit', tellPlace);
+new ResizeObserver(fit).observe(container, { box: 'border-box' });
 
 new TouchManager({
   container,

@@ -91,7 +91,7 @@ describe('the library', () => {
       length: 3,
     });
     expect(webViewCommands.postMessage.mock.calls.map(([text]) => JSON.parse(text))).toEqual([
-      { type: 'open', sizeBytes: PDF.length },
+      { type: 'open', sizeBytes: PDF.length, page: 1 },
       { type: 'bytes', begin: 1, bytes: 'UERG' },
       { type: 'goTo', page: 2 },
     ]);

@@ -1,9 +1,10 @@
-import { Button, confirm, RecordCard, Row, Text } from '../../components';
+import { Button, RecordCard, Row, Text } from '../../components';
 import type { UnsentFile } from '../../database/repositories/files';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n';
 import { discard } from '../../services/files/kept';
 import { currentSession } from '../../store/session';
+import { confirmLoss } from './confirmLoss';
 import { describeFile, iconOf } from './describe';
 import { StandingPill } from './StandingPill';
 
@@ -17,13 +18,7 @@ export function UnsentCard({ file }: { file: UnsentFile }) {
     return <RecordCard {...card} pill={<StandingPill file={file} />} onPress={open} />;
 
   async function remove() {
-    const sure = await confirm({
-      title: t('storage.deleteTitle', { name: file.fileName }),
-      message: t('storage.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      danger: true,
-    });
-    if (sure) await discard(currentSession(), file.state, [file.id]);
+    if (await confirmLoss(file)) await discard(currentSession(), file.state, [file.id]);
   }
   const footer = (
     <>

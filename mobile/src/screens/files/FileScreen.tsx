@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { removing } from '@sternlight/domain';
 import { Blank, Notice, Screen, Stack } from '../../components';
+import type { KeptFile } from '../../database/repositories/files';
 import { useRevisions } from '../../features/documents/useRevisions';
+import { confirmLoss } from '../../features/files/confirmLoss';
 import { describeFile } from '../../features/files/describe';
 import { shareAction } from '../../features/files/shareAction';
 import { UploadFailure } from '../../features/files/UploadFailure';
@@ -8,7 +11,7 @@ import { isLacking, isWhole, useDownload, useKept } from '../../features/files/u
 import { useHasFailed } from '../../features/files/useStanding';
 import { Awaited } from '../../features/files/viewing/Awaited';
 import { FileContent } from '../../features/files/viewing/FileContent';
-import { useRecord } from '../../hooks/useRecords';
+import { save, useRecord } from '../../hooks/useRecords';
 import { useTranslation } from '../../i18n';
 import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
@@ -30,6 +33,12 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
   const lacking = useIsFocused() && !loading && isLacking(kept);
   const download = useDownload(document ? 'documents' : 'attachments', lacking ? file : undefined);
 
+  async function withdraw(refused: KeptFile) {
+    if (!(await confirmLoss(refused))) return;
+    await save(removing('attachments', fileId));
+    navigation.goBack();
+  }
+
   const missing = {
     title: t('common:failure.notFound'),
     message: t('common:failure.notFoundHint'),
@@ -46,6 +55,13 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
       subtitle={file && describeFile(file)}
       actions={[
         file && whole && shareAction(whole),
+        attachment &&
+          unsent?.state === 'refused' && {
+            label: t('common:delete'),
+            icon: 'trash-outline',
+            variant: 'danger',
+            onPress: () => withdraw(unsent),
+          },
         document && {
           label: t('documents:details'),
           icon: 'information-circle-outline',

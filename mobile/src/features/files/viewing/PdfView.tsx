@@ -18,14 +18,25 @@ export function PdfView({ file, onFailure }: { file: KeptFile; onFailure: () => 
   const send = (message: ToViewer) => frame.current?.send(message);
 
   function hear(message: FromViewer) {
-    if (message.type === 'ready') send({ type: 'open', sizeBytes: file.sizeBytes });
-    else if (message.type === 'failed') onFailure();
-    else if (message.type !== 'read') setShown(message);
-    else {
-      const { begin, end } = message;
-      shelf
-        .read(file, begin, end)
-        .then((bytes) => send({ type: 'bytes', begin, bytes }), onFailure);
+    switch (message.type) {
+      // The viewer may start afresh at any time, and then returns to the page that was being read.
+      case 'ready':
+        send({
+          type: 'open',
+          sizeBytes: file.sizeBytes,
+          page: shown?.type === 'place' ? shown.page : 1,
+        });
+        return setShown(undefined);
+      case 'read': {
+        const { begin, end } = message;
+        return void shelf
+          .read(file, begin, end)
+          .then((bytes) => send({ type: 'bytes', begin, bytes }), onFailure);
+      }
+      case 'failed':
+        return onFailure();
+      default:
+        return setShown(message);
     }
   }
 

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 /** What the app and the page that draws PDFs (mobile/pdf-viewer) say to each other. */
 
 export type ToViewer =
-  | { type: 'open'; sizeBytes: number }
+  | { type: 'open'; sizeBytes: number; page: number }
   | { type: 'bytes'; begin: number; bytes: string | ArrayBuffer }
   | { type: 'password'; password: string }
   | { type: 'goTo'; page: number }
