@@ -1,7 +1,7 @@
 import { datesIn, findingsIn, standingSignature } from '@sternlight/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { restReport } from '../../mobile/src/features/rest/sheet';
-import { pagesOf } from '../reports/pdf.ts';
+import { renderHtml } from '../../mobile/src/services/reports/html/render';
 import { CATAMARAN, crewedVessel, put, startQuickServer } from '../support/sync.ts';
 import { arrive, keeperOf, march, TODAY } from './keeper.ts';
 
@@ -33,7 +33,7 @@ async function sheets(memberId = undefined) {
     today: TODAY,
     memberId,
   });
-  return (await pagesOf(report)).map(({ text }) => text).join('\n');
+  return renderHtml(report, { margins: 'styleSheet' });
 }
 
 describe('findings', () => {

@@ -101,6 +101,22 @@ describe.each([
   });
 });
 
+test('a second edit, made before the approval and sent after it, is an amendment too', async () => {
+  await crew.mark(DAY, '0-11');
+  await crew.sync();
+  await crew.mark(DAY, '0-10');
+  await master.approve(DAY);
+  await arrive(master, crew);
+  await master.accept(DAY);
+  await master.accept(DAY);
+  await arrive(master, crew);
+  expect(await crew.day(DAY)).toMatchObject({
+    restCells: cells('0-10'),
+    locked: true,
+    waiting: [],
+  });
+});
+
 test('an edit queued on an approved day is never shown as approved', async () => {
   await master.approve(DAY);
   await arrive(master, crew);

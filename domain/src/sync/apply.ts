@@ -87,7 +87,7 @@ function applyChange(
   const { before, after } = merged(edit, given, workspace);
   if (after === before) return [effectOf(edit, before, before)];
 
-  const consequences: Edit[] = [];
+  const consequences: (Edit & Pick<Hand, 'keepStamps'>)[] = [];
   const guard = guards[after.table] as Guard<Table> | undefined;
   const verdict = guard?.(
     { before: readable(before), after: flatten(after) },
@@ -100,8 +100,8 @@ function applyChange(
         workspace.where(table, field, value).map(flatten<T>),
       upload: (fileKey) => given.uploads.get(fileKey),
       idFor: (purpose) => uuidFrom([opId, change.id, purpose].join('/'), viewer.me.id),
-      put: (table, id, fields) =>
-        consequences.push({ table, id, fields, create: false, deleted: false }),
+      put: (table, id, fields, manner) =>
+        consequences.push({ table, id, fields, create: false, deleted: false, ...manner }),
       remove: (table, id) => consequences.push(removing(table, id)),
     },
   );
@@ -109,7 +109,9 @@ function applyChange(
   if (standing === after) workspace.put(after);
   return [
     ...(standing ? [effectOf(edit, before, standing)] : []),
-    ...consequences.flatMap((each) => impose(each, given, workspace)),
+    ...consequences.flatMap(({ keepStamps, ...each }) =>
+      impose(each, { ...given, keepStamps }, workspace),
+    ),
   ];
 }
 

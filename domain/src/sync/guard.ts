@@ -44,8 +44,16 @@ export interface GuardContext {
   upload: (fileKey: string) => Upload | undefined;
   /** An id that is the same whenever this change is applied. */
   idFor: (purpose: string) => string;
-  /** Creates or changes a record right after this one: validated, but not authorised or guarded. */
-  put: <T extends Table>(table: T, id: string, fields: Partial<DraftOf<T>>) => void;
+  /**
+   * Creates or changes a record right after this one: validated, but not authorised or guarded.
+   * With `keepStamps`, an earlier edit of these fields that arrives later still reaches its guard.
+   */
+  put: <T extends Table>(
+    table: T,
+    id: string,
+    fields: Partial<DraftOf<T>>,
+    manner?: { keepStamps: boolean },
+  ) => void;
   /** Makes a record a tombstone as a consequence of this one. */
   remove: (table: Table, id: string) => void;
 }

@@ -9,6 +9,8 @@ export interface Hand {
   stamp: number;
   /** The server's own writes land whatever their stamp. */
   overriding?: boolean;
+  /** Leaves each field's stamp as it is, so that an earlier edit still on its way does not lose. */
+  keepStamps?: boolean;
 }
 
 function validated(table: Table, fields: Fields): Fields {
@@ -37,7 +39,7 @@ export function merge(stored: StoredRecord | undefined, edit: Edit, hand: Hand):
       if (!stored) fields[name] = value;
     } else if (hand.overriding || hand.stamp >= (stamps[key] ?? 0)) {
       fields[name] = value;
-      stamps[key] = Math.max(hand.stamp, stamps[key] ?? 0);
+      if (!hand.keepStamps) stamps[key] = Math.max(hand.stamp, stamps[key] ?? 0);
       won = true;
     }
   }

@@ -16,6 +16,9 @@ import { refuse, refuseFuture, type GuardContext, type Guards } from '../guard.t
 /** No ship's clock runs further ahead of UTC. */
 const EARLIEST_ZONE_MS = 14 * millisecondsInHour;
 
+/** A Master's ruling is no edit: one made before it, and still on its way, must become an amendment. */
+const NO_EDIT = { keepStamps: true };
+
 const hasBegun = (date: string, at: string) =>
   Date.parse(date) <= Date.parse(at) + EARLIEST_ZONE_MS;
 
@@ -88,7 +91,7 @@ export const restGuards: Guards = {
     for (const { seen, day } of coveredDays(after, context)) {
       if (day.approvalId) continue;
       if (!sameEntry(day, seen)) amend(day, after.id, seen, context);
-      context.put('restDays', day.id, { ...restChanges(day, seen), approvalId: after.id });
+      context.put('restDays', day.id, { ...restChanges(day, seen), approvalId: after.id }, NO_EDIT);
     }
   },
 
@@ -120,9 +123,14 @@ export const restGuards: Guards = {
     refuseFuture(after.at, 'at', context);
     if (earlier.length > 0) refuse('not_permitted', 'This amendment has already been decided.');
     if (!amendment || !after.accepted) return;
-    context.put('restDays', restDayId(amendment, amendment.date), {
-      ...amendedParts(amendment),
-      approvalId: null,
-    });
+    context.put(
+      'restDays',
+      restDayId(amendment, amendment.date),
+      {
+        ...amendedParts(amendment),
+        approvalId: null,
+      },
+      NO_EDIT,
+    );
   },
 };
