@@ -45,7 +45,7 @@ export function drillsReport({ vessel, held, signatures, nameOf }: DrillsReportI
   const table: Block = {
     kind: 'table',
     columns: [
-      { title: t('record.at'), width: 64 },
+      { title: t('record.at'), width: 102 },
       { title: t('record.type'), width: 120 },
       { title: t('record.duration'), width: 44, align: 'right' },
       { title: t('report.account') },

@@ -47,6 +47,7 @@ export function CoordinateField({ control, axis, near = 0 }: Props) {
     ({
       ...input,
       label: t(`position.${part}`, { axis: label }),
+      placeholder: t(`position.placeholder.${part}`),
       value: typed[part],
       keyboardType: 'decimal-pad',
       autoComplete: 'off',

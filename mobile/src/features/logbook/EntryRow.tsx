@@ -13,6 +13,8 @@ export const PHASE_ICONS: Record<LogEntry['phase'], IconName> = {
   addendum: 'attach',
 };
 
+type Figure = [IconName, string];
+
 interface Props extends EntryThread {
   vessel: Vessel;
   nameOf: NameOf;
@@ -25,23 +27,23 @@ export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
   const { t } = useTranslation('logbook');
   const styles = useStyles();
   const says = describeEntry(vessel, entry);
-  const figures: [IconName, string][] = [
+  const figures: Figure[] = [
     ['location-outline', says.position],
     ['compass-outline', inOneLine(says.course, says.speed)],
     ['partly-sunny-outline', says.weather],
     ['water-outline', says.seaState],
-    ['speedometer-outline', inOneLine(...says.hours.split('\n'))],
+    ...says.hours.split('\n').map((hours): Figure => ['speedometer-outline', hours]),
   ];
   const given = figures.filter(([, text]) => text);
   const body = (
     <Stack gap="sm">
       <LatePill entry={entry} />
       {given.length > 0 && (
-        <Row wrap style={styles.figures}>
+        <Row wrap gap="xs">
           {given.map(([icon, text]) => (
-            <Row key={icon} gap="xs" style={styles.figure}>
+            <Row key={icon + text} gap="xs" style={styles.figure}>
               <Icon name={icon} size={16} tone="muted" />
-              <Text variant="caption" selectable style={styles.figure}>
+              <Text variant="caption" selectable style={styles.words}>
                 {text}
               </Text>
             </Row>
@@ -67,6 +69,6 @@ export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  figures: { columnGap: space.md, rowGap: space.xs },
-  figure: { flexShrink: 1, alignItems: 'flex-start' },
+  words: { flexShrink: 1 },
+  figure: { flexShrink: 1, alignItems: 'flex-start', marginRight: space.sm },
 }));

@@ -33,6 +33,7 @@ export function ObservationFields({ form, engines, log }: Props) {
       <TextField
         {...optional}
         name="weather"
+        selectTextOnFocus
         label={t('part.weather')}
         suggestions={t('entry.weathers', { returnObjects: true })}
       />

@@ -1,7 +1,7 @@
 import { hoursBetween, type Position } from '@sternlight/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Notice, Stack, Text } from '../../components';
+import { Button, FieldFrame, Notice, Stack, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { takeFix, type Fix } from '../../services/location';
 import { wallClock } from '../../utils/format';
@@ -40,7 +40,9 @@ export function PositionFields({ form, near }: { form: EntryForm; near?: Positio
       : !!metres && t('position.accuracy', { time, metres });
   return (
     <Stack>
-      <Button variant="secondary" icon="locate" label={t('position.locate')} onPress={locate} />
+      <FieldFrame label={t('part.position')} optional>
+        <Button variant="secondary" icon="locate" label={t('position.locate')} onPress={locate} />
+      </FieldFrame>
       {(outcome === 'refused' || outcome === 'noFix') && (
         <Notice tone="amber" message={t(`position.${outcome}`)} />
       )}

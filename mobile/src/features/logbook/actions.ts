@@ -1,6 +1,5 @@
 import {
   editing,
-  foreseeing,
   foreseenVoids,
   nextPhase,
   removing,
@@ -15,7 +14,7 @@ import { t } from './words';
 export async function closeTrip({ trip, entries }: TripLog, closedBy: string): Promise<void> {
   const caveat = nextPhase(entries) === 'post_trip' ? [] : [t('close.noArrival')];
   const message = [t('close.message'), ...caveat].join(' ');
-  if (!(await confirm({ title: t('close.title'), message, confirmLabel: t('close.action') })))
+  if (!(await confirm({ title: t('close.title'), message, confirmLabel: t('close.confirm') })))
     return;
   const closedAt = new Date().toISOString();
   await save(editing('trips', trip, { status: 'closed', closedAt, closedBy }));
@@ -34,11 +33,7 @@ const confirmDeleting = (what: 'deleteTrip' | 'deleteEntry') =>
 export async function deleteTrip({ trip, entries }: TripLog): Promise<boolean> {
   if (!(await confirmDeleting('deleteTrip'))) return false;
   const ids = entries.map(({ id }) => id);
-  await save(
-    removing('trips', trip.id),
-    ...ids.map((id) => foreseeing(removing('logEntries', id))),
-    ...(await foreseenVoids(currentSession().replica, ids)),
-  );
+  await save(removing('trips', trip.id), ...(await foreseenVoids(currentSession().replica, ids)));
   return true;
 }
 

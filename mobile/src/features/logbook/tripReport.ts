@@ -23,8 +23,8 @@ interface TripReportInput extends TripLog {
 }
 
 const COLUMNS = [
-  { part: 'time', width: 64 },
-  { part: 'phase', width: 54 },
+  { part: 'time', width: 102 },
+  { part: 'phase', width: 48 },
   { part: 'position', width: 92 },
   { part: 'course', width: 36, align: 'right' },
   { part: 'speed', width: 38, align: 'right' },

@@ -6,7 +6,7 @@ export const drills = {
   schedule: 'Schedule',
   every_one: 'Every day',
   every_other: 'Every {{count}} days',
-  next: 'next {{date}}',
+  next: 'due {{date}}',
   minutes: '{{count}} min',
   empty: {
     title: 'No drills scheduled',
@@ -48,9 +48,9 @@ export const drills = {
   },
   missed: {
     title: 'Who has missed it',
-    count: '{{count}} missed',
+    count: 'Missed by {{count}}',
     nobody: 'All the crew have taken part since {{date}}.',
-    since: 'These have not taken part since {{date}}.',
+    since: 'Crew who have not taken part since {{date}}.',
   },
   muster: {
     fire: 'Fire drill',
@@ -75,6 +75,7 @@ export const drills = {
     saved: 'Drill recorded',
     attended: '{{count}} attended',
     void: 'Void record',
+    voidConfirm: 'Void',
     voidTitle: 'Void this record?',
     voidMessage:
       'It no longer counts for the schedule or for its attendees. To correct it, record the drill again.',

@@ -50,7 +50,7 @@ export function DrillRecordScreen({ route }: ScreenProps<'DrillRecord'>) {
 
   async function voidRecord() {
     const question = { title: t('record.voidTitle'), message: t('record.voidMessage') };
-    if (await confirm({ ...question, confirmLabel: t('record.void'), danger: true })) {
+    if (await confirm({ ...question, confirmLabel: t('record.voidConfirm'), danger: true })) {
       await save(removing('drillRecords', drillRecordId));
     }
   }

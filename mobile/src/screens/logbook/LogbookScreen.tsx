@@ -24,7 +24,7 @@ export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
   const columns: Column<Trip>[] = [
     { title: t('trip.title'), cell: tripName, sortBy: tripName, flex: 3 },
     { title: t('trip.startedAt'), cell: start, sortBy: (trip) => trip.startedAt, flex: 2.4 },
-    { title: t('trip.entries'), cell: figures, flex: 3 },
+    { title: t('trip.totals'), cell: figures, flex: 3 },
     { title: t('trip.status'), cell: pill, sortBy: (trip) => trip.status, flex: 1.2 },
   ];
   return (
@@ -38,8 +38,12 @@ export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
         tone: trip.status === 'open' ? 'accent' : 'neutral',
         title: tripName(trip),
         subtitle: start(trip),
-        pill: pill(trip),
-        footer: figures(trip),
+        pill: (
+          <>
+            {figures(trip)}
+            {pill(trip)}
+          </>
+        ),
       })}
       columns={columns}
       search={{ placeholder: t('search'), textOf }}

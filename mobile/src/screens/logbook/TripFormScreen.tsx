@@ -1,9 +1,10 @@
 import type { FieldsOf, Trip } from '@sternlight/domain';
-import { FieldRow, FormGate, FormScreen, NumberField, TextField } from '../../components';
+import { FieldRow, FormGate, FormScreen, Notice, NumberField, TextField } from '../../components';
 import { MusterWarning } from '../../features/drills/MusterWarning';
 import { useTrips } from '../../features/logbook/queries';
 import { deviceOffset } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
+import { tripName } from '../../features/logbook/words';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { save, useRecord } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -31,6 +32,7 @@ function TripForm({ title, vesselId, trip, recent }: Props) {
     utcOffset: deviceOffset(),
   });
   const { control } = form;
+  const stillOpen = recent.find(({ status }) => status === 'open');
   const suggestions = recent.flatMap(({ from, to }) => [from, to]);
   const port = { control, suggestions, autoCapitalize: 'words', optional: true } as const;
 
@@ -47,6 +49,16 @@ function TripForm({ title, vesselId, trip, recent }: Props) {
       onSubmit={submit}
       submitLabel={trip ? undefined : t('trip.start')}
     >
+      {!trip && stillOpen && (
+        <Notice
+          title={t('trip.otherOpen')}
+          message={tripName(stillOpen)}
+          action={{
+            label: t('trip.showOpen'),
+            onPress: () => navigation.push('Trip', { tripId: stillOpen.id }),
+          }}
+        />
+      )}
       {!trip && <MusterWarning vesselId={vesselId} />}
       <FieldRow least={240}>
         <TextField {...port} name="from" label={t('trip.from')} />

@@ -21,8 +21,13 @@ function Timeline({ log }: { log: TripLog }) {
   const navigation = useNavigation();
   const { me, can, nameOf } = useViewer();
   const steps = useNextSteps(log);
-  const threads = useMemo(() => threadsOf(entries), [entries]);
-  const mayEdit = trip.status === 'open' && can('edit', 'trips', trip);
+  const isOpen = trip.status === 'open';
+  // On watch the latest entry matters most. A finished trip is read from its start.
+  const threads = useMemo(
+    () => (isOpen ? threadsOf(entries).reverse() : threadsOf(entries)),
+    [entries, isOpen],
+  );
+  const mayEdit = isOpen && can('edit', 'trips', trip);
 
   return (
     <ListScreen
@@ -57,7 +62,9 @@ function Timeline({ log }: { log: TripLog }) {
       header={
         <>
           <TripSummary log={log} nameOf={nameOf} />
-          {threads.length > 0 && <Section title={t('trip.entries')} />}
+          {threads.length > 0 && (
+            <Section title={t(isOpen ? 'trip.newestFirst' : 'trip.entries')} />
+          )}
         </>
       }
       items={threads}
@@ -74,7 +81,7 @@ function Timeline({ log }: { log: TripLog }) {
       empty={{
         icon: 'create-outline',
         title: t('trip.noEntries'),
-        message: trip.status === 'open' ? t('trip.noEntriesHint') : undefined,
+        message: isOpen ? t('trip.noEntriesHint') : undefined,
       }}
       footer={steps.length > 0 && <TripButtons steps={steps} />}
       onRefresh={syncNow}
