@@ -48,7 +48,10 @@ const looksNew = (kind: AnyKind, fields: Fields) =>
 export function placed(edit: Edit, memberId: string, workspace: Workspace): Edit {
   const { parent, author, access, schema } = kindOf(edit.table);
   const fields = author ? { ...edit.fields, [author]: memberId } : { ...edit.fields };
-  if (!parent) return { ...edit, fields };
+  // Where the kind lets its parent be left out, a record without one names its own scope.
+  if (!parent || schema.shape[parent.field]?.safeParse(fields[parent.field]).data === null) {
+    return { ...edit, fields };
+  }
 
   const table = parent.table ?? fields.parentTable;
   const parentId = field.id.safeParse(fields[parent.field]).data;
