@@ -7,6 +7,7 @@ import { CERTIFICATE_PRESETS, certificateKey, certificatePresetOf } from './pres
 export interface MatrixColumn {
   title: string;
   short: string;
+  type: Certificate['type'];
   /** Each holder's best certificate of this kind, by member id. */
   held: Map<string, Certificate | undefined>;
 }
@@ -35,7 +36,7 @@ export function certificateMatrix(certificates: readonly Certificate[]) {
   const kinds = groupBy(others, ({ title }) => certificateKey(namesOf(title).title));
   const columns = [...kinds.values()].map((alike): MatrixColumn => {
     const { title, short } = namesOf(alike[0].title);
-    return { title, short, held: heldAmong(alike, longestLasting) };
+    return { title, short, type: alike[0].type, held: heldAmong(alike, longestLasting) };
   });
   return {
     medicals: heldAmong(certificates, bestMedical),

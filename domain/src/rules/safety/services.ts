@@ -1,5 +1,6 @@
 import type { FieldsOf, RecordOf } from '../../records/registry.ts';
 import type { Edit } from '../../sync/edits.ts';
+import { ascending } from '../collections.ts';
 import type { SafetyItem } from './register.ts';
 
 export type SafetyService = RecordOf<'safetyServices'>;
@@ -36,18 +37,21 @@ export const lacksNewExpiry = (
   !expiresAt && { field: 'expiresAt', message: 'Enter the expiry date of the new one.' };
 
 /**
- * What a new service or replacement changes: the item takes its label, unless later work has given
- * it another. The server makes these changes, and a device foresees them.
+ * What a new service or replacement changes: the item takes its label, or, if it is back-dated, it
+ * becomes the label that the next work replaced. The server does this, and a device foresees it.
  */
 export function relabelling(item: SafetyItem, done: Work, others: readonly Work[]): Edit[] {
-  const later = others.filter(({ doneAt }) => doneAt > done.doneAt);
+  const later = others
+    .filter(({ doneAt }) => doneAt > done.doneAt)
+    .sort((a, b) => ascending(a.doneAt, b.doneAt));
   return markingsOf(done).flatMap((marking) => {
-    const replacing = (value: string | null) =>
-      consequence('safetyServices', done.id, { [FORMER[marking]]: value });
-    if (later.some(marks(marking))) return replacing(done[marking]);
+    const [given, former] = [done[marking], FORMER[marking]];
+    const next = later.find(marks(marking));
     return [
-      replacing(item[marking]),
-      consequence('safetyItems', item.id, { [marking]: done[marking] }),
+      consequence('safetyServices', done.id, { [former]: next ? next[former] : item[marking] }),
+      next
+        ? consequence('safetyServices', next.id, { [former]: given })
+        : consequence('safetyItems', item.id, { [marking]: given }),
     ];
   });
 }

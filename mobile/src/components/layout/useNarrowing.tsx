@@ -1,13 +1,13 @@
 import { searchable } from '@sternlight/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { Card } from '../Card';
 import { Chips } from '../Chips';
+import { Select } from '../form/Select';
 import { SearchBox } from '../SearchBox';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 
 export interface Filter<Item> {
   label: string;
@@ -20,18 +20,28 @@ export interface Narrowing<Item> {
   filters?: readonly Filter<Item>[];
   /** In place of "All", for a list that starts without some of its items, such as archived ones. */
   firstFilter?: Filter<Item>;
+  /** A second filter beside the search box, by a text that items share, such as their location. */
+  facet?: { label: string; allLabel: string; textOf: (item: Item) => string };
 }
 
 /** The search box and filter chips of a list, and the items that they leave. */
 export function useNarrowing<Item>(
   items: readonly Item[] | undefined,
-  { search, filters = [], firstFilter }: Narrowing<Item>,
+  { search, filters = [], firstFilter, facet }: Narrowing<Item>,
 ) {
   const { t } = useTranslation();
   const { wide } = useLayout();
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<string>();
+  const [picked, setPicked] = useState('');
+
+  const facetOf = facet?.textOf;
+  const facets = useMemo(() => {
+    const texts = new Set(facetOf && items?.map(facetOf));
+    return [...texts].filter(Boolean).sort((a, b) => a.localeCompare(b));
+  }, [items, facetOf]);
+  const wanted = facets.includes(picked) ? picked : '';
 
   const first = firstFilter ?? { label: t('all'), test: undefined };
   const { label, test } = filters.find((filter) => filter.label === chosen) ?? first;
@@ -39,17 +49,33 @@ export function useNarrowing<Item>(
   const find = useMemo(() => searchable(items ?? [], textOf ?? (() => '')), [items, textOf]);
   const settledQuery = useDeferredValue(query);
   const shown = useMemo(() => {
-    const found = find(settledQuery);
+    const matches = find(settledQuery);
+    const found = wanted ? matches.filter((item) => facetOf?.(item) === wanted) : matches;
     return test ? found.filter(test) : found;
-  }, [find, settledQuery, test]);
+  }, [find, settledQuery, test, facetOf, wanted]);
 
   const Holder = wide ? Card : Stack;
   const controls = (search !== undefined || filters.length > 0) && (
     <Holder style={wide && styles.bar}>
       {search && (
-        <View style={wide && styles.search}>
-          <SearchBox value={query} onChange={setQuery} placeholder={search.placeholder} />
-        </View>
+        <Row gap="sm" style={wide && styles.search}>
+          <Stack grow>
+            <SearchBox value={query} onChange={setQuery} placeholder={search.placeholder} />
+          </Stack>
+          {facet && facets.length > 1 && (
+            <Stack grow>
+              <Select
+                label={facet.label}
+                options={['', ...facets].map((value) => ({
+                  value,
+                  label: value || facet.allLabel,
+                }))}
+                value={wanted}
+                onChange={setPicked}
+              />
+            </Stack>
+          )}
+        </Row>
       )}
       {filters.length > 0 && (
         <Chips
@@ -66,8 +92,10 @@ export function useNarrowing<Item>(
   const widen = () => {
     setQuery('');
     setChosen(undefined);
+    setPicked('');
   };
-  return { shown, controls, widen, narrowed: settledQuery !== '' || label !== first.label };
+  const narrowed = settledQuery !== '' || label !== first.label || wanted !== '';
+  return { shown, controls, widen, narrowed };
 }
 
 const useStyles = makeStyles(({ space }) => ({

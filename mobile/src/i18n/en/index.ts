@@ -4,6 +4,7 @@ export { certificates } from './certificates';
 export { common } from './common';
 export { documents } from './documents';
 export { drills } from './drills';
+export { expiry } from './expiry';
 export { files } from './files';
 export { fleet } from './fleet';
 export { logbook } from './logbook';

@@ -1,1 +1,4 @@
-export {};
+export { CertificateFormScreen } from './CertificateFormScreen';
+export { CertificateScreen } from './CertificateScreen';
+export { CertificatesScreen } from './CertificatesScreen';
+export { HolderCertificatesScreen } from './HolderCertificatesScreen';

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  certificateMatrix,
+  type Certificate,
+  type MatrixColumn,
+  type Member,
+} from '@sternlight/domain';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Card, Text, Touchable } from '../../components';
+import { useLayout } from '../../hooks/useLayout';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { MatrixCell } from './MatrixCell';
+
+/** In pixels at the usual text size. The names and the cells are drawn apart, so both take these. */
+const SIZES = { heading: 48, row: 60, column: 76, phoneNames: 124, names: 176 };
+
+/** Crew down the side and qualifications across. The names stay in view while the rest scrolls. */
+export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certificate[] }) {
+  const { t } = useTranslation(['certificates', 'common']);
+  const navigation = useNavigation();
+  const today = useToday();
+  const { compact } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const scale = Math.max(1, fontScale);
+  const heading = [styles.heading, { height: SIZES.heading * scale }];
+  const row = [styles.row, { height: SIZES.row * scale }];
+
+  const { medicals, columns } = certificateMatrix(props.certificates);
+  const name = t('types.medical');
+  const medical: MatrixColumn = { title: name, short: name, type: 'medical', held: medicals };
+
+  function open(column: MatrixColumn, memberId: string) {
+    const certificateId = column.held.get(memberId)?.id;
+    if (certificateId) return navigation.navigate('Certificate', { certificateId });
+    const title = column === medical ? undefined : column.title;
+    navigation.navigate('CertificateForm', { memberId, type: column.type, title });
+  }
+
+  return (
+    <Card style={styles.frame}>
+      <View style={[styles.names, { width: compact ? SIZES.phoneNames : SIZES.names }]}>
+        <View style={[heading, styles.name]}>
+          <Text variant="badge" tone="muted">
+            {t('fields.memberId')}
+          </Text>
+        </View>
+        {props.crew.map(({ id, displayName, rank, role }) => (
+          <Touchable
+            key={id}
+            style={[row, styles.name]}
+            onPress={() => navigation.navigate('HolderCertificates', { memberId: id })}
+          >
+            <Text variant={compact ? 'badge' : 'label'} numberOfLines={compact ? 2 : 1}>
+              {displayName}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {rank || t(`common:roles.${role}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <ScrollView horizontal contentContainerStyle={styles.columns}>
+        {[medical, ...columns].map((column) => (
+          <View
+            key={`${column.type}/${column.title}`}
+            style={[styles.column, { width: SIZES.column * scale }]}
+          >
+            <View style={heading}>
+              <Text variant="badge" tone="muted" centered numberOfLines={2}>
+                {column.short}
+              </Text>
+            </View>
+            {props.crew.map(({ id, displayName }) => (
+              <View key={id} style={row}>
+                <MatrixCell
+                  name={displayName}
+                  title={column.title}
+                  certificate={column.held.get(id)}
+                  isMedical={column === medical}
+                  today={today}
+                  onPress={() => open(column, id)}
+                />
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  frame: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  names: { borderRightWidth: 1, borderColor: colors.line },
+  name: { paddingLeft: space.md, outlineOffset: -2 },
+  columns: { flexGrow: 1 },
+  column: { flexGrow: 1 },
+  heading: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.surfaceMuted },
+  row: { justifyContent: 'center', padding: 3, borderTopWidth: 1, borderColor: colors.line },
+}));

@@ -1,0 +1,12 @@
+import { useSyncStatus } from '../store/sync';
+import { useLocal } from './useRecords';
+
+/**
+ * `useLocal` for an answer that only part of the records would get wrong, such as "no open faults".
+ * It stays undefined until the device's first download has ended.
+ */
+export const useDownloaded: typeof useLocal = (key, ask) => {
+  const complete = useSyncStatus((status) => status.complete);
+  const answer = useLocal(key, ask);
+  return complete ? answer : undefined;
+};

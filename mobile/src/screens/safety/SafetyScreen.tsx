@@ -1,0 +1,68 @@
+import { ListScreen, MenuGroup, MenuRow } from '../../components';
+import { itemCard, itemColumns } from '../../features/safety/listing';
+import { LogFaultButton } from '../../features/safety/LogFaultButton';
+import { OpenFaultsPill } from '../../features/safety/Pills';
+import { useFaults, useRegister, type RegisterEntry } from '../../features/safety/queries';
+import { syncNow } from '../../hooks/syncNow';
+import { useRecord } from '../../hooks/useRecords';
+import { useViewer } from '../../hooks/useViewer';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+
+const textOf = ({ item }: RegisterEntry) =>
+  [item.name, item.category, item.location, item.serial].join(' ');
+const locationOf = ({ item }: RegisterEntry) => item.location;
+
+export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
+  const { vesselId } = route.params;
+  const { t } = useTranslation('safety');
+  const { can } = useViewer();
+  const vessel = useRecord('vessels', vesselId);
+  const register = useRegister({ vesselId });
+  const open = useFaults({ vesselId, status: 'open' });
+  const mayEdit = !!vessel && can('create', 'safetyItems', { vesselId });
+  const hasItems = !!register?.length;
+  const categories = [...new Set(register?.map(({ item }) => item.category))].filter(Boolean);
+
+  const faults = vessel && open && (
+    <MenuGroup>
+      <MenuRow
+        icon="warning-outline"
+        label={t('faults.title')}
+        value={<OpenFaultsPill faults={open.flatMap(({ verdict }) => verdict ?? [])} />}
+        onPress={() => navigation.navigate('Faults', { vesselId })}
+      />
+    </MenuGroup>
+  );
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={vessel?.name}
+      items={register}
+      keyOf={({ item }) => item.id}
+      header={faults}
+      search={{ placeholder: t('list.search'), textOf }}
+      facet={{ label: t('fields.location'), allLabel: t('list.everywhere'), textOf: locationOf }}
+      filters={categories
+        .sort((a, b) => a.localeCompare(b))
+        .map((label) => ({ label, test: ({ item }: RegisterEntry) => item.category === label }))}
+      card={itemCard}
+      columns={itemColumns()}
+      onOpen={({ item }) => navigation.navigate('SafetyItem', { itemId: item.id })}
+      onRefresh={syncNow}
+      empty={{
+        icon: 'help-buoy-outline',
+        title: t('list.empty'),
+        message: t(mayEdit ? 'list.emptyHint' : 'list.emptyHintReadOnly'),
+      }}
+      add={
+        mayEdit && {
+          label: t('form.add'),
+          variant: hasItems ? 'secondary' : 'primary',
+          onPress: () => navigation.navigate('SafetyItemForm', { vesselId }),
+        }
+      }
+      footer={mayEdit && hasItems && <LogFaultButton vesselId={vesselId} />}
+    />
+  );
+}
