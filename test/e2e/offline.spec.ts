@@ -26,6 +26,25 @@ test('the app starts with no network, and sends its work when one returns', asyn
   await expect(shown(page, /^Last synced [^·]*$/)).toBeVisible();
 });
 
+test("a reload waits for the last page's busy database to let go of its files", async ({
+  accounts,
+  pageAs,
+}) => {
+  const page = await pageAs(await accounts.signUp());
+  await expect(shown(page, 'No vessels yet')).toBeVisible();
+  await page
+    .workers()
+    .at(-1)
+    .evaluate(
+      () =>
+        void setTimeout(() => {
+          for (;;);
+        }),
+    );
+  await page.reload();
+  await expect(shown(page, 'No vessels yet')).toBeVisible();
+});
+
 test('two tabs share their writes, and one carries on when the first closes', async ({
   fleet,
   pageAs,

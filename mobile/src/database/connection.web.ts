@@ -35,6 +35,16 @@ async function answer(owned: Promise<Database>, request: Request): Promise<Reply
 }
 
 /**
+ * A page that closes or reloads gives up its lock at once, but its SQLite worker, if busy, keeps the
+ * files for seconds more. Opening them then would fail, and expo-sqlite gets only one try a page.
+ */
+async function filesReleased(): Promise<void> {
+  const worker = new Worker(new URL('./released.worker', window.location.href));
+  await new Promise((done) => (worker.onmessage = worker.onerror = done));
+  worker.terminate();
+}
+
+/**
  * Only one tab can have the browser's SQLite file open. The tab that holds a Web Lock owns it, the
  * others send it their statements, and the next in line takes over when it closes.
  */
@@ -61,7 +71,7 @@ export function connect(): Promise<Database> {
 
   void navigator.storage.persist();
   void navigator.locks.request(NAME, () => {
-    owned = openSqlite();
+    owned = filesReleased().then(openSqlite);
     channel.postMessage({ type: 'ready' });
     sendAgain();
     return new Promise(() => undefined);

@@ -18,6 +18,8 @@ import { signIn, useSession } from '../../src/store/session';
 import { navigationRef } from '../../src/utils/navigationRef';
 
 configure({ asyncUtilTimeout: 20_000 });
+// The timers that collect unused queries would keep Jest from exiting.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 afterEach(async () => {
   cleanup();
