@@ -114,6 +114,18 @@ test('a task moved to another engine has no starting hours until it is given new
   expect(await schedule()).toMatchObject({ status: 'ok', nextDueHours: 1240 });
 });
 
+test('a late reading of an engine that has since been removed is kept, and still counts', async () => {
+  const { vesselId, schedule } = await newBoat();
+  await put(fleet.manager, 'vessels', { engines: ['Starboard'] }, { id: vesselId });
+  await put(fleet.manager, READINGS, {
+    vesselId,
+    engine: 'Port',
+    hours: 1260,
+    at: '2026-03-01T10:00:00Z',
+  });
+  expect(await schedule()).toMatchObject({ status: 'overdue', gap: 'removed' });
+});
+
 test('nothing may be dated in the future, beyond a day for time zones', async () => {
   const { vesselId, taskId } = await newBoat();
   const dated = (day) => [

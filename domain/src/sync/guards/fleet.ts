@@ -1,4 +1,6 @@
+import sameValue from 'fast-deep-equal';
 import { lastManagerProblem } from '../../accounts/managers.ts';
+import { withEngines } from '../../rules/maintenance/engines.ts';
 import { refuse, type Guards } from '../guard.ts';
 
 export const fleetGuards: Guards = {
@@ -17,6 +19,16 @@ export const fleetGuards: Guards = {
     if (before && after.deleted) {
       put('vessels', after.id, { archived: true });
       return 'instead';
+    }
+    // A client that sends `engines` alone must not make the vessel forget one that it drops.
+    if (before && sameValue(before.formerEngines, after.formerEngines)) {
+      const rows = after.engines.map((name) => ({
+        was: before.engines.includes(name) ? name : null,
+        name,
+      }));
+      const { formerEngines } = withEngines(before, rows);
+      if (!sameValue(formerEngines, after.formerEngines))
+        put('vessels', after.id, { formerEngines });
     }
   },
 };

@@ -91,8 +91,14 @@ export function WarningFields({ form: { control } }: { form: TaskForm }) {
 export function StartFields({ form: { control }, vessel }: { form: TaskForm; vessel: Vessel }) {
   const { t } = useTranslation('maintenance');
   const today = useToday();
-  const [own, alsoFor] = useWatch({ control, name: ['engine', 'alsoFor'] });
-  const engines = own ? [...new Set([own, ...alsoFor])].map((key) => engineOf(vessel, key)) : [];
+  const [own, alsoFor, byHours] = useWatch({
+    control,
+    name: ['engine', 'alsoFor', 'intervalHours'],
+  });
+  const engines =
+    own && byHours !== null
+      ? [...new Set([own, ...alsoFor])].map((key) => engineOf(vessel, key))
+      : [];
   return (
     <Section title={t('form.start')}>
       <FieldRow least={220}>
