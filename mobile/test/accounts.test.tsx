@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteItemAsync, getItemAsync } from 'expo-secure-store';
 import { currentSession, setServerUrl, signIn, useSession } from '../src/store/session';
-import { crewedVessel, fill, openApp, press, refusal } from './support';
+import { crewedVessel, fill, openApp, press } from './support';
 
 const email = 'ingrid@example.com';
 const account = { email, confirmed: false, hasPassword: true, mailAvailable: true };

@@ -143,6 +143,16 @@ describe('on the web', () => {
     expect(cookieOf(refreshed)).not.toBe(browser.cookie);
   });
 
+  test('a sign-in that takes the cookie ends the session it held, and a refresh does not', async () => {
+    const { email, password } = await server.signUp();
+    const { browser } = await signIn();
+    await server.post('/auth/refresh', {}, browser);
+    expect((await server.post('/auth/refresh', {}, browser)).status).toBe(200);
+
+    await server.post('/auth/login', { email, password }, browser);
+    expect(await outcome(server.post('/auth/refresh', {}, browser))).toBe('401 session_ended');
+  });
+
   test('without the header the cookie is neither set nor read', async () => {
     const { browser } = await signIn();
     const unasked = server.post('/auth/refresh', {}, { cookie: browser.cookie });

@@ -73,6 +73,7 @@ test('the fleet manager accepts some of a deactivated Master’s work, and decli
   await renameOffline(aboard, 'Petrel', 'Good riddance');
   await put(fleet.manager, 'members', { active: false }, { id: fleet.master.member.id });
   await goOnline(aboard);
+  await expectText(aboard, 'Your access has ended');
   await expect.poll(async () => (await fleet.manager.get('/sync/hand-ins')).body).toHaveLength(2);
 
   const page = await pageAs(fleet.manager, '/more/members');

@@ -16,6 +16,7 @@ import type { Identity, MemberSession } from '../services/session/types';
 import { stopSyncingFor, syncForAbsent } from '../services/sharing/absent';
 import { joinTabs } from '../services/tabs';
 import { SESSION_IN_COOKIE, vaultOf } from '../services/tokens';
+import { navigationRef } from '../utils/navigationRef';
 import { followSync } from './sync';
 
 const SERVER_URL = 'sternlight.server';
@@ -78,6 +79,15 @@ async function leave(session: MemberSession, endedByServer: boolean): Promise<nu
   return null;
 }
 
+/** The record on screen is about to go, and the first screen says why. */
+function goHomeIfDeactivated({ link }: MemberSession): void {
+  const stop = link.listen(({ state }) => {
+    if (state !== 'deactivated' || !navigationRef.isReady()) return;
+    stop();
+    navigationRef.resetRoot({ routes: [{ name: 'SignedIn' }] });
+  });
+}
+
 /** Says whether they are in. A phone restored from a backup has the member but not their tokens. */
 async function enter(identity: Identity): Promise<boolean> {
   const hasTokens = SESSION_IN_COOKIE || !!(await vaultOf(identity.member.id).load());
@@ -86,6 +96,7 @@ async function enter(identity: Identity): Promise<boolean> {
   );
   if (!hasTokens) return leave(session, true).then(() => false);
   session.changed.listen(refreshTables);
+  goHomeIfDeactivated(session);
   await followSync(session);
   useSession.setState({ status: 'signedIn', session, endedByServer: false });
   return true;

@@ -1,4 +1,4 @@
-import { Notice, Screen, Stack, Text } from '../../components';
+import { Button, Notice, Screen, Stack, Text } from '../../components';
 import { SERVER_IS_CHOSEN } from '../../config/server';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useViewer } from '../../hooks/useViewer';
@@ -18,10 +18,10 @@ function WhileSignedIn({ title, lead, children }: FrameProps) {
         tone="info"
         title={t('already.title', { name: me.displayName })}
         message={t('already.message')}
-        action={{ label: t('already.stay'), onPress: () => navigation.popToTop() }}
       />
       <Text tone="muted">{lead}</Text>
       {children}
+      <Button variant="quiet" label={t('already.stay')} onPress={() => navigation.popToTop()} />
     </Screen>
   );
 }

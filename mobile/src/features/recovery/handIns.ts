@@ -33,5 +33,6 @@ export function useHandedIn(memberId: string) {
     }));
   });
   const work = useQuery({ ...inWords, enabled: !!data, placeholderData: keepPreviousData }).data;
-  return { work, error };
+  const waiting = new Set(theirs.map(({ opId }) => opId));
+  return { work: work?.filter(({ opId }) => waiting.has(opId)), error };
 }

@@ -11,6 +11,7 @@ import { syncNow } from '../../hooks/syncNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
+import { useSyncStatus } from '../../store/sync';
 import type { ScreenProps } from '../../types/routes';
 
 function InviteForm({ vesselIds, onDone }: { vesselIds: string[]; onDone: () => void }) {
@@ -65,9 +66,14 @@ function InviteForm({ vesselIds, onDone }: { vesselIds: string[]; onDone: () => 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
   const { t } = useTranslation('members');
   const { can } = useViewer();
+  const complete = useSyncStatus((status) => status.complete);
   const inService = useRecords('vessels')?.flatMap(({ id, archived }) => (archived ? [] : id));
   return (
-    <FormGate title={t('invite.title')} record={inService} allowed={() => can('edit', 'members')}>
+    <FormGate
+      title={t('invite.title')}
+      record={complete ? inService : undefined}
+      allowed={() => can('edit', 'members')}
+    >
       {(ids) => (
         <InviteForm vesselIds={ids.length === 1 ? ids : []} onDone={() => navigation.goBack()} />
       )}
