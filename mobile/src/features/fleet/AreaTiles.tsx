@@ -16,17 +16,15 @@ export function AreaTiles({ standing }: { standing: Standing }) {
         const view = areaViews[area];
         const counts = area === 'logbook' ? undefined : tallyOf(standing, area);
         return (
-          view && (
-            <Tile
-              key={area}
-              icon={view.icon}
-              title={view.label()}
-              caption={area === 'logbook' ? t('dashboard.logbook') : undefined}
-              tone={counts?.level === 'green' ? undefined : counts?.level}
-              pill={counts && <TallyPills tally={counts} />}
-              onPress={() => view.open(navigation, standing.vessel.id)}
-            />
-          )
+          <Tile
+            key={area}
+            icon={view.icon}
+            title={view.label()}
+            caption={area === 'logbook' ? t('dashboard.logbook') : undefined}
+            tone={counts?.level === 'green' ? undefined : counts?.level}
+            pill={counts && <TallyPills tally={counts} />}
+            onPress={() => view.open(navigation, standing.vessel.id)}
+          />
         );
       })}
     </Grid>

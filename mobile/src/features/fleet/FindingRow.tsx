@@ -19,12 +19,12 @@ export function FindingRow({ finding, place }: Props) {
   const person = finding.memberId && nameOf(finding.memberId);
   return (
     <RecordCard
-      icon={view?.icon}
+      icon={view.icon}
       tone={finding.level}
       title={finding.title}
-      subtitle={inOneLine(view?.label(), person !== finding.title && person, place)}
+      subtitle={inOneLine(view.label(), person !== finding.title && person, place)}
       pill={<VerdictPill verdict={finding} />}
-      onPress={() => view?.openItem(navigation, finding)}
+      onPress={() => view.openItem(navigation, finding)}
     />
   );
 }

@@ -17,7 +17,7 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
   // Shore staff are offered their own hours of rest only on a vessel that they serve on.
   const memberId = me.vesselIds.includes(vesselId) ? me.id : null;
   const actions = Object.values(areaViews)
-    .flatMap((view) => view?.shortcuts ?? [])
+    .flatMap((view) => view.shortcuts ?? [])
     .filter(({ table }) => can('create', table, { vesselId, memberId }))
     .map(({ icon, label, open }) => ({
       icon,
@@ -35,10 +35,16 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
       </Row>
     );
   }
+  const across = actions.length === 4 ? 4 : 3;
   return (
     <View style={styles.bar}>
       {actions.map(({ icon, label, onPress }) => (
-        <Touchable key={label} aria-label={label} style={styles.action} onPress={onPress}>
+        <Touchable
+          key={label}
+          aria-label={label}
+          style={[styles.action, { width: `${100 / across}%` }]}
+          onPress={onPress}
+        >
           <Icon name={icon} size={22} tone="accent" />
           <Text variant="badge" tone="accent" centered>
             {label}
@@ -50,9 +56,13 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  bar: { flexDirection: 'row', borderRadius: radius.lg, backgroundColor: colors.accentTint },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.lg,
+    backgroundColor: colors.accentTint,
+  },
   action: {
-    flex: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,

@@ -10,7 +10,7 @@ import { riskArea } from '../risk/area';
 import { safetyArea } from '../safety/area';
 
 /** A vessel's areas, in the order of its dashboard's tiles. */
-export const areaViews: Record<Area | 'logbook', AreaView | undefined> = {
+export const areaViews: Record<Area | 'logbook', AreaView> = {
   logbook: logbookArea,
   maintenance: maintenanceArea,
   safety: safetyArea,

@@ -13,10 +13,12 @@ interface FirstStep extends Pick<AreaView, 'icon' | 'open'> {
   least: number;
 }
 
-function inArea(name: FirstStep['name'] & Area, table: Table): FirstStep[] {
-  const view = areaViews[name];
-  return view ? [{ ...view, name, table, least: 1 }] : [];
-}
+const inArea = (name: FirstStep['name'] & Area, table: Table): FirstStep => ({
+  ...areaViews[name],
+  name,
+  table,
+  least: 1,
+});
 
 const STEPS: FirstStep[] = [
   {
@@ -33,9 +35,9 @@ const STEPS: FirstStep[] = [
     icon: 'person-add-outline',
     open: (navigation) => navigation.navigate('Invite'),
   },
-  ...inArea('maintenance', 'maintenanceTasks'),
-  ...inArea('safety', 'safetyItems'),
-  ...inArea('drills', 'drillTypes'),
+  inArea('maintenance', 'maintenanceTasks'),
+  inArea('safety', 'safetyItems'),
+  inArea('drills', 'drillTypes'),
 ];
 
 const HIDDEN = 'firstStepsHidden';

@@ -38,7 +38,7 @@ function AreaCell({ standing, area }: { standing: Standing; area: Area }) {
         –
       </Text>
     );
-  const spoken = inOneLine(areaViews[area]?.label(), describeTally(counts) || t('nothingDue'));
+  const spoken = inOneLine(areaViews[area].label(), describeTally(counts) || t('nothingDue'));
   return (
     <Stack gap="xs" accessible role="img" aria-label={spoken}>
       {counts.red > 0 && <LevelPill level="red" label={String(counts.red)} />}
@@ -58,7 +58,7 @@ const worstFirst = (area: Area) => (a: Standing, b: Standing) => {
 };
 
 /** Widths are in characters, so that every heading fits at 1024 px. */
-const SORT_ARROW = 2.2;
+const SORT_ARROW = 2.8;
 
 function areaColumn(area: Area): Column<Standing> {
   const title = i18n.t(`fleet:columns.${area}`);

@@ -1,4 +1,4 @@
-import { Columns, NoRecord, Notice, Screen, Stack } from '../../components';
+import { Columns, NoRecord, Notice, Screen } from '../../components';
 import { restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';

@@ -57,6 +57,11 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
           onPress={() => navigation.navigate('Account')}
         />
         <MenuRow
+          icon="ribbon-outline"
+          label={t('certificates')}
+          onPress={() => navigation.navigate('HolderCertificates', { memberId: me.id })}
+        />
+        <MenuRow
           icon="settings-outline"
           label={t('settings')}
           caption={t('settingsHint')}
