@@ -96,7 +96,9 @@ export async function receivePush(
 /** Writes what the server itself decides, such as a new member, as an operation of `memberId`. */
 export async function enterEdits(book: Book, memberId: string, opId: string, edits: Edit[]) {
   const stamp = new Date(book.now).toISOString();
-  const entry = await recordLoader(book)((workspace) => {
+  const withRecords = recordLoader(book);
+  await withRecords((workspace) => edits.map(({ table, id }) => workspace.get(table, id)));
+  const entry = await withRecords((workspace) => {
     const changes = edits.flatMap((edit) => impose(edit, { memberId, stamp: book.now }, workspace));
     return entryOf(workspace, [
       { opId, outcome: 'applied', stamp, memberId, changes, handedIn: false },

@@ -42,7 +42,7 @@ export function selectRecords(viewer: number, table: Table, query: Query): State
   const order = orderBy ? `ORDER BY ${fieldSql(orderBy)} ${descending ? 'DESC' : ''}` : '';
   return {
     sql: `SELECT '[' || coalesce(group_concat(shown), '') || ']' AS list
-          FROM (SELECT shown FROM ${from} ${order} LIMIT ${bind(limit)})`,
+          FROM (SELECT shown FROM ${from} ${order} LIMIT ${limit})`,
     params,
   };
 }

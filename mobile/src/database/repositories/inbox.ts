@@ -59,13 +59,22 @@ export class Inbox {
     return this.database.write([
       {
         sql: `UPDATE viewers SET cursor = iif(cursor = ?2, ?3, NULL), mark = ?4, epoch = epoch + ?5,
-                needsSweep = needsSweep OR ?5, needsPrune = needsPrune OR ?6
+                needsSweep = needsSweep OR ?5, needsPrune = needsPrune OR ?6, seenAt = ?7
               WHERE slot = ?1`,
-        params: [this.viewer, since, page.cursor, page.mark, restarts, crewChanged],
+        params: [
+          this.viewer,
+          since,
+          page.cursor,
+          page.mark,
+          restarts,
+          crewChanged,
+          page.serverTime,
+        ],
       },
       ...[...tables].map(([table, records]) => ({
         sql: `INSERT INTO records (viewer, kind, id, confirmed, epoch)
-              SELECT slot, ?2, key, value, epoch FROM viewers, json_each(?3) WHERE slot = ?1
+              SELECT ?1, ?2, key, value, (SELECT epoch FROM viewers WHERE slot = ?1)
+              FROM json_each(?3) WHERE true
               ON CONFLICT DO UPDATE SET confirmed = excluded.confirmed, epoch = excluded.epoch,
                 stale = local IS NOT NULL OR confirmed IS NULL`,
         params: [
@@ -112,10 +121,9 @@ export class Inbox {
         params: [this.viewer, serverTime],
       },
       {
-        sql: `UPDATE viewers SET seenAt = ?2, syncedAt = coalesce(?3, syncedAt),
-                needsSweep = 0, needsPrune = 0
+        sql: `UPDATE viewers SET syncedAt = coalesce(?2, syncedAt), needsSweep = 0, needsPrune = 0
               WHERE slot = ?1 AND cursor != ''`,
-        params: [this.viewer, serverTime, syncedAt],
+        params: [this.viewer, syncedAt],
       },
     ]);
     return drops.length > 0 ? TABLES : layered.map(({ kind }) => kind);

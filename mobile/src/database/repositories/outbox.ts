@@ -8,7 +8,7 @@ export interface Operation {
   edits: Edit[];
   /** By the device's clock. */
   madeAt: string;
-  /** The server's time at the last pull that had finished by then. */
+  /** The server's time on the last page that had been pulled by then. */
   seenAt: string | null;
   /** Its place on the server's clock, once the server has answered. */
   stamp: string | null;

@@ -88,6 +88,8 @@ export class SyncClient {
     let arrived: boolean;
     try {
       const [push] = await Promise.allSettled([this.push(options.signal)]);
+      if (push.status === 'rejected' && failedWith(push.reason, 'history_changed'))
+        throw push.reason;
       arrived = await this.pull(options, push.status === 'fulfilled');
       if (push.status === 'rejected') throw push.reason;
     } catch (error) {
