@@ -10,23 +10,31 @@ import { SyncClient, type Device } from '../mobile/src/services/sync/client.ts';
 /** The app's own database, on SQLite in memory. It starts empty, or from a stored `file`. */
 export async function openDeviceDatabase(file?: Uint8Array) {
   const sqlite = new (await initSqlJs()).Database(file);
+  sqlite.exec(
+    'PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY',
+  );
   const later = <Result>(work: () => Result) => Promise.resolve().then(work);
+  const statements = new Map<string, initSqlJs.Statement>();
+  const run = <Row>(sql: string, params: SqlValue[]) =>
+    later(() => {
+      const statement = statements.get(sql) ?? sqlite.prepare(sql);
+      statements.set(sql, statement);
+      statement.bind(params);
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
+    });
   const database = await prepare({
     execAsync: (sql) => later(() => void sqlite.exec(sql)),
-    runAsync: (sql, params) => later(() => sqlite.run(sql, params)),
-    getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
-      later(() => {
-        const rows: Row[] = [];
-        sqlite.each(
-          sql,
-          params,
-          (row) => rows.push(row as Row),
-          () => undefined,
-        );
-        return rows;
-      }),
+    runAsync: run,
+    getAllAsync: run,
   });
-  return { ...database, sqlite };
+  function toFile() {
+    // Exporting frees every prepared statement.
+    statements.clear();
+    return sqlite.export();
+  }
+  return { ...database, toFile };
 }
 
 /** The app's own HTTP client for one member, with its tokens in memory. */
