@@ -11,6 +11,7 @@ interface Props {
   strokes: readonly PenStroke[];
   onChange: Dispatch<SetStateAction<readonly PenStroke[]>>;
   invalid: boolean;
+  low: boolean;
 }
 
 const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({
@@ -19,7 +20,7 @@ const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({
 });
 
 /** Takes strokes from a finger, pen or mouse. Plain responders need no gesture root in a modal. */
-export function SignaturePad({ strokes, onChange, invalid }: Props) {
+export function SignaturePad({ strokes, onChange, invalid, low }: Props) {
   const { t } = useTranslation('signature');
   const styles = useStyles();
 
@@ -33,7 +34,7 @@ export function SignaturePad({ strokes, onChange, invalid }: Props) {
   };
 
   return (
-    <View style={[styles.pad, invalid && styles.invalid]}>
+    <View style={[styles.pad, low && styles.low, invalid && styles.invalid]}>
       <View style={styles.baseline}>
         <Text variant="caption" tone="muted">
           {t('padHint')}
@@ -77,6 +78,7 @@ const useStyles = makeStyles(({ colors, tones, space, radius, target }) => ({
     backgroundColor: colors.surfaceMuted,
     userSelect: 'none',
   },
+  low: { height: 112 },
   invalid: { borderColor: tones.red.ink },
   baseline: {
     minHeight: target,

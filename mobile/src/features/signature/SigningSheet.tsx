@@ -5,6 +5,7 @@ import {
   type Signature,
 } from '@sternlight/domain';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, FieldFrame, Input, Notice, Segments, Sheet, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { describeError } from '../../utils/format';
@@ -26,9 +27,13 @@ interface Props {
   children?: ReactNode;
 }
 
+/** In a lower window, such as a phone on its side, a full pad would hide the declaration. */
+const ROOMY_FROM = 520;
+
 function OpenSheet(props: Props) {
   const { title, declaration, signerName, confirmLabel, onSign, onClose, children } = props;
   const { t } = useTranslation('signature');
+  const low = useWindowDimensions().height < ROOMY_FROM;
   const [name, setName] = useState(signerName);
   const [manner, setManner] = useState<'draw' | 'type'>('draw');
   const [strokes, setStrokes] = useState<readonly PenStroke[]>([]);
@@ -56,11 +61,11 @@ function OpenSheet(props: Props) {
     <>
       {drawing && (
         <FieldFrame error={blank ? t('nothingDrawn') : undefined}>
-          <SignaturePad strokes={strokes} onChange={setStrokes} invalid={blank} />
+          <SignaturePad strokes={strokes} onChange={setStrokes} invalid={blank} low={low} />
         </FieldFrame>
       )}
       {!!failure && <Notice tone="red" message={failure} />}
-      <Button large label={confirmLabel ?? t('sign')} onPress={sign} />
+      <Button large={!low} label={confirmLabel ?? t('sign')} onPress={sign} />
     </>
   );
   return (
