@@ -57,8 +57,8 @@ export const rest = {
     clear: 'Clear this day',
     shortBreak: 'A lone half-hour is a short break, and does not count as rest.',
     alsoElsewhere: 'This date is also recorded on another vessel. Rest counts where both agree.',
-    locked: 'Only the Master can unlock it.',
-    approvedBy: 'Approved by {{name}}, {{when}}',
+    locked: 'Locked since {{when}}. Only the Master can unlock it.',
+    approvedBy: 'Approved by {{name}}',
   },
   plan: {
     title: 'This is a plan',

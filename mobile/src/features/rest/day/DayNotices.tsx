@@ -49,11 +49,8 @@ export function DayNotices({ day }: { day: RestDay }) {
         <Notice
           tone="neutral"
           icon="lock-closed"
-          title={t('day.approvedBy', {
-            name: nameOf(approvedBy),
-            when: formatDateTime(approvedAt),
-          })}
-          message={t('day.locked')}
+          title={t('day.approvedBy', { name: nameOf(approvedBy) })}
+          message={t('day.locked', { when: formatDateTime(approvedAt) })}
         />
       )}
     </>

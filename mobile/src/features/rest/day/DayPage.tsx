@@ -9,19 +9,16 @@ import {
   type Vessel,
 } from '@sternlight/domain';
 import type { ReactNode } from 'react';
-import { Columns, Pill, Row, Screen, Stack, Text } from '../../../components';
+import { Columns, Screen } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
 import { useViewer } from '../../../hooks/useViewer';
 import { useTranslation } from '../../../i18n';
-import { formatHours } from '../../../utils/format';
 import { ActionRow } from '../ActionRow';
 import { AmendmentCard } from '../AmendmentCard';
 import { BreachAhead } from '../BreachAhead';
 import { RestLog } from '../RestLog';
-import { lookOf, statusOf } from '../words';
-import { DayGrid } from './DayGrid';
-import { DayNotices } from './DayNotices';
 import { DayDetails, DayTools } from './DayTools';
+import { LiveDay } from './LiveDay';
 import { NextStart } from './NextStart';
 import { QuickFill } from './QuickFill';
 import { useDayActions } from './useDayActions';
@@ -37,7 +34,6 @@ interface Props {
   onDate: (date: CalendarDate) => void;
 }
 
-/** Whatever comes and goes with the verdict lies under the grid, so the grid never moves. */
 export function DayPage({ vessel, book, day, drafts, header, onDate }: Props) {
   const { t } = useTranslation('rest');
   const navigation = useNavigation();
@@ -45,7 +41,7 @@ export function DayPage({ vessel, book, day, drafts, header, onDate }: Props) {
   const today = useToday();
   const actions = useDayActions(book, day, drafts);
 
-  const { days, change, onStroke, onTrace } = drafts;
+  const { days, change, onStroke, preview } = drafts;
   const { vesselId, memberId } = book;
   const { date, verdict } = day;
   const month = monthOf(date);
@@ -88,24 +84,7 @@ export function DayPage({ vessel, book, day, drafts, header, onDate }: Props) {
         {editable && (
           <QuickFill yesterday={days.find((each) => each.date === dayBefore)} onFill={change} />
         )}
-        <Stack gap="sm">
-          <Row aria-live="polite">
-            <Stack grow>
-              <Text
-                variant={verdict ? 'heading' : 'body'}
-                tone={verdict ? 'default' : 'muted'}
-                numberOfLines={1}
-              >
-                {verdict
-                  ? t('day.rested', { hours: formatHours(verdict.restHours) })
-                  : editable && t('day.gridHint')}
-              </Text>
-            </Stack>
-            <Pill large {...lookOf(statusOf(day, today))} />
-          </Row>
-          <DayGrid day={day} editable={editable} onTrace={onTrace} onStroke={onStroke} />
-        </Stack>
-        <DayNotices day={day} />
+        <LiveDay day={day} editable={editable} preview={preview} onStroke={onStroke} />
         {warning && warning !== day && <BreachAhead day={warning} onOpen={onDate} />}
       </Columns>
     </Screen>

@@ -4,6 +4,7 @@ import {
   restChanges,
   restDaysOf,
   type CalendarDate,
+  type DateSpan,
   type RestBook,
   type RestDay,
   type RestEntry,
@@ -33,7 +34,6 @@ const paint = (stroke: Stroke) => (entry: RestEntry) => ({
 export function useDrafts(book: RestBook | undefined, date: CalendarDate) {
   const today = useToday();
   const [drafts, setDrafts] = useState<ReadonlyMap<CalendarDate, Draft>>(new Map());
-  const [trace, onTrace] = useState<Stroke | null>(null);
   useDiscardGuard(drafts.size > 0);
 
   const revising = (revise: (entry: RestEntry) => Change) => (all: typeof drafts) => {
@@ -58,14 +58,18 @@ export function useDrafts(book: RestBook | undefined, date: CalendarDate) {
     setDrafts((all) => new Map([...all].filter(([day, draft]) => drafts.get(day) !== draft)));
   }
 
-  const shown = trace ? revising(paint(trace))(drafts) : drafts;
-  const changes = new Map([...shown].map(([day, { change }]) => [day, change]));
+  const daysWith = (all: typeof drafts, span?: DateSpan) => {
+    const changes = new Map([...all].map(([day, { change }]) => [day, change]));
+    return book ? restDaysOf({ ...book, span: span ?? book.span }, today, changes) : [];
+  };
   return {
-    days: book ? restDaysOf(book, today, changes) : [],
+    days: daysWith(drafts),
+    /** The day as it will be if the finger lifts now. */
+    preview: (stroke: Stroke) =>
+      daysWith(revising(paint(stroke))(drafts), { from: date, to: date })[0],
     unsaved: [...drafts.keys()],
     change: (change: Change) => setDrafts(revising(() => change)),
     onStroke: (stroke: Stroke) => setDrafts(revising(paint(stroke))),
-    onTrace,
     undo: () => setDrafts(new Map()),
     saveAll,
   };
