@@ -1,14 +1,10 @@
-import { StartupError } from './core/startup-error.ts';
-import { startServer } from './server.ts';
+#!/usr/bin/env node
+import { program } from './cli/program.ts';
+import { OperatorError } from './core/operator-error.ts';
 
 try {
-  const { url, close } = await startServer(process.env);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void close().then(() => process.exit(0)));
-  }
-  console.log(`Sternlight is running at ${url}`);
+  await program.parseAsync();
 } catch (error) {
-  console.error('Sternlight could not start.');
-  console.error(error instanceof StartupError ? error.message : error);
+  console.error(error instanceof OperatorError ? error.message : error);
   process.exitCode = 1;
 }

@@ -7,7 +7,7 @@ import { AppModule } from './app.module.ts';
 import { configureHttp } from './core/http.ts';
 import { readSettings, type Environment, type Settings } from './core/settings.ts';
 import { Site } from './core/site.ts';
-import { StartupError } from './core/startup-error.ts';
+import { OperatorError } from './core/operator-error.ts';
 import { openDatabase } from './database/database.ts';
 
 /** How long requests under way may take to finish once the server is told to stop. */
@@ -24,13 +24,13 @@ async function prepareDataDir({ DATA_DIR }: Settings): Promise<void> {
     await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
     await access(DATA_DIR, constants.W_OK);
   } catch (cause) {
-    throw new StartupError(`DATA_DIR must be a writable folder; ${DATA_DIR} is not.`, { cause });
+    throw new OperatorError(`DATA_DIR must be a writable folder; ${DATA_DIR} is not.`, { cause });
   }
 }
 
 async function listen(app: NestExpressApplication, { HOST, PORT }: Settings): Promise<void> {
   await app.listen(PORT, HOST).catch((cause: Error) => {
-    throw new StartupError(`Set another PORT or HOST: ${cause.message}`, { cause });
+    throw new OperatorError(`Set another PORT or HOST: ${cause.message}`, { cause });
   });
 }
 

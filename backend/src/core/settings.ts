@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Inject } from '@nestjs/common';
 import { problemsOf } from '@sternlight/domain';
 import * as z from 'zod';
-import { StartupError } from './startup-error.ts';
+import { OperatorError } from './operator-error.ts';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -81,5 +81,5 @@ export function readSettings(env: Environment): Settings {
   const { data, error } = schema.safeParse(given);
   if (data) return data;
   const lines = problemsOf(error).map(({ field, message }) => `${field} ${message}.`);
-  throw new StartupError(lines.join('\n'));
+  throw new OperatorError(lines.join('\n'));
 }

@@ -1,6 +1,6 @@
 import { DataSource, MigrationExecutor } from 'typeorm';
 import type { Settings } from '../core/settings.ts';
-import { StartupError } from '../core/startup-error.ts';
+import { OperatorError } from '../core/operator-error.ts';
 import * as entities from './entities/index.ts';
 import * as migrations from './migrations/index.ts';
 
@@ -40,7 +40,7 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
     await dataSource.initialize().catch((cause: NodeJS.ErrnoException) => {
       const setting = embedded ? 'DATA_DIR' : 'DATABASE_URL';
       const reason = cause.message || cause.code;
-      throw new StartupError(`The database in ${setting} cannot be opened: ${reason}`, { cause });
+      throw new OperatorError(`The database in ${setting} cannot be opened: ${reason}`, { cause });
     });
     await migrate(dataSource);
     return { dataSource, close };

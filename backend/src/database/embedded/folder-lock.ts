@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { StartupError } from '../../core/startup-error.ts';
+import { OperatorError } from '../../core/operator-error.ts';
 
 /**
  * Keeps a second process out of the folder, since two would damage each other's commits.
@@ -12,7 +12,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const file = await open(join(folder, 'server.lock'), 'a+');
   if (tryLock(file.fd)) return () => file.close();
   await file.close();
-  throw new StartupError(
+  throw new OperatorError(
     `Another Sternlight is using ${folder}. Stop it, or set another DATA_DIR.`,
   );
 }
