@@ -45,10 +45,10 @@ export function EntranceFrame({ title, lead, hero, children }: FrameProps) {
               </Row>
             )}
             <Stack gap="sm">
-              <Text variant={wide ? 'display' : 'title'} role="heading" centered={!wide}>
+              <Text variant={wide ? 'display' : 'title'} role="heading" centered>
                 {title}
               </Text>
-              <Text tone="muted" centered={!wide}>
+              <Text tone="muted" centered>
                 {lead}
               </Text>
             </Stack>
