@@ -8,13 +8,13 @@ import {
   keepAsSole,
   listSharers,
   soleMember,
+  watchOtherTabs,
   type Sharer,
 } from '../services/session/identities';
 import { openSession } from '../services/session/open';
 import { dismiss, revokeTokens, settleSignOut, waiveSignOut } from '../services/session/signOut';
 import type { Identity, MemberSession } from '../services/session/types';
 import { stopSyncingFor, syncForAbsent } from '../services/sharing/absent';
-import { joinTabs } from '../services/tabs';
 import { SESSION_IN_COOKIE, vaultOf } from '../services/tokens';
 import { navigationRef } from '../utils/navigationRef';
 import { followSync } from './sync';
@@ -52,11 +52,7 @@ export function currentSession(): MemberSession {
   return session;
 }
 
-const tabs = joinTabs<'changed'>(
-  'session',
-  new AbortController().signal,
-  () => void resumeSession(),
-);
+watchOtherTabs(() => void resumeSession());
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -74,7 +70,7 @@ const whileOpen = (session: MemberSession, act: () => Promise<void>) =>
   void inTurn(async () => session.ended.aborted || act()).catch(console.error);
 
 async function leave(session: MemberSession, endedByServer: boolean): Promise<null> {
-  await dismiss(session, () => tabs.tellOthers('changed'));
+  await dismiss(session);
   useSession.setState({ endedByServer });
   return null;
 }
@@ -152,7 +148,6 @@ export const signIn = ({ member, accessToken, refreshToken }: Session, pin?: str
       await waiveSignOut();
       await vaultOf(member.id).save({ accessToken, refreshToken });
       await (pin ? keepAsSharer(identity, pin) : keepAsSole(identity));
-      tabs.tellOthers('changed');
       return identity;
     }),
   );

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { erasePin, keepPin, triesLeftOf } from '../sharing/pins';
 import type { Identity } from './types';
 
@@ -20,6 +21,11 @@ export const soleMember = async () => ((await sharing()).length > 0 ? null : rea
 
 export const keepAsSole = (identity: Identity) =>
   AsyncStorage.setItem(SOLE, JSON.stringify(identity));
+
+/** Hears of a sign-in or sign-out in another tab. A message could arrive before the stored value. */
+export function watchOtherTabs(onChange: () => void): void {
+  if (Platform.OS === 'web') addEventListener('storage', ({ key }) => key === SOLE && onChange());
+}
 
 /** By name. */
 export async function listSharers(): Promise<Sharer[]> {

@@ -44,17 +44,13 @@ export async function revokeTokens(serverUrl: string, memberId: string): Promise
   if (refreshToken) void endOnServer(serverUrl, { refreshToken });
 }
 
-/**
- * Takes a member off this device, offline too: their PIN, tokens and records, but no unsent work.
- * The records are cleared only once other tabs have let go of them, which `tellTabs` asks for.
- */
-export async function dismiss(session: MemberSession, tellTabs?: () => void): Promise<void> {
+/** Takes a member off this device, offline too: their PIN, tokens and records, but no unsent work. */
+export async function dismiss(session: MemberSession): Promise<void> {
   const { serverUrl, member } = session;
   await session.close();
   await dropIdentity(member.id);
   await revokeTokens(serverUrl, member.id);
   const owed: Owed = { serverUrl, memberId: member.id };
   if (SESSION_IN_COOKIE) await AsyncStorage.setItem(OWED, JSON.stringify(owed));
-  tellTabs?.();
   await session.forget();
 }
