@@ -85,7 +85,7 @@ export function CertificateForm({ heading, certificate, start, holders }: Props)
         <PresetChoice
           label={t('form.preset')}
           presets={CERTIFICATE_PRESETS}
-          value={preset}
+          value={preset?.type === type ? preset : undefined}
           onChange={startFrom}
           describe={({ title: label, short, years }) => ({
             label,

@@ -10,11 +10,16 @@ import { Card, Text, Touchable } from '../../components';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { MatrixCell } from './MatrixCell';
 
 /** In pixels at the usual text size. The names and the cells are drawn apart, so both take these. */
 const SIZES = { heading: 48, row: 60, column: 76, phoneNames: 124, names: 176 };
+
+/** On a phone the last column in view is cut in half, which shows that there are more. */
+function phoneColumnWidth(room: number, least: number): number {
+  return Math.max(least, room / (Math.max(1, Math.floor(room / least - 0.5)) + 0.5));
+}
 
 /** Crew down the side and qualifications across. The names stay in view while the rest scrolls. */
 export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certificate[] }) {
@@ -22,9 +27,13 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
   const navigation = useNavigation();
   const today = useToday();
   const { compact } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const { space } = useTheme();
   const styles = useStyles();
   const scale = Math.max(1, fontScale);
+  const least = SIZES.column * scale;
+  const room = width - 2 * space.lg - SIZES.phoneNames;
+  const columnWidth = compact ? phoneColumnWidth(room, least) : least;
   const heading = [styles.heading, { height: SIZES.heading * scale }];
   const row = [styles.row, { height: SIZES.row * scale }];
 
@@ -66,7 +75,7 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
         {[medical, ...columns].map((column) => (
           <View
             key={`${column.type}/${column.title}`}
-            style={[styles.column, { width: SIZES.column * scale }]}
+            style={[styles.column, { width: columnWidth }]}
           >
             <View style={heading}>
               <Text variant="badge" tone="muted" centered numberOfLines={2}>

@@ -2,7 +2,6 @@ import { fold, formatDate, type JudgedFault, type SafetyItem } from '@sternlight
 import type { Column, IconName, RecordCardProps } from '../../components';
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/format';
-import { inOneLine } from '../../utils/inOneLine';
 import { FaultPill, ItemPills } from './Pills';
 import { mostUrgentFirst, type RegisterEntry } from './queries';
 
@@ -27,7 +26,7 @@ function nearestDate({ item, nextServiceAt, verdicts: [first] }: RegisterEntry):
 
 export const itemCard = (entry: RegisterEntry): RecordCardProps => ({
   title: entry.item.name,
-  subtitle: inOneLine(entry.item.location, nearestDate(entry)),
+  subtitle: [entry.item.location, nearestDate(entry)].filter(Boolean).join('\n'),
   icon: iconOf(entry.item),
   pill: <ItemPills entry={entry} />,
 });

@@ -43,7 +43,7 @@ export const certificates = {
     undated: 'No date',
     notOnFile: 'Not on file',
     cell: '{{name}}, {{title}}: {{status}}',
-    legend: { red: 'Expired', amber: 'Within 90 days', green: 'Valid' },
+    legend: { red: 'Expired or missing', amber: 'Within 90 days', green: 'Valid' },
     hint: 'Each cell shows the month of expiry. Choose one to open it, or an empty one to add it.',
   },
   detail: {

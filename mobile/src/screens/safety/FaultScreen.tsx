@@ -22,6 +22,7 @@ import { save, useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { inOneLine } from '../../utils/inOneLine';
 
 export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
   const { faultId } = route.params;
@@ -47,8 +48,8 @@ export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
       record={record}
       onRefresh={syncNow}
       summary={(judged) => ({
-        title: judged.title,
-        subtitle: judged.item?.deleted ? t('fault.removedItem') : undefined,
+        title: judged.item?.name ?? judged.title,
+        subtitle: inOneLine(judged.item?.location, judged.item?.deleted && t('fault.removedItem')),
         icon: 'warning-outline',
         tone: judged.verdict?.level ?? 'neutral',
         pill: <FaultPill judged={judged} large />,

@@ -50,7 +50,8 @@ function ItemForm({ title, vessel, register, item, likeId }: Props) {
     ...sortOf(register.find(({ id }) => id === likeId)),
   });
   const { control } = form;
-  const preset = safetyPresetOf(useWatch({ control, name: 'name' }));
+  const [typedName, typedCategory] = useWatch({ control, name: ['name', 'category'] });
+  const preset = safetyPresetOf(typedName);
   const optional = (name: Exclude<keyof FieldsOf<'safetyItems'>, 'vesselId'>) => ({
     control,
     name,
@@ -70,7 +71,7 @@ function ItemForm({ title, vessel, register, item, likeId }: Props) {
     <FormScreen title={title} subtitle={vessel.name} form={form} onSubmit={submit}>
       {!item && (
         <SafetyPresets
-          value={preset}
+          value={preset?.category === typedCategory ? preset : undefined}
           onChange={(chosen) => {
             for (const name of ['name', 'category', 'serviceMonths'] as const) {
               form.setValue(name, chosen[name], { shouldDirty: true, shouldValidate: true });
