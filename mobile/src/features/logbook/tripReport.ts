@@ -101,7 +101,6 @@ export function tripReport(input: TripReportInput): Report {
     particulars(input),
     { kind: 'paragraph', style: 'note', text: t('report.method') },
     { kind: 'table', columns, rows: threadsOf(entries).flatMap((each) => rowsOf(each, input)) },
-    { kind: 'signatures', boxes: [{ label: t('report.master'), signature: null }] },
   ];
   const subject = inOneLine(about.trip, about.date);
   return {

@@ -145,6 +145,5 @@ export const logbook = {
     stillOpen: 'Open: entries may still change',
     method:
       'Times are by the ship’s clock. Distance is the sum of the great circles between logged positions. Addenda are not counted in the totals.',
-    master: 'Master',
   },
 } as const;

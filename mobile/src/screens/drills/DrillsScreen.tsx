@@ -10,6 +10,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
+import { useSyncStatus } from '../../store/sync';
 import { makeStyles } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
@@ -58,6 +59,7 @@ export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
   const { wide } = useLayout();
   const vessel = useRecord('vessels', vesselId);
   const standings = useDrillStandings(vesselId);
+  const complete = useSyncStatus((status) => status.complete);
   const inCommand = useViewer().can('create', 'drillTypes', { vesselId });
   const record = () => navigation.navigate('DrillRecordForm', { vesselId });
   return (
@@ -82,7 +84,11 @@ export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
         !!standings?.length && <Button large={!wide} label={t('record.add')} onPress={record} />
       }
     >
-      {standings ? <Overview vesselId={vesselId} standings={standings} /> : <Skeleton />}
+      {standings && (complete || standings.length > 0) ? (
+        <Overview vesselId={vesselId} standings={standings} />
+      ) : (
+        <Skeleton />
+      )}
     </Screen>
   );
 }
