@@ -1,6 +1,6 @@
 import type { RecordSource } from '../records/query.ts';
 import type { CalendarDate } from '../rules/calendar.ts';
-import type { Finding } from './finding.ts';
+import type { Finding, Survey } from './finding.ts';
 import { surveyCertificates } from './certificates.ts';
 import { surveyDocuments } from './documents.ts';
 import { surveyDrills } from './drills.ts';
@@ -27,16 +27,21 @@ export interface AreaFinding extends Finding {
   area: Area;
 }
 
+/** What every survey starts from. */
+export async function fleetInService(source: RecordSource): Promise<Omit<Survey, 'today'>> {
+  const [vessels, members] = await Promise.all([
+    source.find('vessels', { where: { archived: false } }),
+    source.find('members'),
+  ]);
+  return { source, vessels, members };
+}
+
 /** What needs attention in one area, across the fleet in service. Every badge, alert and mail reads this. */
 export async function findingsIn(
   area: Area,
   source: RecordSource,
   today: CalendarDate,
 ): Promise<AreaFinding[]> {
-  const [vessels, members] = await Promise.all([
-    source.find('vessels', { where: { archived: false } }),
-    source.find('members'),
-  ]);
-  const findings = await surveyors[area]({ source, vessels, members, today });
+  const findings = await surveyors[area]({ ...(await fleetInService(source)), today });
   return findings.map((finding) => ({ ...finding, area }));
 }

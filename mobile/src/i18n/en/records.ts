@@ -41,6 +41,7 @@ export const records = {
     safetyItems: 'Safety item',
     safetyServices: 'Safety service',
     faultLogs: 'Fault',
+    reminderSettings: 'Reminder settings',
   },
   /** By field name, whatever the kind. */
   fields: {
@@ -64,6 +65,7 @@ export const records = {
     date: 'Date',
     days: 'Days',
     description: 'Description',
+    digest: 'Email digest',
     displayName: 'Name',
     doneAt: 'Done on',
     durationMin: 'Duration in minutes',
@@ -86,6 +88,7 @@ export const records = {
     lastDoneHours: 'Hours when last done',
     lastServicedAt: 'Last serviced',
     lat: 'Latitude',
+    leadDays: 'Days before expiry',
     leave: 'On leave',
     likelihood: 'Likelihood',
     location: 'Location',
