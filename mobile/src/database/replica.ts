@@ -1,6 +1,6 @@
 import type { Query, RecordOf, RecordSource, Table } from '@sternlight/domain';
 import type { Database } from './database';
-import { Inbox } from './repositories/inbox';
+import { Inbox, type Position } from './repositories/inbox';
 import { Outbox } from './repositories/outbox';
 import { selectRecords } from './select';
 
@@ -10,6 +10,9 @@ export interface Replica extends RecordSource {
   inbox: Inbox;
   outbox: Outbox;
 }
+
+/** Whether a whole pull has finished. */
+export const isComplete = ({ cursor, needsSweep }: Position) => cursor !== '' && !needsSweep;
 
 export async function openReplica(
   database: Database,

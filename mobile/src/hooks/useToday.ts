@@ -1,23 +1,6 @@
 import { calendarDateOf, type CalendarDate } from '@sternlight/domain';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-
-const MINUTE = 60_000;
-
-/** Looks on every full minute: a timer set for midnight would miss a change of the ship's zone. */
-function onClock(notify: () => void) {
-  let timer: ReturnType<typeof setTimeout>;
-  const tick = () => {
-    notify();
-    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
-  };
-  tick();
-  const foreground = AppState.addEventListener('change', notify);
-  return () => {
-    clearTimeout(timer);
-    foreground.remove();
-  };
-}
+import { MINUTE, onClock } from '../utils/clock';
 
 const today = () => calendarDateOf(new Date());
 

@@ -5,6 +5,8 @@ import { navigationRef } from '../utils/navigationRef';
 import { AppNavigator } from './AppNavigator';
 
 jest.useFakeTimers();
+jest.mock('../features/alerts/useAlerts');
+jest.mock('../features/alerts/useReminderTaps');
 jest.mock('./routes', () => {
   const { Text } = jest.requireActual('react-native');
   const { defineRoutes } = jest.requireActual('./defineRoutes');

@@ -2,6 +2,8 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components';
+import { useAlertsBadge } from '../features/alerts/useAlerts';
+import { useReminderTaps } from '../features/alerts/useReminderTaps';
 import { useHeldCount } from '../features/more/useHeldCount';
 import { useLayout } from '../hooks/useLayout';
 import { useTranslation } from '../i18n';
@@ -24,6 +26,8 @@ export function MainTabs() {
   const { wide } = useLayout();
   const tabBarOptions = useTabBarOptions(wide);
   const held = useHeldCount();
+  const alertsBadge = useAlertsBadge();
+  useReminderTaps();
   usePreloadedScreens();
 
   return (
@@ -38,6 +42,7 @@ export function MainTabs() {
           name={name}
           options={{
             title: t(`tabs.${home}`),
+            ...(home === 'Alerts' && alertsBadge),
             ...(home === 'More' && held > 0 && { tabBarBadge: held }),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={icon(focused)} color={color} size={22} />

@@ -17,6 +17,7 @@ import type { Identity, MemberSession } from '../services/session/types';
 import { stopSyncingFor, syncForAbsent } from '../services/sharing/absent';
 import { SESSION_IN_COOKIE, vaultOf } from '../services/tokens';
 import { navigationRef } from '../utils/navigationRef';
+import { inTurns } from '../utils/turns';
 import { followSync } from './sync';
 
 const SERVER_URL = 'sternlight.server';
@@ -54,14 +55,8 @@ export function currentSession(): MemberSession {
 
 watchOtherTabs(() => void resumeSession());
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** Changes to who is on the device come from taps, tabs and the server, and must not overlap. */
-export function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(change);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+export const inTurn = inTurns();
 
 export const recountSharers = async () => useSession.setState({ sharers: await listSharers() });
 

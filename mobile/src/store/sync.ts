@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { isComplete } from '../database/replica';
 import type { MemberSession } from '../services/session/types';
 import type { Link, Outcome } from '../services/sync/loop';
 
@@ -35,7 +36,7 @@ export async function followSync({ replica, changed, link, ended }: MemberSessio
       replica.inbox.position(),
       replica.outbox.counts(),
     ]);
-    const complete = position.cursor !== '' && !position.needsSweep;
+    const complete = isComplete(position);
     if (!ended.aborted)
       useSyncStatus.setState({ ...counts, complete, syncedAt: position.syncedAt });
   }

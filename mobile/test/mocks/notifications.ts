@@ -11,14 +11,12 @@ export const requestPermissionsAsync = jest.fn(async () => granted);
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
-export const useLastNotificationResponse = jest.fn(() => null);
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
-export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
+export const dismissNotificationAsync = jest.fn(async () => undefined);
 
 export const getAllScheduledNotificationsAsync = jest.fn(async () => [...pending.values()]);
 export const cancelScheduledNotificationAsync = jest.fn(async (id) => void pending.delete(id));
-export const cancelAllScheduledNotificationsAsync = jest.fn(async () => pending.clear());
 export const scheduleNotificationAsync = jest.fn(async (request) => {
   pending.set(request.identifier, request);
   return request.identifier;

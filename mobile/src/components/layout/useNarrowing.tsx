@@ -21,7 +21,7 @@ export interface Narrowing<Item> {
   /** In place of "All", for a list that starts without some of its items, such as archived ones. */
   firstFilter?: Filter<Item>;
   /** A second filter beside the search box, by a text that items share, such as their location. */
-  facet?: { label: string; allLabel: string; textOf: (item: Item) => string };
+  facet?: { label: string; allLabel: string; textOf: (item: Item) => string | string[] };
 }
 
 /** The search box and filter chips of a list, and the items that they leave. */
@@ -38,7 +38,7 @@ export function useNarrowing<Item>(
 
   const facetOf = facet?.textOf;
   const facets = useMemo(() => {
-    const texts = new Set(facetOf && items?.map(facetOf));
+    const texts = new Set(facetOf && items?.flatMap(facetOf));
     return [...texts].filter(Boolean).sort((a, b) => a.localeCompare(b));
   }, [items, facetOf]);
   const wanted = facets.includes(picked) ? picked : '';
@@ -50,7 +50,8 @@ export function useNarrowing<Item>(
   const settledQuery = useDeferredValue(query);
   const shown = useMemo(() => {
     const matches = find(settledQuery);
-    const found = wanted ? matches.filter((item) => facetOf?.(item) === wanted) : matches;
+    const isWanted = (item: Item) => [facetOf?.(item)].flat().includes(wanted);
+    const found = wanted ? matches.filter(isWanted) : matches;
     return test ? found.filter(test) : found;
   }, [find, settledQuery, test, facetOf, wanted]);
 

@@ -1,1 +1,3 @@
-export {};
+export { AlertsScreen } from './AlertsScreen';
+export { ReminderDayScreen } from './ReminderDayScreen';
+export { RemindersScreen } from './RemindersScreen';

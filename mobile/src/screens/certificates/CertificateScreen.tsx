@@ -1,5 +1,6 @@
 import { formatDate } from '@sternlight/domain';
 import { Button, DetailScreen, MenuGroup, MenuRow, Notice, Pill } from '../../components';
+import { ComingReminders } from '../../features/alerts/ComingReminders';
 import { CertificateFacts, CertificateScan } from '../../features/certificates/CertificateFacts';
 import { describeExpiry, ExpiryPill, TYPE_ICONS } from '../../features/certificates/listing';
 import { useLineage } from '../../features/certificates/queries';
@@ -91,6 +92,7 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
             />
           )}
           <CertificateFacts certificate={certificate} />
+          <ComingReminders area="certificates" id={certificateId} />
         </>
       )}
     </DetailScreen>

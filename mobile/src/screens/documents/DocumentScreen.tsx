@@ -11,6 +11,7 @@ import {
   Section,
   VerdictPill,
 } from '../../components';
+import { ComingReminders } from '../../features/alerts/ComingReminders';
 import { CATEGORY_ICONS } from '../../features/documents/Folders';
 import { Revisions } from '../../features/documents/Revisions';
 import { usePlaces } from '../../features/documents/useLibrary';
@@ -133,6 +134,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
               />
             </Card>
           </Section>
+          <ComingReminders area="documents" id={documentId} />
         </>
       )}
     </DetailScreen>

@@ -12,13 +12,22 @@ const APPEARANCES = [
 ] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation('more');
+  const { t } = useTranslation(['more', 'alerts']);
   const { appearance, setAppearance } = useSettings();
   return (
     <Screen narrow title={t('settings')}>
       <Section title={t('groups.sync')}>
         <SyncCard />
       </Section>
+
+      <MenuGroup title={t('alerts:title')}>
+        <MenuRow
+          icon="alarm-outline"
+          label={t('alerts:reminders.title')}
+          caption={t('alerts:reminders.hint')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </MenuGroup>
 
       <Section title={t('appearance.title')}>
         <Segments

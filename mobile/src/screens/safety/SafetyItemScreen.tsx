@@ -1,5 +1,6 @@
 import { safetyItemName } from '@sternlight/domain';
 import { Button, DetailScreen, Notice } from '../../components';
+import { ComingReminders } from '../../features/alerts/ComingReminders';
 import { useDeleteAction } from '../../features/records/useDeleteAction';
 import { ItemFacts } from '../../features/safety/ItemFacts';
 import { ItemFaults } from '../../features/safety/ItemFaults';
@@ -85,6 +86,7 @@ export function SafetyItemScreen({ route, navigation }: ScreenProps<'SafetyItem'
           )}
           <ItemFacts entry={entry} />
           <ItemFaults itemId={itemId} />
+          <ComingReminders area="safety" id={itemId} />
         </>
       )}
     </DetailScreen>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { Signal } from '../../utils/signal';
 import { erasePin, keepPin, triesLeftOf } from '../sharing/pins';
 import type { Identity } from './types';
 
@@ -16,6 +17,15 @@ const read = async <Value>(key: string) =>
   JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Value | null;
 
 const sharing = async () => (await read<Identity[]>(SHARING)) ?? [];
+
+export const countSharers = async () => (await sharing()).length;
+
+export const sharersChanged = new Signal<undefined>();
+
+async function keepSharing(identities: Identity[]): Promise<void> {
+  await AsyncStorage.setItem(SHARING, JSON.stringify(identities));
+  sharersChanged.send(undefined);
+}
 
 export const soleMember = async () => ((await sharing()).length > 0 ? null : read<Identity>(SOLE));
 
@@ -39,7 +49,7 @@ export async function listSharers(): Promise<Sharer[]> {
 export async function keepAsSharer({ member, serverUrl }: Identity, pin?: string): Promise<void> {
   if (pin) await keepPin(member.id, pin);
   const others = (await sharing()).filter((one) => one.member.id !== member.id);
-  await AsyncStorage.setItem(SHARING, JSON.stringify([...others, { member, serverUrl }]));
+  await keepSharing([...others, { member, serverUrl }]);
   await AsyncStorage.removeItem(SOLE);
 }
 
@@ -47,7 +57,7 @@ export async function dropSharer(memberId: string): Promise<void> {
   const all = await sharing();
   const others = all.filter(({ member }) => member.id !== memberId);
   if (others.length === all.length) return;
-  await AsyncStorage.setItem(SHARING, JSON.stringify(others));
+  await keepSharing(others);
   await erasePin(memberId);
 }
 

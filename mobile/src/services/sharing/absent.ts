@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { syncTransport, type SyncTransport } from '../../api/sync';
 import { pause } from '../../utils/backoff';
 import { filesCompanion } from '../files/companion';
+import { remindersCompanion } from '../notifier/companion';
 import { openSession } from '../session/open';
 import type { Identity, MemberSession } from '../session/types';
 
@@ -43,7 +44,7 @@ export async function syncForAbsent(
   for (const identity of absent.filter(({ member }) => !running.has(member.id))) {
     const session: MemberSession = await openSession(identity, () => onOver(session), {
       transportOf: unhurried,
-      beside: [filesCompanion],
+      beside: [filesCompanion, remindersCompanion],
     });
     running.set(identity.member.id, session);
     session.link.listen(({ state }) => {

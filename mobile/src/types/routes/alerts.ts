@@ -1,1 +1,5 @@
-export type AlertsParams = Record<never, never>;
+export type AlertsParams = {
+  Alerts: undefined;
+  Reminders: undefined;
+  ReminderDay: { date: string };
+};

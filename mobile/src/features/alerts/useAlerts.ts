@@ -1,0 +1,37 @@
+import { isAlertFor, tally, waitsFor, type AreaFinding } from '@sternlight/domain';
+import { useMemo } from 'react';
+import { useFindings } from '../../hooks/useFindings';
+import { currentSession } from '../../store/session';
+import { useTheme } from '../../theme';
+
+const MOST_ON_BADGE = 99;
+
+/** What waits for this member, and then all else that is due, most urgent first. */
+export function useAlerts(): AreaFinding[] | undefined {
+  const findings = useFindings();
+  const { id } = currentSession().member;
+  return useMemo(
+    () =>
+      findings
+        ?.filter((finding) => isAlertFor(id, finding))
+        .sort((a, b) => Number(waitsFor(id, b)) - Number(waitsFor(id, a))),
+    [findings, id],
+  );
+}
+
+/** The tab's options for a count of the alerts, in the colour of the worst. */
+export function useAlertsBadge() {
+  const alerts = useAlerts() ?? [];
+  const { colors, tones, fonts } = useTheme();
+  if (alerts.length === 0) return {};
+  const { level } = tally(alerts);
+  return {
+    tabBarBadge: alerts.length > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : alerts.length,
+    tabBarBadgeStyle: {
+      backgroundColor: tones[level === 'green' ? 'accent' : level].ink,
+      color: colors.surface,
+      fontFamily: fonts.semibold,
+      fontSize: 11,
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { byId, type Finding } from '@sternlight/domain';
+import { useMemo } from 'react';
+import { useRecords } from '../../hooks/useRecords';
+import { i18n } from '../../i18n';
+
+export const describeLead = (count: number): string =>
+  count === 0 ? i18n.t('alerts:reminders.onTheDay') : i18n.t('alerts:reminders.before', { count });
+
+/** The vessels that a finding counts on: by name, and in a few words. */
+export function useWhereabouts() {
+  const records = useRecords('vessels');
+  return useMemo(() => {
+    const vessels = byId(records ?? []);
+    const namesOf = ({ vesselIds }: Finding) =>
+      vesselIds.flatMap((id) => vessels.get(id)?.name ?? []);
+    const placeOf = (finding: Finding): string => {
+      const names = namesOf(finding);
+      return names.length > 2
+        ? i18n.t('alerts:vessels', { count: names.length })
+        : names.join(', ');
+    };
+    return { namesOf, placeOf };
+  }, [records]);
+}
