@@ -23,7 +23,7 @@ export const SAMPLE_FLEET: FleetPlan = { seed: 1, vessels: 3, crew: 7, days: 75 
 /** About 50,000 records. */
 export const USUAL_FLEET: FleetPlan = { seed: 1, vessels: 3, crew: 12, days: 570 };
 /** About 500,000 records. */
-export const LARGE_FLEET: FleetPlan = { seed: 1, vessels: 25, crew: 12, days: 685 };
+export const LARGE_FLEET: FleetPlan = { seed: 1, vessels: 25, crew: 12, days: 627 };
 
 /** Fills an empty server with a believable fleet, through the routes that the app itself uses. */
 export async function buildFleet(serverUrl: string, plan = SAMPLE_FLEET): Promise<Yard> {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   calendarDateOf,
   creating,
@@ -31,6 +32,8 @@ export interface FleetPlan {
   crew: number;
   /** How far back its records go. */
   days: number;
+  /** In place of example.com, for a server that holds more than one fleet. */
+  mailDomain?: string;
 }
 
 export type SamplePerson = SessionMember & ReturnType<typeof connectAs> & { email: string };
@@ -65,6 +68,8 @@ export interface Yard extends Dice {
 export type Seeder = (yard: Yard) => Promise<void> | void;
 
 const BATCH = 1000;
+/** The server lets no more people than this join from one address. */
+const HIRES_A_MINUTE = 300;
 const DAY_MS = 86_400_000;
 
 async function pushAll(person: SamplePerson, operations: Change[][]) {
@@ -102,7 +107,8 @@ export async function openYard(baseURL: string, plan: FleetPlan): Promise<Yard> 
   }
 
   function nextPerson(role: Role) {
-    const email = roles.includes(role) ? `${role}${roles.length}@example.com` : SAMPLE_LOGINS[role];
+    const login = roles.includes(role) ? `${role}${roles.length}@example.com` : SAMPLE_LOGINS[role];
+    const email = plan.mailDomain ? login.replace('example.com', plan.mailDomain) : login;
     return { email, password: SAMPLE_PASSWORD, displayName: nameAt(roles.push(role) - 1) };
   }
   async function enrol(
@@ -117,6 +123,7 @@ export async function openYard(baseURL: string, plan: FleetPlan): Promise<Yard> 
     organisationName: ORGANISATION,
   });
   async function hire(berth: (typeof BERTHS)[number], vesselIds: string[]) {
+    if (roles.length % HIRES_A_MINUTE === 0) await sleep(60_000);
     const person = nextPerson(berth.role);
     const invite = await manager.api.post<IssuedInvite>('/invites', {
       ...berth,
