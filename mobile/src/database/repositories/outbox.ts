@@ -39,32 +39,38 @@ export class Outbox {
     private readonly memberId: string,
   ) {}
 
-  /** Queues an operation and shows its edits, in one transaction. */
-  add({ opId, edits, madeAt }: Pick<Operation, 'opId' | 'edits' | 'madeAt'>): Promise<void> {
+  /** Queues operations in their order and shows their edits, in one transaction. */
+  add(operations: readonly Pick<Operation, 'opId' | 'edits'>[], madeAt: string): Promise<void> {
     const meta = { updatedAt: madeAt, updatedBy: this.memberId };
-    const layers = edits.map(({ table, id, create, fields, deleted }) => ({
-      table,
-      id,
-      create,
-      patch: { ...fields, ...meta, id, ...(deleted && { deleted }) },
-    }));
+    const queued = operations.map(({ opId, edits }) => [opId, JSON.stringify(edits)]);
+    const layers = operations.flatMap(({ opId, edits }) =>
+      edits.map(({ table, id, create, fields, deleted }) => ({
+        opId,
+        table,
+        id,
+        create,
+        patch: { ...fields, ...meta, id, ...(deleted && { deleted }) },
+      })),
+    );
     return this.database.write([
       {
         sql: `INSERT INTO operations (viewer, opId, madeAt, edits, size, seenAt)
-              SELECT slot, ?2, ?3, ?4, length(?4), seenAt FROM viewers WHERE slot = ?1`,
-        params: [this.viewer, opId, madeAt, JSON.stringify(edits)],
+              SELECT slot, value ->> 0, ?2, value ->> 1, length(value ->> 1), seenAt
+              FROM viewers, json_each(?3) WHERE slot = ?1 ORDER BY key`,
+        params: [this.viewer, madeAt, JSON.stringify(queued)],
       },
       {
         sql: `INSERT INTO layers (viewer, opId, kind, id, creates, patch)
-              SELECT ?1, ?2, value ->> 'table', value ->> 'id', value ->> 'create', value -> 'patch'
-              FROM json_each(?3)`,
-        params: [this.viewer, opId, JSON.stringify(layers)],
+              SELECT ?1, value ->> 'opId', value ->> 'table', value ->> 'id', value ->> 'create',
+                value -> 'patch'
+              FROM json_each(?2)`,
+        params: [this.viewer, JSON.stringify(layers)],
       },
       {
         sql: `INSERT INTO records (viewer, kind, id, stale)
-              SELECT viewer, kind, id, 1 FROM layers WHERE opId = ?
+              SELECT viewer, kind, id, 1 FROM layers WHERE opId IN (SELECT value FROM json_each(?))
               ON CONFLICT DO UPDATE SET stale = 1`,
-        params: [opId],
+        params: [JSON.stringify(operations.map(({ opId }) => opId))],
       },
       ...RESTACK,
     ]);

@@ -61,6 +61,7 @@ export async function openSession(
     announce: (changed) => tellAll({ changed }),
     syncNow: () => tellAll({ ask: 'wake' }),
     save: (edits) => client.save(edits).then(session.syncNow),
+    saveEach: (actions) => client.saveEach(actions).then(session.syncNow),
     async close() {
       ending.abort();
       await running;

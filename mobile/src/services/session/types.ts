@@ -25,6 +25,8 @@ export interface MemberSession extends Identity {
   ended: AbortSignal;
   /** Saves what a person did as one operation. */
   save: (edits: readonly Edit[]) => Promise<void>;
+  /** Saves many operations in one write, as an import does. */
+  saveEach: (actions: readonly (readonly Edit[])[]) => Promise<void>;
   /** Tells every tab of a change that did not go through `save`, such as a file's state. */
   announce: (tables: readonly string[]) => void;
   syncNow: () => void;

@@ -62,7 +62,22 @@ export class SyncClient {
   ) {}
 
   /** Saves what a person did as one operation. It shows at once, and is sent when it can be. */
-  async save(edits: readonly Edit[]): Promise<void> {
+  save(edits: readonly Edit[]): Promise<void> {
+    return this.saveEach([edits]);
+  }
+
+  /** Saves several operations at once. The server applies or holds each by itself. */
+  async saveEach(actions: readonly (readonly Edit[])[]): Promise<void> {
+    const operations = actions
+      .map((edits) => this.prepared(edits))
+      .filter((edits) => edits.some(({ foreseen }) => !foreseen))
+      .map((edits) => ({ opId: this.device.newId(), edits }));
+    if (operations.length === 0) return;
+    await this.replica.outbox.add(operations, this.device.now().toISOString());
+    this.changed.send(tablesOf(operations.flatMap(({ edits }) => edits)));
+  }
+
+  private prepared(edits: readonly Edit[]): Edit[] {
     const signed = edits
       .filter((edit) => edit.deleted || Object.keys(edit.fields).length > 0)
       .map((edit) => {
@@ -70,16 +85,13 @@ export class SyncClient {
         if (!edit.create || !author) return edit;
         return { ...edit, fields: { ...edit.fields, [author]: this.replica.memberId } };
       });
-    if (signed.every(({ foreseen }) => foreseen)) return;
     if (
       signed.length > SYNC_LIMITS.changes ||
       JSON.stringify(signed).length > OPERATION_CHARACTERS
     ) {
       throw new Error('That is too much to save at once. Save it in smaller parts.');
     }
-    const madeAt = this.device.now().toISOString();
-    await this.replica.outbox.add({ opId: this.device.newId(), edits: signed, madeAt });
-    this.changed.send(tablesOf(signed));
+    return signed;
   }
 
   /** Pushes until the queue is empty, then pulls, even if the push failed. Rejects if either did. */
