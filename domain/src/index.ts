@@ -42,3 +42,4 @@ export * from './sync/history.ts';
 export * from './sync/pull.ts';
 export * from './sync/push.ts';
 export * from './sync/wire.ts';
+export { parseInterval } from './transfer/cells/interval.ts';

@@ -4,6 +4,7 @@ import { documentsKinds } from './documents.ts';
 import { drillsKinds } from './drills.ts';
 import { filesKinds } from './files.ts';
 import { fleetKinds } from './fleet.ts';
+import { importsKinds } from './imports.ts';
 import { logbookKinds } from './logbook.ts';
 import { maintenanceKinds } from './maintenance.ts';
 import { remindersKinds } from './reminders.ts';
@@ -19,6 +20,7 @@ export const kinds = {
   ...documentsKinds,
   ...drillsKinds,
   ...filesKinds,
+  ...importsKinds,
   ...logbookKinds,
   ...maintenanceKinds,
   ...remindersKinds,

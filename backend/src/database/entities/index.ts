@@ -4,6 +4,7 @@ export * from './documents.ts';
 export * from './drills.ts';
 export * from './files.ts';
 export * from './fleet.ts';
+export * from './imports.ts';
 export * from './logbook.ts';
 export * from './maintenance.ts';
 export * from './reminders.ts';

@@ -6,4 +6,5 @@ export * from './1799344000000-rest.ts';
 export * from './1799345000000-logbook.ts';
 export * from './1799346000000-registers.ts';
 export * from './1799347000000-risk.ts';
+export * from './1799347500000-imports.ts';
 export * from './1799348000000-reminders.ts';

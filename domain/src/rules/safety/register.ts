@@ -18,7 +18,12 @@ export interface JudgedSafetyItem {
 
 const SERVICE_WARNING_DAYS = 30;
 
-function judge(item: SafetyItem, doneAt: CalendarDate | undefined, today: CalendarDate) {
+/** `doneAt` is the day of its latest service or replacement. */
+export function judgeSafetyItem(
+  item: SafetyItem,
+  doneAt: CalendarDate | undefined,
+  today: CalendarDate,
+) {
   const { expiresAt, serviceMonths } = item;
   const lastServicedAt =
     doneAt && doneAt > (item.lastServicedAt ?? '') ? doneAt : item.lastServicedAt;
@@ -45,7 +50,7 @@ export async function judgeSafetyItems(
     greatest: { of: 'doneAt', per: 'itemId' },
   });
   const lastDone = new Map(latest.map(({ itemId, doneAt }) => [itemId, doneAt]));
-  return items.map((item) => judge(item, lastDone.get(item.id), today));
+  return items.map((item) => judgeSafetyItem(item, lastDone.get(item.id), today));
 }
 
 type Fleet = Pick<Survey, 'source' | 'vessels'>;

@@ -4,6 +4,7 @@ import { documentsGuards } from './documents.ts';
 import { drillsGuards } from './drills.ts';
 import { filesGuards } from './files.ts';
 import { fleetGuards } from './fleet.ts';
+import { importsGuards } from './imports.ts';
 import { logbookGuards } from './logbook.ts';
 import { maintenanceGuards } from './maintenance.ts';
 import { restGuards } from './rest.ts';
@@ -16,6 +17,7 @@ export const guards: Guards = {
   ...drillsGuards,
   ...filesGuards,
   ...fleetGuards,
+  ...importsGuards,
   ...logbookGuards,
   ...maintenanceGuards,
   ...restGuards,

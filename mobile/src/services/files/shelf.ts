@@ -2,6 +2,7 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { i18n } from '../../i18n';
+import { outgoingFile } from './outgoing';
 import type { Shelf, Shelved } from './types';
 
 /** Left free for records, which matter more than any file. */
@@ -19,6 +20,8 @@ function makeRoom(file: Shelved, bytes: number): File {
 
 export const shelf: Shelf = {
   measure: (uri) => Promise.resolve(new File(uri).size),
+
+  bytesAt: (uri) => new File(uri).bytes(),
 
   async keep(file, uri) {
     const source = new File(uri);
@@ -64,4 +67,11 @@ export const shelf: Shelf = {
 
   share: (file) =>
     shareAsync(fileOf(file).uri, { mimeType: file.mime, dialogTitle: file.fileName }),
+
+  handOut({ fileName, mime }, bytes) {
+    const file = outgoingFile(fileName);
+    file.create();
+    file.write(bytes);
+    return shareAsync(file.uri, { mimeType: mime, dialogTitle: fileName });
+  },
 };

@@ -26,8 +26,16 @@ const write = (change: (store: IDBObjectStore) => unknown) =>
     throw full ? new Error(i18n.t('files:deviceFull'), { cause }) : cause;
   });
 
+function download(blob: Blob, fileName: string): Promise<void> {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  return Promise.resolve();
+}
+
 export const shelf: Shelf = {
   measure: async (uri) => (await (await fetch(uri)).blob()).size,
+  bytesAt: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   // A picked Blob only points at the person's own file, which they may move or change.
   keep: async (file, uri) => shelf.append(file, 0, await (await fetch(uri)).arrayBuffer()),
   release: (uri) => URL.revokeObjectURL(uri),
@@ -50,9 +58,7 @@ export const shelf: Shelf = {
     return { status, body: data };
   },
 
-  async share(file) {
-    const href = await shelf.uriOf(file);
-    Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
-    setTimeout(() => shelf.release(href), DOWNLOAD_START_MS);
-  },
+  share: async (file) => download(await blobOf(file), file.fileName),
+  handOut: ({ fileName, mime }, bytes) =>
+    download(new Blob([bytes.slice()], { type: mime }), fileName),
 };

@@ -14,6 +14,8 @@ export interface Posting {
 export interface Shelf {
   /** The size of what a picker or the camera has handed over. */
   measure(uri: string): Promise<number>;
+  /** Reads the whole of that. */
+  bytesAt(uri: string): Promise<Uint8Array>;
   /** Copies that into the app's own storage. */
   keep(file: Shelved, uri: string): Promise<void>;
   /** Lets go of a picker's passing copy, or of an address from `uriOf`. */
@@ -29,4 +31,6 @@ export interface Shelf {
   post(file: Shelved, posting: Posting): Promise<{ status: number; body: string }>;
   /** Hands a file out under its own name: to the share sheet, or as a browser's download. */
   share(file: Shelved): Promise<void>;
+  /** Hands out a file that the app has just made, and does not keep. */
+  handOut(file: Pick<Shelved, 'fileName' | 'mime'>, bytes: Uint8Array): Promise<void>;
 }

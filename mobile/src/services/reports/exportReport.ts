@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { outgoingFile } from '../files/outgoing';
 import { fileNameOf } from './fileName';
 import { htmlOrientation, renderHtml } from './html/render';
 import type { Delivery, Report } from './model';
@@ -21,11 +22,7 @@ export async function exportReport(report: Report): Promise<Delivery> {
         { html: renderHtml(report, { margins: 'styleSheet' }), textZoom: 100 }),
   });
 
-  // The receiving app may read the file after the sheet has closed, so it stays until the next one.
-  const folder = new Directory(Paths.cache, 'reports');
-  if (folder.exists) folder.delete();
-  folder.create();
-  const file = new File(folder, fileNameOf(report));
+  const file = outgoingFile(fileNameOf(report));
   await new File(uri).move(file);
 
   await shareAsync(file.uri, {

@@ -5,7 +5,7 @@ import { PRODUCT } from './paper';
 const LONGEST_NAME = 80;
 
 /** The report's title as a name that any file system, address or mail program takes as it is. */
-export function fileNameOf({ title }: Report): string {
+export function fileNameOf({ title }: Pick<Report, 'title'>, extension = 'pdf'): string {
   const words = title.slice(0, LONGEST_NAME).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [PRODUCT];
-  return `${words.join('-')}.pdf`;
+  return `${words.join('-')}.${extension}`;
 }

@@ -1,0 +1,13 @@
+export { HEADER_DEPTH, matchColumns } from './columns.ts';
+export * from './files/index.ts';
+export { checkFileSize, columnLetters, IMPORT_LIMITS, UnreadableFile } from './grid.ts';
+export type { Listing, Sheet } from './grid.ts';
+export * from './history.ts';
+export { missingColumns, proposeLayouts, unusedColumns, type Layout } from './layout.ts';
+export * from './preview.ts';
+export type { Question } from './questions.ts';
+export { exportOf, templateOf } from './register.ts';
+export type { Line, Outcome, Register } from './register.ts';
+export * from './registers/index.ts';
+export type { Corrections } from './row.ts';
+export * from './saving.ts';

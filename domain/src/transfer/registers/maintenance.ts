@@ -1,0 +1,224 @@
+import { groupBy } from '../../rules/collections.ts';
+import { engineOf, enginesOf } from '../../rules/maintenance/engines.ts';
+import { meterFinder } from '../../rules/maintenance/lookups.ts';
+import {
+  scheduleOf,
+  shorterWarning,
+  type MaintenanceTask,
+} from '../../rules/maintenance/schedule.ts';
+import type { Interval } from '../cells/interval.ts';
+import type { Named } from '../cells/names.ts';
+import { writeNumber } from '../cells/numbers.ts';
+import { column } from '../columns.ts';
+import {
+  everyEngine,
+  keyOf,
+  type Candidate,
+  type Existing,
+  type Register,
+  type Setting,
+} from '../register.ts';
+import type { RowReader } from '../row.ts';
+import { reviseTask } from './lastDone.ts';
+
+const foreign = true;
+const COLUMNS = [
+  column(
+    'title',
+    'Task',
+    'title, job, task name, task title, job title, job name, task description, job description, maintenance task, maintenance, maintenance item, work, action, activity, operation, service, service item, description, name, item',
+  ),
+  column(
+    'equipment',
+    'Equipment',
+    'equipment name, machine, machinery, component, system, asset, item',
+  ),
+  column('engine', 'Engine', 'engine name, motor, meter, hour meter, counter'),
+  column(
+    'interval',
+    'Interval',
+    'frequency, freq, every, period, periodicity, schedule, service interval, maintenance interval, interval value, frequency value, how often, repeat',
+  ),
+  column('unit', 'Interval unit', 'frequency unit, period unit, interval type, unit, units, uom', {
+    foreign,
+  }),
+  column(
+    'intervalHours',
+    'Interval in hours',
+    'frequency hours, every hours, service interval hours',
+    { foreign },
+  ),
+  column('intervalDays', 'Interval in days', 'frequency days, every days, day interval, days', {
+    foreign,
+  }),
+  column(
+    'intervalMonths',
+    'Interval in months',
+    'frequency months, every months, month interval, months',
+    { foreign },
+  ),
+  column(
+    'lastDoneAt',
+    'Last done',
+    'last done date, last completed, last completed date, last service, last serviced, last service date, last serviced date, last performed, last carried out, last date, date done, date completed, done',
+    { isDate: true },
+  ),
+  column(
+    'lastDoneHours',
+    'Last done hours',
+    'last done engine hours, last service hours, last serviced hours, last completed hours, last hours, hours done',
+  ),
+  column('critical', 'Critical', 'critical equipment, ism critical, safety critical'),
+  column('warnDays', 'Warning days', 'warn days'),
+  column('warnHours', 'Warning hours', 'warn hours'),
+  column(
+    'instructions',
+    'Instructions',
+    'procedure, notes, note, remarks, comments, details, description',
+  ),
+] as const;
+
+/** No engine's name is blank, so these keys can be no engine's. */
+const EACH_ENGINE = { key: ' ', name: 'Each engine' };
+const NO_ENGINE = { key: '', name: 'No engine' };
+
+function intervalIn(row: RowReader): Interval {
+  const interval = { ...row.interval('interval', row.line('unit')) };
+  const units = { intervalHours: 'hours', intervalDays: 'days', intervalMonths: 'months' };
+  for (const [key, unit] of Object.entries(units)) {
+    const more = String(row.raw(key)) === '0' ? {} : (row.interval(key, unit) ?? {});
+    const names = Object.keys(more) as (keyof Interval)[];
+    if (names.some((name) => (interval[name] ?? more[name]) !== more[name])) {
+      row.refuse(key, 'This row gives two different intervals.');
+    }
+    Object.assign(interval, more);
+  }
+  if (Object.keys(interval).length === 0 && row.problems.length === 0) {
+    row.refuse('interval', 'Give an interval, such as 250 h or 6 months.');
+  }
+  return interval;
+}
+
+/** Hours need an engine. Where none is written, the equipment or the sheet may name it. */
+function enginesIn(row: RowReader, engines: readonly Named[], hint: string | null) {
+  const text = String(row.plain('engine')) || hint;
+  if (text === null) return [null];
+  const others = [
+    ...(engines.length > 1 ? [EACH_ENGINE] : []),
+    ...(hint === null ? [NO_ENGINE] : []),
+  ];
+  const key = row.name('engine', 'engine', text, others);
+  return key === EACH_ENGINE.key ? engines.map((engine) => engine.key) : [key || null];
+}
+
+function read(row: RowReader, engines: readonly Named[], { vessel, today }: Setting): Candidate[] {
+  const { hours = null, days = null, months = null } = intervalIn(row);
+  const title = row.line('title');
+  const equipment = row.line('equipment') ?? row.page.machine;
+  const values = {
+    intervalHours: hours,
+    intervalDays: days,
+    intervalMonths: months,
+    lastDoneAt: row.date('lastDoneAt', today),
+    lastDoneHours: row.hours('lastDoneHours'),
+    critical: row.flag('critical'),
+    warnDays: row.count('warnDays'),
+    warnHours: row.hours('warnHours'),
+    instructions: row.text('instructions'),
+  };
+  const hasHours = values.lastDoneHours !== undefined;
+  const lacksStart =
+    (hours !== null && !hasHours) || ((days ?? months) !== null && !values.lastDoneAt);
+  const hint = hours !== null || hasHours ? equipment || row.page.name : null;
+  return enginesIn(row, engines, hint).map((engine) => ({
+    keys: [keyOf(title, equipment, engine)],
+    values,
+    whenNew: {
+      vesselId: vessel?.id,
+      title,
+      equipment,
+      engine,
+      lastDoneEngine: hasHours ? engine : null,
+      warnDays: shorterWarning('days', days ?? 0),
+      warnHours: shorterWarning('hours', hours ?? 0),
+    },
+    notes: lacksStart ? ['It stays amber until you say when it was last done.'] : [],
+  }));
+}
+
+const intervalText = ({ intervalHours, intervalDays, intervalMonths }: MaintenanceTask) =>
+  [
+    intervalHours && `${writeNumber(intervalHours)} h`,
+    intervalDays && (intervalDays === 1 ? 'Daily' : `${intervalDays} days`),
+    intervalMonths && (intervalMonths === 1 ? 'Monthly' : `${intervalMonths} months`),
+  ]
+    .filter(Boolean)
+    .join(' / ');
+
+async function existingTasks({ source, vessel, today }: Setting): Promise<Existing[]> {
+  if (!vessel) return [];
+  const where = { vesselId: vessel.id };
+  const tasks = await source.find('maintenanceTasks', { where });
+  const done = groupBy(await source.find('maintenanceCompletions', { where }), (one) => one.taskId);
+  const engineFor = ({ engine }: MaintenanceTask) => (engine ? engineOf(vessel, engine) : null);
+  const metersOn = await meterFinder(
+    source,
+    [vessel.id],
+    tasks.flatMap((task) => engineFor(task) ?? []),
+  );
+  tasks.sort((a, b) => a.equipment.localeCompare(b.equipment) || a.title.localeCompare(b.title));
+
+  return Promise.all(
+    tasks.map(async (task): Promise<Existing> => {
+      const engine = engineFor(task);
+      const meters = engine ? await metersOn(vessel.id, engine) : [];
+      const facts = { task, engine, meters, completions: done.get(task.id) ?? [] };
+      const { lastDoneAt, lastDoneHours } = scheduleOf(facts, today);
+      return {
+        record: task,
+        keys: [keyOf(task.title, task.equipment, engine?.key)],
+        cells: {
+          ...task,
+          engine: engine?.name,
+          interval: intervalText(task),
+          lastDoneAt,
+          lastDoneHours,
+        },
+        revise: (changes) => reviseTask(facts, changes, today),
+      };
+    }),
+  );
+}
+
+export async function maintenanceRegister(setting: Setting): Promise<Register> {
+  const fitted = setting.vessel ? enginesOf(setting.vessel) : [];
+  const engine = fitted[0]?.name ?? 'Main';
+  return {
+    name: 'Maintenance',
+    table: 'maintenanceTasks',
+    columns: COLUMNS,
+    needs: [['title'], ['interval', 'intervalHours', 'intervalDays', 'intervalMonths']],
+    names: everyEngine(setting),
+    existing: await existingTasks(setting),
+    examples: [
+      {
+        title: 'Example: change oil and filter',
+        equipment: 'Main engine',
+        engine,
+        interval: '250 h / 12 months',
+        lastDoneAt: '2025-06-25',
+        lastDoneHours: 1230.5,
+        critical: true,
+      },
+      {
+        title: 'Example: test bilge alarms',
+        equipment: 'Bilge pumps',
+        interval: 'Monthly',
+        lastDoneAt: '2025-11-03',
+        critical: false,
+        instructions: 'Lift each float switch.',
+      },
+    ],
+    read: (row) => read(row, fitted, setting),
+  };
+}
