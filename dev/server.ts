@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
@@ -16,6 +16,14 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+/** Runs the built `sternlight` command to its end, with these settings and no others. */
+export const runCommand = (env: Record<string, string | undefined>, ...words: string[]) =>
+  new Promise<{ ok: boolean; output: string }>((done) => {
+    execFile(process.execPath, [MAIN, ...words], { env }, (failure, stdout, stderr) =>
+      done({ ok: !failure, output: stdout + stderr }),
+    );
+  });
+
 /**
  * The built server, in a process of its own, on a temporary data folder unless `settings` names
  * one. It keeps its address and its data over a restart.
@@ -25,7 +33,14 @@ export async function launchServer(settings: Record<string, string | undefined> 
   const url = `http://127.0.0.1:${PORT}`;
   const dataDir = settings.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'sternlight-')));
   // Nothing is inherited, so that a DATABASE_URL in the shell never receives made-up records.
-  const env = { HOST: '127.0.0.1', PORT, PUBLIC_URL: url, DATA_DIR: dataDir, ...settings };
+  const env = {
+    HOST: '127.0.0.1',
+    PORT,
+    PUBLIC_URL: url,
+    DATA_DIR: dataDir,
+    BACKUP_KEEP: '0',
+    ...settings,
+  };
   let child: ChildProcess;
 
   const running = () => child.exitCode === null && child.signalCode === null;

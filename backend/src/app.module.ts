@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import type { DataSource } from 'typeorm';
 import { AuthModule } from './auth/auth.module.ts';
+import { BackupModule } from './backup/backup.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import type { Settings } from './core/settings.ts';
 import { DatabaseModule } from './database/database.module.ts';
@@ -14,7 +15,11 @@ export class AppModule {
   static forRoot(settings: Settings, dataSource: DataSource): DynamicModule {
     return {
       module: AppModule,
-      imports: [DatabaseModule.forRoot(settings, dataSource), CoreModule.forRoot(settings)],
+      imports: [
+        DatabaseModule.forRoot(settings, dataSource),
+        CoreModule.forRoot(settings),
+        ...(settings.DATABASE_URL ? [] : [BackupModule]),
+      ],
     };
   }
 }

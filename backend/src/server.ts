@@ -1,9 +1,9 @@
 import 'reflect-metadata';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Logger, PinoLogger } from 'nestjs-pino';
 import { AppModule } from './app.module.ts';
+import { prepareDataDir } from './core/data-dir.ts';
 import { configureHttp } from './core/http.ts';
 import { readSettings, type Environment, type Settings } from './core/settings.ts';
 import { Site } from './core/site.ts';
@@ -17,15 +17,6 @@ export interface RunningServer {
   url: string;
   app: NestExpressApplication;
   close: () => Promise<void>;
-}
-
-async function prepareDataDir({ DATA_DIR }: Settings): Promise<void> {
-  try {
-    await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-    await access(DATA_DIR, constants.W_OK);
-  } catch (cause) {
-    throw new OperatorError(`DATA_DIR must be a writable folder; ${DATA_DIR} is not.`, { cause });
-  }
 }
 
 async function listen(app: NestExpressApplication, { HOST, PORT }: Settings): Promise<void> {
@@ -42,7 +33,7 @@ async function drain(app: NestExpressApplication): Promise<void> {
 /** Starts the API and the web app with the settings in `env`. If it fails, nothing is left open. */
 export async function startServer(env: Environment): Promise<RunningServer> {
   const settings = readSettings(env);
-  await prepareDataDir(settings);
+  await prepareDataDir(settings.DATA_DIR);
   const database = await openDatabase(settings);
 
   let app: NestExpressApplication | undefined;

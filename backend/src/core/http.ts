@@ -6,6 +6,8 @@ import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import { json, Router, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { checkJsonShape } from '../limits/json-shape.ts';
+import { ApiError } from './errors.ts';
 import type { Settings } from './settings.ts';
 import { webFiles } from './web-app.ts';
 
@@ -34,6 +36,16 @@ const uncached: RequestHandler = (_, response, next) => {
   response.set('Cache-Control', 'no-store');
   next();
 };
+
+/** `limit` counts bytes after inflation. */
+const jsonBodies = (limit: number) =>
+  json({
+    limit,
+    verify(_request, _response, body, charset) {
+      if (charset !== 'utf-8') throw new ApiError('unsupported_type');
+      checkJsonShape(body);
+    },
+  });
 
 function describeApi(app: NestExpressApplication): void {
   const outline = new DocumentBuilder()
@@ -65,8 +77,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   app.use(compression());
   app.use(Router().get('/{*file}', webFiles(settings.WEB_DIR)));
   app.use(uncached, cookieParser());
-  // These limits count bytes after inflation.
-  app.use('/sync/push', json({ limit: SYNC_LIMITS.bytes }));
-  app.use(json({ limit: USUAL_BODY_BYTES }));
+  app.use('/sync/push', jsonBodies(SYNC_LIMITS.bytes));
+  app.use(jsonBodies(USUAL_BODY_BYTES));
   describeApi(app);
 }

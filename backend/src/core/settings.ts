@@ -9,6 +9,7 @@ export type Environment = Record<string, string | undefined>;
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const KEEP_RULE = 'must be the number of nightly backups to keep, or 0 to make none';
 const SENDER = /^([^<>\r\n]*<[^<>\s@]+@[^<>\s@]+>|[^<>\s@]+@[^<>\s@]+)$/;
 
 const folder = (fallback: string) =>
@@ -67,6 +68,11 @@ const schema = z.object({
       'must be the number of proxies in front of the server, or their addresses',
     )
     .default(0),
+  BACKUP_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  BACKUP_KEEP: z.coerce.number(KEEP_RULE).int(KEEP_RULE).min(0, KEEP_RULE).default(14),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 

@@ -1,12 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { hours } from '@nestjs/throttler';
+import { placesIn } from '../core/data-dir.ts';
+import { flushFolder } from '../core/disk.ts';
 import { InjectSettings, type Settings } from '../core/settings.ts';
 
 /** A file that has arrived whole, and is not yet accepted. */
@@ -23,8 +25,8 @@ export class FileStore implements OnModuleInit {
   private readonly incoming: string;
 
   constructor(@InjectSettings() { DATA_DIR }: Settings) {
-    this.folder = join(DATA_DIR, 'files');
-    this.incoming = join(this.folder, 'incoming');
+    this.folder = placesIn(DATA_DIR).files;
+    this.incoming = placesIn(DATA_DIR).incoming;
   }
 
   async onModuleInit(): Promise<void> {
@@ -53,10 +55,7 @@ export class FileStore implements OnModuleInit {
   /** Once this resolves, the file outlasts a power cut. */
   async accept({ path }: Arrival, fileKey: string): Promise<void> {
     await rename(path, join(this.folder, fileKey));
-    // Windows cannot flush a folder.
-    if (process.platform === 'win32') return;
-    const folder = await open(this.folder);
-    await folder.sync().finally(() => folder.close());
+    await flushFolder(this.folder);
   }
 
   discard({ path }: Pick<Arrival, 'path'>): Promise<void> {

@@ -16,6 +16,12 @@ const atMost = (limit: number, ttl: number, ...key: string[]): Limit => ({
 /** On each route that takes no access token, for each network address. */
 export const OPEN_ROUTE_LIMIT = { limit: 300, ttl: minutes(1) };
 
+/** On all the other routes together, for each member in each process. */
+export const SIGNED_IN_LIMIT = { limit: 6000, ttl: minutes(1) };
+
+/** In any JSON body: levels of nesting, entries in one list or object, and values in all. */
+export const JSON_LIMITS = { depth: 32, entries: 10_000, values: 250_000 };
+
 /**
  * A whole crew shares one network address, so limits on that are wide. The tight ones are on an
  * account, and the tightest also names the network, so that one stranger locks nobody out.

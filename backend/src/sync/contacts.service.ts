@@ -22,9 +22,9 @@ export class ContactsService {
     const now = new Date();
     if (now.getTime() - (this.noted.get(memberId) ?? 0) < NOTE_EVERY_MS) return;
     this.noted.set(memberId, now.getTime());
-    await this.manager.upsert(ContactEntity, { memberId, syncedAt: now.toISOString() }, [
-      'memberId',
-    ]);
+    const contact = { memberId, syncedAt: now.toISOString() };
+    // A full disk must not stop people from reading.
+    await this.manager.upsert(ContactEntity, contact, ['memberId']).catch(() => undefined);
   }
 
   /** Shore staff do not count, even when assigned: their syncing says nothing of the vessel's link. */

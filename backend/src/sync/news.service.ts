@@ -4,6 +4,7 @@ import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/com
 import { Client } from 'pg';
 import type { EntityManager } from 'typeorm';
 import { InjectSettings, type Settings } from '../core/settings.ts';
+import { LINK_OPTIONS, RUNNING_SERVER } from '../database/database.ts';
 
 const CHANNEL = 'sternlight_news';
 const RECONNECT_MS = 1000;
@@ -54,7 +55,11 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
   private async listen(url: string): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      const client = new Client({ connectionString: url, keepAlive: true });
+      const client = new Client({
+        connectionString: url,
+        application_name: RUNNING_SERVER,
+        ...LINK_OPTIONS,
+      });
       client.on('notification', ({ payload = '' }) => this.wake(payload));
       client.on('error', () => undefined);
       try {

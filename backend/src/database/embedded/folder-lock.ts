@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
-import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { OperatorError } from '../../core/operator-error.ts';
+import { placesIn } from '../../core/data-dir.ts';
+import { FolderInUse } from '../../core/operator-error.ts';
 
 /**
  * Keeps a second process out of the folder, since two would damage each other's commits.
@@ -9,10 +9,8 @@ import { OperatorError } from '../../core/operator-error.ts';
  * the moment it dies. Resolves to the function that unlocks.
  */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
-  const file = await open(join(folder, 'server.lock'), 'a+');
+  const file = await open(placesIn(folder).lock, 'a+');
   if (tryLock(file.fd)) return () => file.close();
   await file.close();
-  throw new OperatorError(
-    `Another Sternlight is using ${folder}. Stop it, or set another DATA_DIR.`,
-  );
+  throw new FolderInUse(folder);
 }
