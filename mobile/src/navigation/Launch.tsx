@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Overlays } from '../components';
 import { LogoTile } from '../components/brand';
+import { NewVersionBar } from '../components/NewVersionBar';
 import { resumeSession, useSession } from '../store/session';
 import { fontAssets, useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
@@ -30,6 +31,7 @@ export function Launch() {
   return (
     <>
       <StatusBar style={dark ? 'light' : 'dark'} />
+      {ready && <NewVersionBar />}
       {ready && status !== 'failed' ? (
         <AppNavigator
           signedIn={status === 'signedIn'}

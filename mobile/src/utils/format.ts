@@ -41,8 +41,14 @@ export function formatAgo(instant: string, now = Date.now()): string {
   return formatDateTime(instant);
 }
 
+/** How SQLite, browsers, Android and iOS each say it. */
+const OUT_OF_SPACE =
+  /disk is full|quota|ENOSPC|no space (left|available)|enough space|out of space/i;
+
 /** The sentence to show for whatever was thrown. */
 export function describeError(error: unknown): string {
+  if (error instanceof Error && OUT_OF_SPACE.test(String(error)))
+    return i18n.t('failure.deviceFull');
   const message = error instanceof Error ? error.message : error;
   return typeof message === 'string' && message !== ''
     ? translateSentence(message)

@@ -3,6 +3,11 @@ export const navigation = {
   pageTitle: '{{title}} · Sternlight',
   loading: 'Loading',
   tabs: { Fleet: 'Fleet', Alerts: 'Alerts', Rest: 'Rest', Documents: 'Documents', More: 'More' },
+  newVersion: {
+    title: 'A new version is ready',
+    message: 'Save any open form first.',
+    reload: 'Reload',
+  },
   startFailed: {
     title: 'Sternlight could not open its records',
     message:
