@@ -53,7 +53,7 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     const storage = await freshStorage();
     onTestFinished(storage.discard);
     const servers = await Promise.all(
-      [1, 2, 3].map(() => startServer({ ...storage.env, PORT: '0' })),
+      [1, 2, 3].map(() => startServer({ ...storage.env, PORT: '0', LOG_LEVEL: 'error' })),
     );
     for (const { close } of servers) onTestFinished(close);
     const at = (index: number, token?: string) => jsonClient(() => servers[index % 3].url, token);

@@ -61,8 +61,9 @@ export async function startTestServer(overrides: Record<string, string> = {}) {
     },
 
     /** Stops the server and starts it on the same data. `url` changes; users' clients follow it. */
-    async restart() {
+    async restart(whileStopped?: () => Promise<unknown>) {
       await running.close();
+      await whileStopped?.();
       running = await startServer(env);
     },
 

@@ -1,6 +1,7 @@
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { ErrorCode, ErrorReply } from '@sternlight/domain';
 import type { Response } from 'express';
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 import { ApiError } from './errors.ts';
 
 /** Refusals that Nest and Express make by themselves. */
@@ -18,6 +19,8 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 const DATABASE_DOWN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|0800.|57P0.|53300)$/;
 const LINK_LOST = /^Connection terminated|^timeout exceeded when trying to connect|not queryable$/;
+/** What a transaction meets when the link was lost between two of its statements. */
+const LINK_TAKEN_AWAY = [QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError];
 
 function codeOf(thrown: unknown): ErrorCode {
   if (thrown instanceof HttpException) {
@@ -25,6 +28,7 @@ function codeOf(thrown: unknown): ErrorCode {
     return CODE_BY_STATUS[status] ?? (status < 500 ? 'invalid' : 'internal');
   }
   if (!(thrown instanceof Error)) return 'internal';
+  if (LINK_TAKEN_AWAY.some((kind) => thrown instanceof kind)) return 'unavailable';
   const code = 'code' in thrown ? String(thrown.code) : '';
   if (DISK_FULL.test(code)) return 'storage_full';
   return DATABASE_DOWN.test(code) || LINK_LOST.test(thrown.message) ? 'unavailable' : 'internal';

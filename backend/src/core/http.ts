@@ -63,6 +63,8 @@ function describeApi(app: NestExpressApplication): void {
 export function configureHttp(app: NestExpressApplication, settings: Settings): void {
   // Node would cut a request after five minutes, and a manual takes hours over a satellite link.
   Object.assign(app.getHttpServer(), { requestTimeout: hours(6), timeout: minutes(5) });
+  // It would also drop an idle connection after five seconds, just as a proxy sends on it again.
+  app.getHttpServer().keepAliveTimeout = minutes(3);
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   app.use(securityHeaders);

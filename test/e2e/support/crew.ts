@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { jsonClient, succeeded } from '../../support/client.ts';
+import { accountsOn } from '../../support/accounts.ts';
 import { crewedVessel, pull } from '../../support/sync.ts';
 import { test as base } from './fixtures.ts';
 import { signIn } from './signIn.ts';
@@ -9,34 +8,7 @@ export { goOffline, goOnline } from './network.ts';
 
 export const test = base.extend({
   /** `signUp()` and `join(manager, person)` over HTTP. What they give works with `put` and `seenBy`. */
-  accounts: ({ server, mailbox }, provide) => {
-    const as = (accessToken) => jsonClient(() => server.url, accessToken);
-    const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
-    async function enrol(path, request) {
-      const session = await succeeded(as(undefined).post(path, request));
-      return {
-        ...as(session.accessToken),
-        ...session,
-        email: request.email,
-        password: request.password,
-      };
-    }
-    return provide({
-      signUp: (given = {}) =>
-        enrol('/auth/signup', {
-          ...newLogin(),
-          displayName: 'Marta Quist',
-          organisationName: 'Northstar Yachting',
-          ...given,
-        }),
-      async join(manager, given = {}) {
-        const person = { ...newLogin(), role: 'crew', displayName: 'Jon Aalto', ...given };
-        const invite = await succeeded(manager.post('/invites', person));
-        const { code } = invite.code ? invite : await mailbox.next(person.email, /invited/);
-        return enrol('/auth/accept-invite', { ...person, code });
-      },
-    });
-  },
+  accounts: ({ server, mailbox }, provide) => provide(accountsOn(server, mailbox)),
 
   /** A new organisation: `vesselId` of Halcyon, and `manager`, `dpa`, `master`, `engineer`, `crew`. */
   fleet: async ({ accounts }, provide) => {

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { readDump } from '../../backend/src/backup/dump.ts';
+import { partsOf } from '../../backend/src/backup/manifest.ts';
+import { change } from './sync.ts';
+
+export async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'sternlight-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  return folder;
+}
+
+/** Every row in a backup, by table, in an order that does not depend on the database. */
+export async function rowsIn(backup) {
+  const tables = {};
+  for await (const { table, rows } of readDump(partsOf(backup).database)) {
+    tables[table] = [...(tables[table] ?? []), ...rows].sort();
+  }
+  return tables;
+}
+
+export const lifejacket = (vesselId) => ({ vesselId, name: 'Lifejacket', category: 'Lifesaving' });
+
+/** One operation that adds several records, all or none. Their `location` is its id. */
+export function stocking(vesselId, count) {
+  const opId = randomUUID();
+  const fields = { ...lifejacket(vesselId), location: opId };
+  return Array.from({ length: count }, () => change('safetyItems', fields, { opId }));
+}
+
+export const idsOf = (records) => records.map(({ id }) => id).sort();
