@@ -35,7 +35,7 @@ function emptyRegister(kind: RegisterKind, { engines }: Options) {
     source: { find: () => Promise.resolve([]) },
     vessel: { id: randomUUID(), engines: names.filter(Boolean), formerEngines: [] },
     people: [],
-    now: new Date().toISOString(),
+    now: () => new Date().toISOString(),
     today: new Date().toLocaleDateString('sv'),
   });
 }

@@ -47,8 +47,7 @@ export async function undoing(source: RecordSource, { parentTable, parts }: Past
     for (const dependant of dependants) builtOn.add(({ ...dependant } as Fields)[field]);
   }
 
-  let kept = 0;
-  const operations = open.map((part): Edit[] => {
+  return open.map((part): Edit[] => {
     const keptIds: string[] = [];
     const edits = part.entries.flatMap((entry) => {
       const { id, before } = entry;
@@ -62,9 +61,7 @@ export async function undoing(source: RecordSource, { parentTable, parts }: Past
       keptIds.push(id);
       return [];
     });
-    kept += keptIds.length;
     // The part goes first, so that the server checks its records before any of them changes.
     return [editing('importParts', part, { undone: true, keptIds }), ...edits];
   });
-  return { operations, kept };
 }

@@ -44,15 +44,16 @@ export const pageOf = (sheet: Sheet, header: Header, sheetCount: number): Page =
 
 const TOTAL = /^(grand |sub ?)?totals?\b\W*(\d.*)?$/i;
 const FOOTER =
-  /^(#|\*|(totals?|notes?|source|page \d|printed|updated|generated|exported|signed|end of|\w+ by)\b|\(?\d+ (rows|records|items))/i;
+  /^(#(?! ?\d)|\*|(notes?|source):|(totals?|page \d|printed|updated|generated|exported|signed|end of|\w+ed by)\b|\(?\d+ (rows|records|items))/i;
 
 const isFilled = (cell: Cell) => cell !== '';
 
-/** Whether a row is a heading, a total or a footnote, and so describes no record. */
+/** Whether a row is a heading, a rule, a total or a footnote, and so describes no record. */
 export function isAside({ cells, page, number }: RowReader, [lead]: Register['columns']): boolean {
   const filled = cells.filter(isFilled);
   const first = String(filled[0]);
   if (TOTAL.test(first) || (filled.length <= 2 && FOOTER.test(first))) return true;
+  if (!filled.some((cell) => /[\p{L}\p{N}]/u.test(String(cell)))) return true;
   const header = page.rows[page.headerRow];
   if (cells.every((cell, place) => cell === (header?.[place] ?? ''))) return true;
   if (filled.length > 1 || Object.keys(page.places).length === 1) return false;

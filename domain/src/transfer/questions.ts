@@ -24,7 +24,7 @@ export class Interpreter {
   readonly questions = new Map<string, Question>();
   private readonly customs = new Map<string, number | undefined>();
   private readonly matches = new Map<string, string | undefined>();
-  private match?: ReturnType<typeof nameMatcher>;
+  private matcher?: ReturnType<typeof nameMatcher>;
 
   constructor(
     private readonly answers: Answers,
@@ -52,14 +52,13 @@ export class Interpreter {
   /** The key of the engine or person that a text names, or of one of the `others` if so answered. */
   name(kind: NameKind, column: string, text: string, others: readonly Named[]): string | undefined {
     if (!this.names) return kind === 'person' ? uuidFrom(fold(text), NIL) : text || undefined;
-    if (!this.matches.has(text)) {
-      this.match ??= nameMatcher(kind, this.names);
-      const [id, options] = [`${kind}:${text.toLowerCase()}`, [...this.names, ...others]];
-      this.matches.set(
-        text,
-        this.match(text)?.key ?? this.ask({ id, kind, column, text, options }),
-      );
-    }
+    const [id, options] = [`${kind}:${text.toLowerCase()}`, [...this.names, ...others]];
+    return this.match(kind, text) ?? this.ask({ id, kind, column, text, options });
+  }
+
+  match(kind: NameKind, text: string): string | undefined {
+    this.matcher ??= nameMatcher(kind, this.names ?? []);
+    if (!this.matches.has(text)) this.matches.set(text, this.matcher(text)?.key);
     return this.matches.get(text);
   }
 

@@ -82,11 +82,16 @@ function add(line: Described, register: Register): void {
 function repeat(line: Described, first: Described, { columns: [lead] }: Register): void {
   const { values } = line.candidate;
   const { number, page } = first.row;
-  const where = page === line.row.page ? `Row ${number}` : `Row ${number} of ${page.name}`;
-  if (signature(values, given(values)) === signature(first.candidate.values, given(values))) {
+  // On another sheet it may well be the same job on another machine.
+  const isNearby = page === line.row.page;
+  const where = isNearby ? `Row ${number}` : `Row ${number} of ${page.name}`;
+  if (
+    isNearby &&
+    signature(values, given(values)) === signature(first.candidate.values, given(values))
+  ) {
     skip(line, `${where} says the same.`);
   } else {
-    fault(line, lead.key, `${where} gives other values for this. Rename one, or leave it out.`);
+    fault(line, lead.key, `${where} has this name too. Tell them apart, or leave one out.`);
   }
 }
 

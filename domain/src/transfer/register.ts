@@ -21,7 +21,7 @@ export interface Setting {
   vessel: (EngineNames & { id: string }) | null;
   /** Those whose certificates are within reach. */
   people: readonly Named[];
-  now: string;
+  now: () => string;
   today: CalendarDate;
 }
 

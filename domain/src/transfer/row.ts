@@ -29,11 +29,14 @@ export interface Page extends Sheet, Header {
 const NOTHING = /^([-–—]+|n\/?a|n\.a\.|none|nil|null|never|no expiry|unlimited)$/i;
 const SPREADSHEET_ERROR = /^#(#+|N\/A|(REF|VALUE|NUM|NULL|DIV\/0|SPILL)!|NAME\?)$/;
 /** What is left of letters that were once saved in one encoding and opened in another. */
-const GARBLED = /\ufffd|[ÃÂÐÑ][\u0080-\u009f\u00a1-\u00bf]|Ã\u00a0|â€/;
+const GARBLED = /\ufffd|(?!\s)\p{Cc}|[ÃÂÐÑ][\u00a1-\u00bf]|Ã\u00a0|â€/u;
 const UNIT_IN_HEADING = /(?<![a-z])(hours|hrs|h|days|weeks|months|years|yrs)(?![a-z])/i;
 
+const spaced = (text: string) => text.replace(/[\s\u200b]+/g, ' ').trim();
+
+/** A value without stray spaces, and with full-width digits made plain. */
 export const tidy = (cell: Cell): Cell =>
-  typeof cell === 'number' ? cell : cell.replace(/[\s\u200b]+/g, ' ').trim();
+  typeof cell === 'number' ? cell : spaced(cell.normalize('NFKC'));
 
 /** Reads one row's cells as values. Each gives undefined if it is empty, or notes its problem. */
 export class RowReader {
@@ -82,7 +85,7 @@ export class RowReader {
   }
 
   line(column: string): string | undefined {
-    return String(tidy(this.text(column) ?? '')) || undefined;
+    return spaced(this.text(column) ?? '') || undefined;
   }
 
   flag(column: string): boolean | undefined {
@@ -118,6 +121,10 @@ export class RowReader {
       parseInterval(`${text} ${unit ?? UNIT_IN_HEADING.exec(String(heading))?.[0] ?? ''}`) ??
       this.refuse(column, 'This is not an interval. Write one such as 250 h or 6 months.')
     );
+  }
+
+  knows(kind: NameKind, text: string): boolean {
+    return !!this.interpreter.match(kind, text);
   }
 
   name(kind: NameKind, column: string, text: string, others: readonly Named[] = []) {

@@ -14,10 +14,12 @@ export interface BlankProps {
   message?: string;
   tone?: Tone;
   action?: Maybe<Action>;
+  /** A second way to go on, in a quieter button. */
+  otherAction?: Maybe<Action>;
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Blank({ icon, title, message, tone, action }: BlankProps) {
+export function Blank({ icon, title, message, tone, action, otherAction }: BlankProps) {
   const styles = useStyles();
   return (
     <View style={styles.blank}>
@@ -33,6 +35,7 @@ export function Blank({ icon, title, message, tone, action }: BlankProps) {
         )}
       </View>
       {action && <Button {...action} />}
+      {otherAction && <Button variant="quiet" {...otherAction} style={styles.other} />}
     </View>
   );
 }
@@ -57,5 +60,6 @@ const useStyles = makeStyles(({ space }) => ({
     paddingVertical: space.huge,
     paddingHorizontal: space.lg,
   },
+  other: { marginTop: -space.md },
   words: { gap: space.sm, width: '100%', maxWidth: 360 },
 }));

@@ -62,5 +62,7 @@ export function parseInterval(text: string): Interval | null {
     if (!unit || unit in interval) return null;
     interval[unit] = length;
   }
-  return parts.length > 0 ? interval : null;
+  // "1 month and 15 days" is their sum, where an interval means whichever comes first.
+  const isSum = interval.days && interval.months && !/\/|\bor\b/.test(tidy);
+  return parts.length > 0 && !isSum ? interval : null;
 }

@@ -2,8 +2,8 @@ import { parseDecimal } from '../../rules/numbers.ts';
 import type { Cell } from '../grid.ts';
 import type { TwoWays } from './twoWays.ts';
 
-const WITH_POINT = /^[+-]?(\d+|[1-9]\d{0,2}([, '’]\d{3})+)?(\.\d+)?$/;
-const WITH_COMMA = /^[+-]?(\d+|[1-9]\d{0,2}([. '’]\d{3})+)?(,\d+)?$/;
+const WITH_POINT = /^[+-]?(\d+|[1-9]\d{0,2}([, '’]\d{3})+)?(\.\d+)?(e[+-]\d\d?)?$/i;
+const WITH_COMMA = /^[+-]?(\d+|[1-9]\d{0,2}([. '’]\d{3})+)?(,\d+)?(e[+-]\d\d?)?$/i;
 
 /** A cell's number, read with a decimal point and with a decimal comma. */
 export function readNumber(cell: Cell): TwoWays<number> {

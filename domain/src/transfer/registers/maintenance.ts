@@ -1,3 +1,4 @@
+import { kinds } from '../../records/registry.ts';
 import { groupBy } from '../../rules/collections.ts';
 import { engineOf, enginesOf } from '../../rules/maintenance/engines.ts';
 import { meterFinder } from '../../rules/maintenance/lookups.ts';
@@ -9,7 +10,6 @@ import {
 import type { Interval } from '../cells/interval.ts';
 import type { Named } from '../cells/names.ts';
 import { writeNumber } from '../cells/numbers.ts';
-import { column } from '../columns.ts';
 import {
   everyEngine,
   keyOf,
@@ -20,72 +20,24 @@ import {
 } from '../register.ts';
 import type { RowReader } from '../row.ts';
 import { reviseTask } from './lastDone.ts';
-
-const foreign = true;
-const COLUMNS = [
-  column(
-    'title',
-    'Task',
-    'title, job, task name, task title, job title, job name, task description, job description, maintenance task, maintenance, maintenance item, work, action, activity, operation, service, service item, description, name, item',
-  ),
-  column(
-    'equipment',
-    'Equipment',
-    'equipment name, machine, machinery, component, system, asset, item',
-  ),
-  column('engine', 'Engine', 'engine name, motor, meter, hour meter, counter'),
-  column(
-    'interval',
-    'Interval',
-    'frequency, freq, every, period, periodicity, schedule, service interval, maintenance interval, interval value, frequency value, how often, repeat',
-  ),
-  column('unit', 'Interval unit', 'frequency unit, period unit, interval type, unit, units, uom', {
-    foreign,
-  }),
-  column(
-    'intervalHours',
-    'Interval in hours',
-    'frequency hours, every hours, service interval hours',
-    { foreign },
-  ),
-  column('intervalDays', 'Interval in days', 'frequency days, every days, day interval, days', {
-    foreign,
-  }),
-  column(
-    'intervalMonths',
-    'Interval in months',
-    'frequency months, every months, month interval, months',
-    { foreign },
-  ),
-  column(
-    'lastDoneAt',
-    'Last done',
-    'last done date, last completed, last completed date, last service, last serviced, last service date, last serviced date, last performed, last carried out, last date, date done, date completed, done',
-    { isDate: true },
-  ),
-  column(
-    'lastDoneHours',
-    'Last done hours',
-    'last done engine hours, last service hours, last serviced hours, last completed hours, last hours, hours done',
-  ),
-  column('critical', 'Critical', 'critical equipment, ism critical, safety critical'),
-  column('warnDays', 'Warning days', 'warn days'),
-  column('warnHours', 'Warning hours', 'warn hours'),
-  column(
-    'instructions',
-    'Instructions',
-    'procedure, notes, note, remarks, comments, details, description',
-  ),
-] as const;
+import { TASK_COLUMNS } from './taskColumns.ts';
 
 /** No engine's name is blank, so these keys can be no engine's. */
 const EACH_ENGINE = { key: ' ', name: 'Each engine' };
 const NO_ENGINE = { key: '', name: 'No engine' };
 
+const INTERVAL_FIELDS = [
+  ['intervalHours', 'hours'],
+  ['intervalDays', 'days'],
+  ['intervalMonths', 'months'],
+] as const;
+
 function intervalIn(row: RowReader): Interval {
   const interval = { ...row.interval('interval', row.line('unit')) };
-  const units = { intervalHours: 'hours', intervalDays: 'days', intervalMonths: 'months' };
-  for (const [key, unit] of Object.entries(units)) {
+  for (const [key, unit] of INTERVAL_FIELDS) {
+    if (!kinds.maintenanceTasks.schema.shape[key].safeParse(interval[unit]).success) {
+      row.refuse('interval', 'This interval is too long or too short to be right.');
+    }
     const more = String(row.raw(key)) === '0' ? {} : (row.interval(key, unit) ?? {});
     const names = Object.keys(more) as (keyof Interval)[];
     if (names.some((name) => (interval[name] ?? more[name]) !== more[name])) {
@@ -99,14 +51,24 @@ function intervalIn(row: RowReader): Interval {
   return interval;
 }
 
-/** Hours need an engine. Where none is written, the equipment or the sheet may name it. */
-function enginesIn(row: RowReader, engines: readonly Named[], hint: string | null) {
-  const text = String(row.plain('engine')) || hint;
-  if (text === null) return [null];
-  const others = [
-    ...(engines.length > 1 ? [EACH_ENGINE] : []),
-    ...(hint === null ? [NO_ENGINE] : []),
-  ];
+/** Where no engine is written, the sheet may be named after one, or for hours the equipment may. */
+function engineTextIn(row: RowReader, equipment: string, hasHours: boolean): string | undefined {
+  const { name, machine } = row.page;
+  const written = String(row.plain('engine'));
+  const named = (hasHours ? [equipment, name] : [name]).find((text) => row.knows('engine', text));
+  if (written || named || !hasHours) return written || named;
+  return [...new Set([machine, equipment])].filter(Boolean).join(' · ');
+}
+
+function enginesIn(
+  row: RowReader,
+  engines: readonly Named[],
+  equipment: string,
+  hasHours: boolean,
+) {
+  const text = engineTextIn(row, equipment, hasHours);
+  if (text === undefined) return [null];
+  const others = [engines.length > 1 ? EACH_ENGINE : [], hasHours ? [] : NO_ENGINE].flat();
   const key = row.name('engine', 'engine', text, others);
   return key === EACH_ENGINE.key ? engines.map((engine) => engine.key) : [key || null];
 }
@@ -129,8 +91,7 @@ function read(row: RowReader, engines: readonly Named[], { vessel, today }: Sett
   const hasHours = values.lastDoneHours !== undefined;
   const lacksStart =
     (hours !== null && !hasHours) || ((days ?? months) !== null && !values.lastDoneAt);
-  const hint = hours !== null || hasHours ? equipment || row.page.name : null;
-  return enginesIn(row, engines, hint).map((engine) => ({
+  return enginesIn(row, engines, equipment, hours !== null || hasHours).map((engine) => ({
     keys: [keyOf(title, equipment, engine)],
     values,
     whenNew: {
@@ -196,7 +157,7 @@ export async function maintenanceRegister(setting: Setting): Promise<Register> {
   return {
     name: 'Maintenance',
     table: 'maintenanceTasks',
-    columns: COLUMNS,
+    columns: TASK_COLUMNS,
     needs: [['title'], ['interval', 'intervalHours', 'intervalDays', 'intervalMonths']],
     names: everyEngine(setting),
     existing: await existingTasks(setting),

@@ -69,7 +69,8 @@ function timeIn(row: RowReader): string | undefined {
 }
 
 function read(row: RowReader, engines: readonly Engine[], setting: Setting): Candidate[] {
-  const { vessel, today, now } = setting;
+  const { vessel, today } = setting;
+  const now = setting.now();
   const date = row.date('at', today) ?? row.refuse('at', 'This is required.');
   const time = timeIn(row);
   const meterReplaced = row.flag('meterReplaced');

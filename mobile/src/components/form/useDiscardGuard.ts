@@ -4,21 +4,28 @@ import { Platform } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { confirm } from '../questions';
 
-/** Asks before a screen with unsaved changes is left, reloaded or closed. */
-export function useDiscardGuard(dirty: boolean, mayLeave?: () => boolean): void {
+/**
+ * Asks before a screen with unsaved changes is left, reloaded or closed. It gives the same question
+ * back, for a screen that can also drop its changes without being left.
+ */
+export function useDiscardGuard(dirty: boolean, mayLeave?: () => boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  usePreventRemove(dirty, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (mayLeave?.()) return leave();
-    void confirm({
+  const confirmDiscard = async () =>
+    !dirty ||
+    confirm({
       title: t('form.discardTitle'),
       message: t('form.discardMessage'),
       confirmLabel: t('form.discard'),
       cancelLabel: t('form.keepEditing'),
       danger: true,
-    }).then((discard) => discard && leave());
+    });
+
+  usePreventRemove(dirty, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (mayLeave?.()) return leave();
+    void confirmDiscard().then((discard) => discard && leave());
   });
 
   useEffect(() => {
@@ -27,4 +34,5 @@ export function useDiscardGuard(dirty: boolean, mayLeave?: () => boolean): void 
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);
   }, [dirty]);
+  return confirmDiscard;
 }

@@ -11,6 +11,7 @@ import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Table, type Column } from '../Table';
 import { Screen, type ScreenProps } from './Screen';
+import type { ScreenAction } from './TitleBar';
 import { useColumn } from './useColumn';
 import { useNarrowing, type Narrowing } from './useNarrowing';
 import { useRefresh } from './useRefresh';
@@ -33,6 +34,8 @@ interface Props<Item>
   empty: BlankProps;
   /** Offered under the text of an empty list, and in the title bar of any other. */
   add?: Maybe<Action>;
+  /** A way to add many at once, offered beside `add`. */
+  addMany?: Maybe<ScreenAction>;
 }
 
 /** A virtualised list with its search, filters, and loading, failed, empty and no-match states. */
@@ -52,7 +55,7 @@ export function ListScreen<Item>(props: Props<Item>) {
   const nothing = () => {
     if (error) return <LoadFailure error={error} onRetry={onRefresh} />;
     if (!items) return <Skeleton />;
-    if (isEmpty) return <Blank action={add} {...empty} />;
+    if (isEmpty) return <Blank action={add} otherAction={props.addMany} {...empty} />;
     return (
       <Blank
         icon="search"
@@ -100,7 +103,11 @@ export function ListScreen<Item>(props: Props<Item>) {
   };
 
   return (
-    <Screen {...props} scroll={false} actions={[!isEmpty && add, ...(props.actions ?? [])]}>
+    <Screen
+      {...props}
+      scroll={false}
+      actions={[...(isEmpty ? [] : [add, props.addMany]), ...(props.actions ?? [])]}
+    >
       {wide && columns ? (
         <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
       ) : (

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { ListScreen, type Action } from '../../components';
 import { syncNow } from '../../hooks/syncNow';
 import { useTranslation } from '../../i18n';
+import type { TransferScope } from '../../types/routes/transfer';
 import { inOneLine } from '../../utils/inOneLine';
+import { useTransferActions } from '../transfer/useTransferActions';
 import { certificateCard, certificateColumns } from './listing';
 import { useByHolder, type Held } from './queries';
 
@@ -13,6 +15,7 @@ interface Props {
   subtitle?: string;
   header: ReactNode;
   add: Action;
+  scope: TransferScope;
   holders: readonly Member[];
   certificates: Certificate[] | undefined;
   /** Says whose each certificate is. */
@@ -24,12 +27,15 @@ const textOf = ({ certificate: { title, number, issuer }, holder }: Held) =>
 const holderOf = ({ holder }: Held) => inOneLine(holder.displayName, holder.rank);
 
 /** The current certificates of a crew, or of one person, as a screen. */
-export function CertificateList({ holders, certificates, named = false, ...screen }: Props) {
+export function CertificateList({ holders, certificates, scope, named = false, ...screen }: Props) {
   const { t } = useTranslation('certificates');
   const navigation = useNavigation();
+  const { importing, exporting } = useTransferActions('certificates', scope);
   return (
     <ListScreen
       {...screen}
+      addMany={importing}
+      actions={[exporting]}
       items={useByHolder(holders, certificates)}
       keyOf={({ certificate }) => certificate.id}
       search={{ placeholder: t('list.search'), textOf }}

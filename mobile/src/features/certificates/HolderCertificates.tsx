@@ -45,6 +45,7 @@ export function HolderCertificates({ memberId }: { memberId: string }) {
     <CertificateList
       {...{ title, header, holders, certificates }}
       subtitle={holder.displayName}
+      scope={{ memberId }}
       add={{
         label: t('form.add'),
         onPress: () => navigation.navigate('CertificateForm', { memberId }),

@@ -20,3 +20,4 @@ export { risk } from './risk';
 export { riskStarters } from './riskStarters';
 export { safety } from './safety';
 export { signature } from './signature';
+export { transfer } from './transfer';

@@ -57,7 +57,15 @@ function CrewCertificates({ route, navigation }: ScreenProps<'Certificates'>) {
   );
 
   if (view === 'list') {
-    return <CertificateList {...titles} {...{ header, add, certificates }} holders={crew} named />;
+    return (
+      <CertificateList
+        {...titles}
+        {...{ header, add, certificates }}
+        holders={crew}
+        scope={{ vesselId }}
+        named
+      />
+    );
   }
   return (
     <Screen {...titles} actions={[{ ...add, icon: 'add', variant: 'primary' }]} onRefresh={syncNow}>

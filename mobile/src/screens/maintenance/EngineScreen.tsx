@@ -5,6 +5,7 @@ import { HoursChart } from '../../features/maintenance/HoursChart';
 import { useCurrentReading, useReadings, useRunning } from '../../features/maintenance/queries';
 import { ReadingRow } from '../../features/maintenance/ReadingRow';
 import { describePace } from '../../features/maintenance/words';
+import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -29,6 +30,7 @@ function Readings({ vessel, engine }: { vessel: Vessel; engine: Engine }) {
   const readings = useReadings(vesselId, engine, months ? plusMonths(today, -months) : undefined);
   const current = useCurrentReading(vesselId, engine);
   const running = useRunning(vesselId, engine);
+  const { importing, exporting } = useTransferActions('readings', { vesselId });
   const mayRecord = useViewer().can('create', 'engineHoursReadings', { vesselId }) && engine.fitted;
 
   const header = (
@@ -79,6 +81,7 @@ function Readings({ vessel, engine }: { vessel: Vessel; engine: Engine }) {
           onPress: () => navigation.navigate('RecordHours', { vesselId }),
         }
       }
+      addMany={mayRecord && importing}
       actions={[
         mayRecord &&
           !!current && {
@@ -86,6 +89,7 @@ function Readings({ vessel, engine }: { vessel: Vessel; engine: Engine }) {
             icon: 'swap-horizontal',
             onPress: () => navigation.navigate('ReplaceMeter', { vesselId, engine: engine.key }),
           },
+        exporting,
       ]}
     />
   );

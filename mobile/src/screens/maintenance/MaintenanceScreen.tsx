@@ -5,6 +5,7 @@ import { useScheduledTasks } from '../../features/maintenance/queries';
 import { taskColumns } from '../../features/maintenance/taskColumns';
 import { TaskPills, TaskProgress } from '../../features/maintenance/TaskStatus';
 import { describeEquipment, describeRhythm } from '../../features/maintenance/words';
+import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -20,6 +21,7 @@ export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenanc
   const { can } = useViewer();
   const vessel = useRecord('vessels', vesselId);
   const tasks = useScheduledTasks(vesselId);
+  const { importing, exporting } = useTransferActions('maintenance', { vesselId });
   const mayAdd = !!vessel && can('create', 'maintenanceTasks', { vesselId });
 
   const filters: Filter<ScheduledTask>[] = [
@@ -57,6 +59,8 @@ export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenanc
         title: t('list.empty'),
         message: t(mayAdd ? 'list.emptyHint' : 'list.emptyHintReadOnly'),
       }}
+      addMany={mayAdd && importing}
+      actions={[exporting]}
       add={
         mayAdd && {
           label: t('form.add'),

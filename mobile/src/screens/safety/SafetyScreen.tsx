@@ -3,6 +3,7 @@ import { itemCard, itemColumns } from '../../features/safety/listing';
 import { LogFaultButton } from '../../features/safety/LogFaultButton';
 import { OpenFaultsPill } from '../../features/safety/Pills';
 import { useFaults, useRegister, type RegisterEntry } from '../../features/safety/queries';
+import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -20,6 +21,7 @@ export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
   const vessel = useRecord('vessels', vesselId);
   const register = useRegister({ vesselId });
   const open = useFaults({ vesselId, status: 'open' });
+  const { importing, exporting } = useTransferActions('safety', { vesselId });
   const mayEdit = !!vessel && can('create', 'safetyItems', { vesselId });
   const hasItems = !!register?.length;
   const categories = [...new Set(register?.map(({ item }) => item.category))].filter(Boolean);
@@ -62,6 +64,8 @@ export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
           onPress: () => navigation.navigate('SafetyItemForm', { vesselId }),
         }
       }
+      addMany={mayEdit && importing}
+      actions={[exporting]}
       footer={mayEdit && hasItems && <LogFaultButton vesselId={vesselId} />}
     />
   );

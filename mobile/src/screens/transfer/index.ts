@@ -1,1 +1,3 @@
-export {};
+export { ExportScreen } from './ExportScreen';
+export { ImportHistoryScreen } from './ImportHistoryScreen';
+export { ImportScreen } from './ImportScreen';
