@@ -7,7 +7,7 @@ import { flares, inDays, medicalOf } from '../../test/support/registers.ts';
 import { syncNow } from '../src/hooks/syncNow';
 import { notifier } from '../src/services/notifier/device';
 import { syncForAbsent } from '../src/services/sharing/absent';
-import { signIn, signOut, useSession } from '../src/store/session';
+import { setServerUrl, signIn, signOut, useSession } from '../src/store/session';
 import { choosePin, lockDevice, removeSharer, unlock } from '../src/store/sharing';
 import { lightTheme } from '../src/theme/themes';
 import { crewedVessel, expectGone, expectText, fill, goTo, openApp, press, sync } from './support';
@@ -148,6 +148,7 @@ test('a tap opens its item from a cold start, and a joined one lists its day', a
 });
 
 test('on a shared tablet a reminder says only whom it is for, and opens for them alone', async () => {
+  await setServerUrl('https://fleet.example.com');
   await server.put(crew, 'certificates', medicalOf(crew, { expiresAt: inDays(5) }));
   await addFlares(3);
   await openApp(crew);

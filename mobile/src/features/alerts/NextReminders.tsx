@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@sternlight/domain';
 import { MenuGroup, MenuRow } from '../../components';
 import { useToday } from '../../hooks/useToday';
+import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
+import { inOneLine } from '../../utils/inOneLine';
 import { useReminderDays } from './queries';
+import { useWhereabouts } from './words';
 
 const DAYS_SHOWN = 5;
 
@@ -11,12 +14,17 @@ const DAYS_SHOWN = 5;
 export function NextReminders() {
   const { t } = useTranslation(['alerts', 'common']);
   const navigation = useNavigation();
+  const { nameOf } = useViewer();
+  const { placeOf } = useWhereabouts();
   const today = useToday();
   const days = useReminderDays(today) ?? [];
   return (
     <MenuGroup title={t('reminders.next')}>
-      {days.slice(0, DAYS_SHOWN).map(([date, [first, ...others]]) => {
-        const { title } = first.expiry;
+      {days.slice(0, DAYS_SHOWN).map(([date, [{ expiry }, ...others]]) => {
+        const title = inOneLine(
+          expiry.title,
+          expiry.memberId ? nameOf(expiry.memberId) : placeOf(expiry),
+        );
         return (
           <MenuRow
             key={date}

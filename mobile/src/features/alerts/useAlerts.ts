@@ -1,6 +1,7 @@
 import { isAlertFor, tally, waitsFor, type AreaFinding } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { useFindings } from '../../hooks/useFindings';
+import { i18n } from '../../i18n';
 import { currentSession } from '../../store/session';
 import { useTheme } from '../../theme';
 
@@ -25,13 +26,17 @@ export function useAlertsBadge() {
   const { colors, tones, fonts } = useTheme();
   if (alerts.length === 0) return {};
   const { level } = tally(alerts);
+  const badge = alerts.length > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(alerts.length);
   return {
-    tabBarBadge: alerts.length > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : alerts.length,
+    tabBarBadge: badge,
+    tabBarAccessibilityLabel: i18n.t('alerts:tab', { count: alerts.length }),
     tabBarBadgeStyle: {
       backgroundColor: tones[level === 'green' ? 'accent' : level].ink,
       color: colors.surface,
       fontFamily: fonts.semibold,
       fontSize: 11,
+      // It grows away from the bell, not over it.
+      end: -5 * badge.length,
     },
   };
 }
