@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, use } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { inkColor, makeStyles, useTheme } from '../theme';
 import type { Action } from './action';
@@ -16,11 +17,15 @@ interface Props extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
+/** True where buttons stand in a row, and so all keep to the usual height. */
+export const InButtonRow = createContext(false);
+
 const INKS = { primary: 'onAccent', secondary: 'default', quiet: 'accent', danger: 'red' } as const;
 
-export function Button({ label, icon, variant = 'primary', large, disabled, ...props }: Props) {
+export function Button({ label, icon, variant = 'primary', disabled, ...props }: Props) {
   const theme = useTheme();
   const styles = useStyles();
+  const large = !use(InButtonRow) && props.large;
   const { press, working, resting } = useSinglePress(props.onPress);
   const busy = props.busy === true || working;
   const ink = INKS[variant];

@@ -1,37 +1,28 @@
-import type { ReactNode, Ref } from 'react';
-import { Platform, TextInput as NativeInput, View, type TextInputProps } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { InputOutline } from './InputOutline';
+import type { BoxProps } from './inputProps';
 
-type Colours = 'selectionColor' | 'cursorColor' | 'placeholderTextColor';
-
-export interface InputProps extends Omit<TextInputProps, 'style' | Colours> {
+export interface InputProps extends BoxProps {
   /** Its name for screen readers. */
   label: string;
   icon?: IconName;
   /** A unit or a button, inside the box. */
   trailing?: ReactNode;
-  invalid?: boolean;
-  inputRef?: Ref<NativeInput>;
 }
 
 /** The bare text box inside every field, for text that no form holds. */
-export function Input({ label, icon, trailing, invalid, inputRef, ...props }: InputProps) {
+export function Input({ label, icon, trailing, ...props }: InputProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <TextInput
+    <InputOutline
       {...props}
-      ref={inputRef}
-      mode="outlined"
-      dense
-      error={invalid}
       aria-label={label}
-      aria-invalid={invalid}
-      placeholderTextColor={colors.inkMuted}
-      activeOutlineColor={colors.accent}
-      outlineStyle={[styles.outline, props.editable === false && styles.locked]}
+      aria-invalid={props.invalid}
+      shape={[styles.outline, props.editable === false && styles.locked]}
       render={(input) => (
         <View style={styles.box}>
           {icon && (
@@ -39,8 +30,9 @@ export function Input({ label, icon, trailing, invalid, inputRef, ...props }: In
               <Icon name={icon} tone="muted" />
             </View>
           )}
-          <NativeInput
+          <TextInput
             {...input}
+            placeholderTextColor={colors.inkMuted}
             style={[styles.input, icon && styles.indented, props.multiline && styles.multiline]}
           />
           {trailing}

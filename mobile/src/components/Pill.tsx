@@ -1,4 +1,4 @@
-import type { Level, Verdict } from '@sternlight/domain';
+import type { Level, Reason, Verdict } from '@sternlight/domain';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { makeStyles, useTheme, type Tone } from '../theme';
@@ -50,24 +50,42 @@ export function VerdictPill({ verdict, large }: { verdict: Verdict; large?: bool
 }
 
 interface TallyProps {
-  tally: { red: number; amber: number; green?: number };
-  large?: boolean;
+  tally: { red: number; amber: number };
+  /** What was counted. Where all of one colour are faults, say, its pill calls them that. */
+  of?: readonly Verdict[];
+}
+
+const NOT_DEADLINES: Partial<
+  Record<Reason['code'], 'fault' | 'breach' | 'incomplete' | 'unsigned'>
+> = {
+  fault: 'fault',
+  highFault: 'fault',
+  restBreach: 'breach',
+  restUnrecorded: 'incomplete',
+  restUnapproved: 'incomplete',
+  awaitsMaster: 'unsigned',
+  awaitsDpa: 'unsigned',
+};
+
+function wordFor(level: 'red' | 'amber', verdicts: readonly Verdict[]) {
+  const [word, ...others] = new Set(
+    verdicts.filter((one) => one.level === level).map(({ reason }) => NOT_DEADLINES[reason.code]),
+  );
+  return word && others.length === 0 ? word : level;
 }
 
 /** "2 overdue" and "1 due soon", or "All clear" when there is nothing to count. */
-export function TallyPills({ tally, large }: TallyProps) {
+export function TallyPills({ tally, of = [] }: TallyProps) {
   const { t } = useTranslation();
-  const counts = { green: 0, ...tally };
-  const levels = (['red', 'amber', 'green'] as const).filter((level) => counts[level] > 0);
-  if (levels.length === 0) return <LevelPill level="green" large={large} />;
+  const levels = (['red', 'amber'] as const).filter((level) => tally[level] > 0);
+  if (levels.length === 0) return <LevelPill level="green" />;
   return (
     <Row gap="xs" wrap>
       {levels.map((level) => (
         <LevelPill
           key={level}
           level={level}
-          label={t(`tally.${level}`, { count: counts[level] })}
-          large={large}
+          label={t(`tally.${wordFor(level, of)}`, { count: tally[level] })}
         />
       ))}
     </Row>

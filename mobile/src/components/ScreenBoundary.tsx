@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { Component, use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { queryClient } from '../hooks/queryClient';
 import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { Blank } from './Blank';
@@ -37,6 +38,11 @@ export class ScreenBoundary extends Component<Props, { crashed: boolean }> {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  /** A read that failed would otherwise throw its old error at the next visit, without a try. */
+  override componentDidCatch() {
+    queryClient.removeQueries({ predicate: ({ state }) => state.status === 'error' });
   }
 
   override render() {

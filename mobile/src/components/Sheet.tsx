@@ -14,6 +14,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { useLayout } from '../hooks/useLayout';
 import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
+import { confirmDiscard, UnsavedListener } from './form/unsaved';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,8 +31,10 @@ interface Props {
   footer?: ReactNode;
   /** Turn it off for content that scrolls itself. The sheet then takes a fixed height. */
   scroll?: boolean;
-  /** Ignores taps outside it. Set it while the sheet holds something typed or drawn. */
+  /** Ignores taps outside it. */
   firm?: boolean;
+  /** Asks before it closes. A `Form` inside sees to that by itself. */
+  unsaved?: boolean;
   /** Makes the dialog of a larger screen 640 px wide in place of 480. */
   broad?: boolean;
 }
@@ -53,13 +56,19 @@ function Layer({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | '
 }
 
 function OpenSheet(props: Props) {
-  const { title, onClose, children, footer, scroll = true, firm, broad } = props;
+  const { title, children, footer, scroll = true, firm, broad } = props;
   const { t } = useTranslation();
   const { compact } = useLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [rise] = useState(() => new Animated.Value(RISE));
   const arrived = useRef(false);
+  const [formUnsaved, setFormUnsaved] = useState(false);
+
+  const onClose = () => {
+    if (!props.unsaved && !formUnsaved) return props.onClose();
+    void confirmDiscard().then((discard) => discard && props.onClose());
+  };
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -105,13 +114,15 @@ function OpenSheet(props: Props) {
             </Text>
             <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
           </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.fill]}>{children}</View>
-          )}
+          <UnsavedListener value={setFormUnsaved}>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fill]}>{children}</View>
+            )}
+          </UnsavedListener>
           {!!footer && <View style={styles.body}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles, type Tone } from '../theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -10,7 +11,7 @@ interface Props {
   icon: IconName;
   title: string;
   tone?: Tone;
-  /** A large figure over the title. */
+  /** A large figure under the title. */
   value?: string;
   caption?: string;
   pill?: ReactNode;
@@ -19,25 +20,28 @@ interface Props {
 
 /** One square of a dashboard. Tiles stand in a `Grid`. */
 export function Tile({ icon, title, tone, value, caption, pill, onPress }: Props) {
+  const { compact } = useLayout();
   const styles = useStyles();
   return (
-    <Card onPress={onPress} style={styles.tile}>
-      <IconSquare icon={icon} tone={tone} />
-      <View style={styles.words}>
-        {!!value && <Text variant="title">{value}</Text>}
-        <Text variant="strong">{title}</Text>
-        {!!caption && (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        )}
+    <Card onPress={onPress} style={[styles.tile, compact && styles.tight]}>
+      <View style={[styles.head, compact && styles.tightHead]}>
+        <IconSquare icon={icon} tone={tone} size={compact ? 32 : 40} />
+        <Text variant={compact ? 'label' : 'strong'}>{title}</Text>
       </View>
+      {!!value && <Text variant="title">{value}</Text>}
+      {!!caption && (
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      )}
       {pill}
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  tile: { flexGrow: 1, gap: space.sm },
-  words: { gap: 2, paddingTop: space.xs },
+  tile: { flexGrow: 1 },
+  tight: { gap: space.sm, padding: space.md },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  tightHead: { gap: space.sm },
 }));

@@ -57,3 +57,4 @@ export { Screen } from './layout/Screen';
 export { Row, Stack } from './layout/Stack';
 export type { ScreenAction } from './layout/TitleBar';
 export type { Filter } from './layout/useNarrowing';
+export { useRoomy } from './layout/useRoomy';

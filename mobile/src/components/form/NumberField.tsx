@@ -3,7 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
+import { Chip } from '../Chips';
 import { Input, type InputProps } from '../Input';
+import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { useDraft } from './useDraft';
@@ -16,6 +18,8 @@ interface Props<Values extends FieldValues>
   keypad?: keyof typeof KEYPADS;
   /** Its values stay under 1000, so "12,345" can only have decimals. */
   small?: boolean;
+  /** A likely value, one tap away while the field is empty. */
+  offer?: { value: number; label: string };
 }
 
 const KEYPADS = {
@@ -38,7 +42,7 @@ function meaningsOf(typed: string) {
 
 /** A number, typed with a point or a comma. Its value is null when empty and NaN when unreadable. */
 export function NumberField<Values extends FieldValues>(props: Props<Values>) {
-  const { unit, keypad = 'decimal', small, icon, placeholder, autoFocus } = props;
+  const { unit, keypad = 'decimal', small, icon, placeholder, autoFocus, offer } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { value = null, setValue, frame, input } = useField<number, Values>(props);
@@ -48,8 +52,13 @@ export function NumberField<Values extends FieldValues>(props: Props<Values>) {
   });
   const meanings = Number.isNaN(value) ? meaningsOf(typed) : undefined;
   const error = meanings ? t('form.ambiguousNumber', meanings) : frame.error;
+  const offered = offer && value === null && (
+    <Row>
+      <Chip label={offer.label} onPress={() => type(String(offer.value))} />
+    </Row>
+  );
   return (
-    <FieldFrame {...frame} error={error}>
+    <FieldFrame {...frame} error={error} below={offered}>
       <Input
         {...input}
         {...{ icon, placeholder, autoFocus }}

@@ -16,7 +16,7 @@ interface Props {
 export function Suggestions({ suggestions, typed, onPick }: Props) {
   const find = useMemo(() => searchable([...new Set(suggestions)], String), [suggestions]);
   const shown = find(typed)
-    .filter((suggestion) => suggestion !== typed && suggestion !== '')
+    .filter((suggestion) => suggestion.toLowerCase() !== typed.toLowerCase() && suggestion !== '')
     .slice(0, MOST_SHOWN);
   if (shown.length === 0) return null;
   return (

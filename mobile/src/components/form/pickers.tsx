@@ -1,6 +1,7 @@
 import { calendarDateOf, type CalendarDate } from '@sternlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation, TimePicker } from 'react-native-paper-dates';
 import { useTranslation } from '../../i18n';
 import { Button } from '../Button';
@@ -23,18 +24,23 @@ interface DayProps {
 }
 
 export function DayPicker({ date, min, max, onPick }: DayProps) {
+  const paper = useTheme();
+  // The calendar fades its month and weekdays, so they start from the full ink.
+  const colors = { ...paper.colors, onSurfaceVariant: paper.colors.onSurface };
   return (
     <View style={{ height: CALENDAR_HEIGHT }}>
-      <Calendar
-        locale={LOCALE}
-        mode="single"
-        startWeekOnMonday
-        startYear={1900}
-        endYear={2199}
-        date={onDevice(date)}
-        validRange={{ startDate: onDevice(min), endDate: onDevice(max) }}
-        onChange={(picked) => picked.date && onPick(calendarDateOf(picked.date))}
-      />
+      <ThemeProvider theme={{ ...paper, colors }}>
+        <Calendar
+          locale={LOCALE}
+          mode="single"
+          startWeekOnMonday
+          startYear={1900}
+          endYear={2199}
+          date={onDevice(date)}
+          validRange={{ startDate: onDevice(min), endDate: onDevice(max) }}
+          onChange={(picked) => picked.date && onPick(calendarDateOf(picked.date))}
+        />
+      </ThemeProvider>
     </View>
   );
 }

@@ -1,26 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useTranslation } from '../../i18n';
-import { confirm } from '../questions';
+import { confirmDiscard } from './unsaved';
 
 /**
  * Asks before a screen with unsaved changes is left, reloaded or closed. It gives the same question
  * back, for a screen that can also drop its changes without being left.
  */
 export function useDiscardGuard(dirty: boolean, mayLeave?: () => boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-
-  const confirmDiscard = async () =>
-    !dirty ||
-    confirm({
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepEditing'),
-      danger: true,
-    });
 
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
@@ -34,5 +22,5 @@ export function useDiscardGuard(dirty: boolean, mayLeave?: () => boolean) {
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);
   }, [dirty]);
-  return confirmDiscard;
+  return async () => !dirty || confirmDiscard();
 }

@@ -1,10 +1,11 @@
 import type { Problem } from '@sternlight/domain';
-import { useCallback, useRef, useState } from 'react';
+import { use, useCallback, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import { translateSentence } from '../../i18n';
+import { i18n, translateSentence } from '../../i18n';
 import { describeError } from '../../utils/format';
 import { listErrors, problemsIn } from './problems';
 import type { Scope } from './scope';
+import { Stranded, useReportUnsaved } from './unsaved';
 
 /** A saved form stays under the finger for as long as its screen takes to slide away. */
 const LEAVING_MS = 1000;
@@ -20,6 +21,8 @@ export function useSubmission<Values extends FieldValues, Output>(
   const [refusal, setRefusal] = useState<string[]>([]);
   const saving = useRef(false);
   const savedAt = useRef(0);
+  const stranded = use(Stranded);
+  useReportUnsaved(isDirty);
 
   const enlist = useCallback((name: string) => {
     setVisible((names) => [...names, name]);
@@ -46,7 +49,8 @@ export function useSubmission<Values extends FieldValues, Output>(
   };
 
   const submit = () => {
-    if (saving.current || (!isDirty && Date.now() - savedAt.current < LEAVING_MS)) return;
+    if (stranded || saving.current) return;
+    if (!isDirty && Date.now() - savedAt.current < LEAVING_MS) return;
     saving.current = true;
     setRefusal([]);
     void form
@@ -55,11 +59,13 @@ export function useSubmission<Values extends FieldValues, Output>(
       .finally(() => (saving.current = false));
   };
 
+  const failures = new Set([...refusal, ...unshown(listErrors(errors))]);
   return {
     scope: { submit, enlist, reveal } satisfies Scope,
     busy: isSubmitting,
     dirty: isDirty,
-    failure: [...new Set([...refusal, ...unshown(listErrors(errors))])].join('\n'),
+    stranded,
+    failure: stranded && !isSubmitting ? i18n.t('form.stranded') : [...failures].join('\n'),
     isSaving: () => saving.current,
   };
 }

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
+import { useRoomy } from './useRoomy';
 
-/** `aside` is a second column when wide, and follows `children` otherwise. */
+/** `aside` is a second column where there is room, and follows `children` otherwise. */
 export function Columns({ children, aside }: { children: ReactNode; aside?: ReactNode }) {
-  const { wide } = useLayout();
+  const roomy = useRoomy();
   const styles = useStyles();
   return (
-    <View style={wide ? styles.columns : styles.column}>
-      <View style={[styles.column, wide && styles.main]}>{children}</View>
-      {aside !== undefined && <View style={[styles.column, wide && styles.aside]}>{aside}</View>}
+    <View style={roomy ? styles.columns : styles.column}>
+      <View style={[styles.column, roomy && styles.main]}>{children}</View>
+      {!!aside && <View style={[styles.column, roomy && styles.aside]}>{aside}</View>}
     </View>
   );
 }

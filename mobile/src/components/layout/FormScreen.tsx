@@ -44,8 +44,8 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     return () => shown.remove();
   }, [reveal]);
 
-  const { scope, busy, dirty, failure, isSaving } = useSubmission(form, onSubmit, reveal);
-  useDiscardGuard(dirty, isSaving);
+  const { scope, busy, failure, ...submission } = useSubmission(form, onSubmit, reveal);
+  useDiscardGuard(submission.dirty, submission.isSaving);
 
   const footer = (
     <>
@@ -55,9 +55,10 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
         </Stack>
       )}
       <Button
-        large={!wide}
+        large
         label={submitLabel ?? t('save')}
         busy={busy}
+        disabled={submission.stranded}
         onPress={scope.submit}
         style={wide && styles.wideButton}
       />

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import type { Action, Maybe } from '../action';
@@ -13,8 +12,10 @@ import { Table, type Column } from '../Table';
 import { Screen, type ScreenProps } from './Screen';
 import type { ScreenAction } from './TitleBar';
 import { useColumn } from './useColumn';
+import { useDownloading } from './useDownloading';
 import { useNarrowing, type Narrowing } from './useNarrowing';
 import { useRefresh } from './useRefresh';
+import { useRoomy } from './useRoomy';
 
 interface Props<Item>
   extends Omit<ScreenProps, 'scroll' | 'scrollRef' | 'children'>, Narrowing<Item> {
@@ -24,7 +25,7 @@ interface Props<Item>
   keyOf: (item: Item) => string;
   /** What an item's `RecordCard` shows, or an element to draw in its place. */
   card: (item: Item) => RecordCardProps | ReactElement;
-  /** Given these, a wide layout shows a table in place of the cards. */
+  /** Given these, a tablet or desk shows a table in place of the cards. */
   columns?: readonly Column<Item>[];
   /** Puts a heading over each run of cards for which it gives the same text. */
   groupOf?: (item: Item) => string;
@@ -40,9 +41,10 @@ interface Props<Item>
 
 /** A virtualised list with its search, filters, and loading, failed, empty and no-match states. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { items, error, keyOf, card, columns, groupOf, onOpen, header, empty, onRefresh } = props;
+  const { error, keyOf, card, columns, groupOf, onOpen, header, empty, onRefresh } = props;
   const { t } = useTranslation();
-  const { wide } = useLayout();
+  const roomy = useRoomy();
+  const items = useDownloading() && props.items?.length === 0 ? undefined : props.items;
   const column = useColumn(props.narrow);
   const refreshControl = useRefresh(onRefresh);
   const styles = useStyles();
@@ -108,7 +110,7 @@ export function ListScreen<Item>(props: Props<Item>) {
       scroll={false}
       actions={[...(isEmpty ? [] : [add, props.addMany]), ...(props.actions ?? [])]}
     >
-      {wide && columns ? (
+      {roomy && columns ? (
         <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
       ) : (
         <FlashList {...list} data={rows} renderItem={renderCard} ListHeaderComponent={top} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
 import { present, type Maybe } from '../action';
+import { InButtonRow } from '../Button';
 import { TitleBar, type ScreenAction } from './TitleBar';
 import { useColumn } from './useColumn';
 import { useRefresh } from './useRefresh';
@@ -13,7 +14,7 @@ import { useRefresh } from './useRefresh';
 export interface ScreenProps {
   title: string;
   subtitle?: string;
-  /** A phone shows two; with more, all but the first go into a menu. */
+  /** Most used first. Those that do not fit go into a menu. */
   actions?: readonly Maybe<ScreenAction>[];
   /** Buttons that stay in view under the content. */
   footer?: ReactNode;
@@ -46,6 +47,8 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  // On a desk, the foot of the window can be a long way from the last field.
+  const footerFollows = wide && !!footer;
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -67,7 +70,8 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[column, styles.content]}
+            style={footerFollows && styles.snug}
+            contentContainerStyle={[column, styles.content, footerFollows && styles.snugContent]}
           >
             {children}
           </ScrollView>
@@ -75,8 +79,10 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
           <View style={styles.fill}>{children}</View>
         )}
         {!!footer && (
-          <View style={styles.footer}>
-            <View style={[column, styles.buttons, wide && styles.wideButtons]}>{footer}</View>
+          <View style={!wide && styles.footer}>
+            <View style={[column, styles.buttons, wide && styles.wideButtons]}>
+              <InButtonRow value={wide}>{footer}</InButtonRow>
+            </View>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -89,6 +95,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
   wideScreen: { backgroundColor: colors.canvasWide },
   fill: { flex: 1 },
   content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxxl },
+  snug: { flexGrow: 0 },
+  snugContent: { paddingBottom: space.lg },
   footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.canvas },
   buttons: { gap: space.sm, paddingVertical: space.md },
   wideButtons: {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
@@ -24,6 +24,7 @@ interface Props {
 }
 
 const MOST_ICONS = 2;
+const THREE_BUTTONS_FROM = 1280;
 const INKS = { primary: 'accent', secondary: 'default', quiet: 'default', danger: 'red' } as const;
 
 function MoreActions({ actions }: Pick<Props, 'actions'>) {
@@ -56,6 +57,18 @@ function MoreActions({ actions }: Pick<Props, 'actions'>) {
   );
 }
 
+function LabelledActions({ actions, narrow }: Pick<Props, 'actions' | 'narrow'>) {
+  const room = useWindowDimensions().width >= THREE_BUTTONS_FROM && !narrow ? 3 : 2;
+  return (
+    <>
+      {actions.slice(0, room).map((action) => (
+        <Button key={action.label} variant="secondary" {...action} />
+      ))}
+      {actions.length > room && <MoreActions actions={actions.slice(room)} />}
+    </>
+  );
+}
+
 /** The top of a screen: centred on phones and tablets, a console's heading when wide. */
 export function TitleBar({ title, subtitle, actions, narrow, onBack }: Props) {
   const { t } = useTranslation();
@@ -83,9 +96,7 @@ export function TitleBar({ title, subtitle, actions, narrow, onBack }: Props) {
       <View style={[column, styles.wide]}>
         {back && <View style={styles.wideBack}>{back}</View>}
         {words}
-        {actions.map((action) => (
-          <Button key={action.label} variant="secondary" {...action} />
-        ))}
+        <LabelledActions actions={actions} narrow={narrow} />
       </View>
     );
   }

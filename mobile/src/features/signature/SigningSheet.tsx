@@ -69,7 +69,7 @@ function OpenSheet(props: Props) {
     </>
   );
   return (
-    <Sheet open firm title={title} onClose={onClose} footer={footer}>
+    <Sheet open firm unsaved={strokes.length > 0} title={title} onClose={onClose} footer={footer}>
       <Text>{declaration}</Text>
       {children}
       <FieldFrame label={t('name')} hint={drawing ? undefined : t('typedHint')} error={nameError}>

@@ -29,7 +29,15 @@ export const common = {
     crew: 'Crew',
   },
   level: { red: 'Overdue', amber: 'Due soon', green: 'All clear' },
-  tally: { red: '{{count}} overdue', amber: '{{count}} due soon', green: '{{count}} in order' },
+  tally: {
+    red: '{{count}} overdue',
+    amber: '{{count}} due soon',
+    fault_one: '{{count}} fault',
+    fault_other: '{{count}} faults',
+    breach: '{{count}} in breach',
+    incomplete: '{{count}} to complete',
+    unsigned: '{{count}} to sign',
+  },
   reason: {
     due: {
       past_one: '{{count}} day overdue',
@@ -108,11 +116,13 @@ export const common = {
     notFound: 'This record is not here',
     notFoundHint: 'It was deleted, is not shared with you, or has not reached this device yet.',
     notPermitted: 'Not permitted',
-    notPermittedHint: 'Your role lets you read this, but not change it.',
+    notPermittedHint: 'Your role does not allow this. The Master or a fleet manager can help.',
   },
   form: {
     optional: 'Optional',
     notSaved: 'Not saved',
+    stranded:
+      'While you were typing, this record was deleted or locked, or your access changed. Copy anything you still need.',
     required: 'This is required.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved.',
