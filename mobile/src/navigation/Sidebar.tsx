@@ -1,8 +1,9 @@
 import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { LogoTile, Wordmark } from '../components/brand';
 import { makeStyles } from '../theme';
 import { UserCard } from './UserCard';
+import { VesselLinks } from './VesselLinks';
 
 const WIDTH = 256;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -22,7 +23,10 @@ export function Sidebar({ insets, ...tabBar }: BottomTabBarProps) {
         <LogoTile size={40} />
         <Wordmark size={22} />
       </View>
-      <BottomTabBar {...tabBar} insets={NO_INSETS} />
+      <ScrollView>
+        <BottomTabBar {...tabBar} insets={NO_INSETS} />
+        <VesselLinks state={tabBar.state} navigation={tabBar.navigation} />
+      </ScrollView>
       <UserCard
         onPress={() => tabBar.navigation.navigate('MoreTab', { screen: 'More', pop: true })}
       />

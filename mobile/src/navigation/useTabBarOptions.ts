@@ -21,7 +21,7 @@ export function useTabBarOptions(wide: boolean): BottomTabNavigationOptions {
       tabBarItemStyle: { borderRadius: radius.md, marginVertical: space.xs / 2 },
       tabBarLabelPosition: 'beside-icon',
       tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 15, marginStart: space.md },
-      tabBarStyle: { flex: 1, minWidth: 0, borderRightWidth: 0 },
+      tabBarStyle: { minWidth: 0, borderRightWidth: 0 },
     };
   }
   return {

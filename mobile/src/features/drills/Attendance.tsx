@@ -49,7 +49,7 @@ export function Attendance({ record, signatures }: Props) {
                 <Pill label={t('sign.unsigned')} />
               )}
             </CrewLine>
-            {signature && <SignatureView signature={signature} />}
+            {signature && <SignatureView signature={signature} offset={record.utcOffset ?? 0} />}
           </Card>
         );
       })}

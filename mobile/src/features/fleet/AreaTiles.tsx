@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Grid, TallyPills, Tile } from '../../components';
+import { Grid, Pill, TallyPills, Tile } from '../../components';
+import { useRecords } from '../../hooks/useRecords';
 import { useTranslation } from '../../i18n';
 import { areaViews } from './areas';
 import { tallyOf, type Standing } from './useFleet';
@@ -10,19 +11,25 @@ const TILES = Object.keys(areaViews) as (keyof typeof areaViews)[];
 export function AreaTiles({ standing }: { standing: Standing }) {
   const { t } = useTranslation('fleet');
   const navigation = useNavigation();
+  const where = { vesselId: standing.vessel.id, status: 'open' } as const;
+  const underWay = !!useRecords('trips', { where, limit: 1 })?.length;
+  const logbook = underWay
+    ? { pill: <Pill tone="accent" icon="navigate" label={t('dashboard.tripOpen')} /> }
+    : { caption: t('dashboard.logbook') };
   return (
     <Grid>
       {TILES.map((area) => {
         const view = areaViews[area];
         const counts = area === 'logbook' ? undefined : tallyOf(standing, area);
+        const findings = standing.findings?.filter((finding) => finding.area === area);
         return (
           <Tile
             key={area}
             icon={view.icon}
             title={view.label()}
-            caption={area === 'logbook' ? t('dashboard.logbook') : undefined}
             tone={counts?.level === 'green' ? undefined : counts?.level}
-            pill={counts && <TallyPills tally={counts} />}
+            pill={counts && <TallyPills tally={counts} of={findings} />}
+            {...(area === 'logbook' && logbook)}
             onPress={() => view.open(navigation, standing.vessel.id)}
           />
         );

@@ -4,6 +4,7 @@ import { Avatar, Button, Card, Facts, Row, Section, Stack, Text } from '../../co
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { archiveVessel } from './archiving';
+import { AshoreOffer } from './AshoreOffer';
 import { flagName } from './flags';
 
 export function VesselDetails({ vessel }: { vessel: Vessel }) {
@@ -56,6 +57,7 @@ export function VesselCrew({ vesselId }: { vesselId: string }) {
   );
   return (
     <Section title={t('dashboard.crew')} action={can('edit', 'members') && manage}>
+      <AshoreOffer vesselId={vesselId} />
       <Card>
         {crew.length === 0 && <Text tone="muted">{t('dashboard.noCrew')}</Text>}
         {crew.map(({ id, displayName, rank, role }) => (

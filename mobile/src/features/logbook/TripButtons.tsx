@@ -39,11 +39,7 @@ export function TripButtons({ steps }: { steps: readonly Action[] }) {
     <Row>
       {steps.map((step) => (
         <Stack key={step.label} grow={!wide}>
-          <Button
-            {...step}
-            large={!wide}
-            variant={step === steps.at(-1) ? 'primary' : 'secondary'}
-          />
+          <Button {...step} large variant={step === steps.at(-1) ? 'primary' : 'secondary'} />
         </Stack>
       ))}
     </Row>

@@ -25,7 +25,7 @@ function EngineCard({ vesselId, engine }: { vesselId: string; engine: Engine }) 
       <Text variant="badge" tone="accent" numberOfLines={2}>
         {engine.name}
       </Text>
-      <Text variant="heading">{reading ? formatHours(reading.hours) : '–'}</Text>
+      <Text variant="strong">{reading ? formatHours(reading.hours) : '–'}</Text>
       <Text variant="caption" tone="muted">
         {when === null ? t('hours.never') : (when ?? ' ')}
       </Text>
@@ -59,7 +59,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   card: {
     flexGrow: 1,
-    flexBasis: 108,
+    flexBasis: 100,
     gap: 0,
     padding: space.md,
     backgroundColor: colors.surfaceMuted,

@@ -10,7 +10,7 @@ const t = i18n.getFixedT(null, 'maintenance');
 export const taskColumns = (): Column<ScheduledTask>[] => [
   {
     title: t('list.task'),
-    flex: 2.4,
+    flex: 2.2,
     sortBy: taskName,
     cell: (scheduled) => (
       <Stack gap="xs">
@@ -29,6 +29,7 @@ export const taskColumns = (): Column<ScheduledTask>[] => [
   { title: t('task.interval'), cell: ({ task }) => describeInterval(task) },
   {
     title: t('task.lastDone'),
+    flex: 1.2,
     sortBy: ({ lastDoneAt }) => lastDoneAt,
     cell: ({ lastDoneAt, lastDoneHours }) => describeDone(lastDoneAt, lastDoneHours),
   },

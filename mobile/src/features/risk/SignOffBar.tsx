@@ -10,7 +10,6 @@ import {
   type RiskSigner,
 } from '@sternlight/domain';
 import { ask, Button, notify, Row, type Action } from '../../components';
-import { useLayout } from '../../hooks/useLayout';
 import { save } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
@@ -64,11 +63,10 @@ export function useSignOffActions(onSign: (seen: RiskAssessment) => void) {
 }
 
 export function SignOffBar({ actions }: { actions: readonly Action[] }) {
-  const { wide } = useLayout();
   return (
     <Row wrap>
       {actions.map((action) => (
-        <Button key={action.label} {...action} large={!wide} style={{ flexGrow: 1 }} />
+        <Button key={action.label} {...action} large style={{ flexGrow: 1 }} />
       ))}
     </Row>
   );

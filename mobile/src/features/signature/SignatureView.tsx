@@ -9,8 +9,14 @@ import { PenLine, TypedName } from './Ink';
 
 const VIEW_BOX = `0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`;
 
+interface Props {
+  signature: Signature;
+  /** The ship's clock, where the record that was signed shows its own time by it. */
+  offset?: number;
+}
+
 /** A signature as it was given, over its signer's name and the time. */
-export function SignatureView({ signature: { name, image, at } }: { signature: Signature }) {
+export function SignatureView({ signature: { name, image, at }, offset }: Props) {
   const { t } = useTranslation('signature');
   const styles = useStyles();
   return (
@@ -26,7 +32,7 @@ export function SignatureView({ signature: { name, image, at } }: { signature: S
       )}
       <View style={styles.rule} />
       <Text variant="caption" tone="muted">
-        {t('caption', { name, when: formatDateTime(at) })}
+        {t('caption', { name, when: formatDateTime(at, offset) })}
       </Text>
     </View>
   );

@@ -43,8 +43,15 @@ export const fleet = {
     manageCrew: 'Manage',
     noCrew: 'Nobody is assigned to this vessel.',
     logbook: 'Trips and entries',
+    tripOpen: 'Trip open',
     archived: 'This vessel is archived',
     archivedHint: 'Its records are kept, but nothing on it counts as due.',
+  },
+  ashore: {
+    title: 'You count as crew here',
+    message: 'So you are expected at drills, and to hold a medical.',
+    action: 'I work ashore',
+    done: 'You no longer count as crew here',
   },
   fields: {
     name: 'Name',

@@ -114,6 +114,7 @@ export const maintenance = {
     field: '{{engine}} hours',
     readAt: 'Read at',
     last: 'Last read {{hours}}, {{when}}',
+    use: 'Use {{hours}}',
     never: 'No reading yet',
     noneTyped: 'Enter the hours of at least one engine.',
     noEngines: 'This vessel has no engines',

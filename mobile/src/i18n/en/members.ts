@@ -6,6 +6,7 @@ export const members = {
   empty: 'No members yet',
   edit: 'Edit member',
   details: 'Details',
+  records: 'Records',
   access: 'Access',
   allVessels: 'All vessels',
   noVessel: 'No vessel',

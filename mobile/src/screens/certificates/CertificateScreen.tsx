@@ -6,7 +6,6 @@ import { describeExpiry, ExpiryPill, TYPE_ICONS } from '../../features/certifica
 import { useLineage } from '../../features/certificates/queries';
 import { useDeleteAction } from '../../features/records/useDeleteAction';
 import { syncNow } from '../../hooks/syncNow';
-import { useLayout } from '../../hooks/useLayout';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -15,7 +14,6 @@ import { inOneLine } from '../../utils/inOneLine';
 export function CertificateScreen({ route, navigation }: ScreenProps<'Certificate'>) {
   const { certificateId } = route.params;
   const { t } = useTranslation(['certificates', 'common']);
-  const { wide } = useLayout();
   const { can, nameOf } = useViewer();
   const deleteAction = useDeleteAction('certificates');
   const record = useLineage(certificateId);
@@ -55,7 +53,7 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
         !renewal &&
         !!certificate.expiresAt && (
           <Button
-            large={!wide}
+            large
             icon="refresh"
             label={t('detail.renew')}
             onPress={() => navigation.navigate('CertificateForm', { renewsId: certificateId })}

@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { DrillSchedule } from '../../features/drills/DrillSchedule';
 import { useDrillStandings } from '../../features/drills/queries';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { deviceOffset, hasHappened } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
 import { save } from '../../hooks/useRecords';
@@ -58,7 +59,12 @@ function DrillRecordForm({ vesselId, drillTypeId, schedule }: Props) {
   }
 
   return (
-    <FormScreen title={t('record.add')} form={form} onSubmit={submit}>
+    <FormScreen
+      title={t('record.add')}
+      subtitle={useVesselName(vesselId)}
+      form={form}
+      onSubmit={submit}
+    >
       <ChoiceField
         control={control}
         name="drillTypeId"

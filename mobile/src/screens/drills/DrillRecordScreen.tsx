@@ -10,6 +10,7 @@ import { Button, Card, confirm, DetailScreen, Facts, Notice, Pill } from '../../
 import { Attendance } from '../../features/drills/Attendance';
 import { drillIcon } from '../../features/drills/look';
 import { useDrillRecord } from '../../features/drills/queries';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { shipTime } from '../../features/logbook/words';
 import { SigningSheet } from '../../features/signature';
 import { syncNow } from '../../hooks/syncNow';
@@ -66,6 +67,7 @@ export function DrillRecordScreen({ route }: ScreenProps<'DrillRecord'>) {
   return (
     <DetailScreen
       title={t('record.title')}
+      subtitle={useVesselName(drill?.record.vesselId)}
       record={drill}
       onRefresh={syncNow}
       summary={({ type, record }) => ({

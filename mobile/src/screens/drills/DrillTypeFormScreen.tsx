@@ -9,6 +9,7 @@ import {
   TextField,
 } from '../../components';
 import { useDrillStandings } from '../../features/drills/queries';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { save } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -35,6 +36,7 @@ function DrillTypeForm({ title, vesselId, drill }: Props) {
   return (
     <FormScreen
       title={title}
+      subtitle={useVesselName(vesselId)}
       form={form}
       onSubmit={(values) => save(editOf(values)).then(() => navigation.goBack())}
     >

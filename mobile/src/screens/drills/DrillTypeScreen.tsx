@@ -20,6 +20,7 @@ import {
 import { CrewLine } from '../../features/drills/Attendance';
 import { drillIcon } from '../../features/drills/look';
 import { useDrillStanding, type DrillStanding } from '../../features/drills/queries';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { inOneLine } from '../../utils/inOneLine';
 import { shipTime } from '../../features/logbook/words';
 import { syncNow } from '../../hooks/syncNow';
@@ -93,6 +94,7 @@ export function DrillTypeScreen({ navigation, route }: ScreenProps<'DrillType'>)
   return (
     <DetailScreen
       title={t('type.title')}
+      subtitle={useVesselName(standing?.type.vesselId)}
       record={standing}
       onRefresh={syncNow}
       summary={({ type, last, nextDueAt, ...verdict }) => ({

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Screen, Section, Segments, Skeleton, Stack } from '../../components';
+import { Button, Screen, Section, Segments, Skeleton, Stack, useRoomy } from '../../components';
 import { DrillCalendar } from '../../features/drills/DrillCalendar';
 import { DrillSchedule } from '../../features/drills/DrillSchedule';
 import { MusterWarning } from '../../features/drills/MusterWarning';
 import { useDrillStandings, type DrillStanding } from '../../features/drills/queries';
 import { syncNow } from '../../hooks/syncNow';
-import { useLayout } from '../../hooks/useLayout';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
@@ -18,7 +17,7 @@ const VIEWS = ['calendar', 'schedule'] as const;
 
 function Overview({ vesselId, standings }: { vesselId: string; standings: DrillStanding[] }) {
   const { t } = useTranslation('drills');
-  const { wide } = useLayout();
+  const roomy = useRoomy();
   const styles = useStyles();
   const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
   const calendar = <DrillCalendar vesselId={vesselId} schedule={standings} />;
@@ -26,7 +25,7 @@ function Overview({ vesselId, standings }: { vesselId: string; standings: DrillS
   const warning = <MusterWarning vesselId={vesselId} />;
 
   if (standings.length === 0) return schedule;
-  if (wide) {
+  if (roomy) {
     return (
       <View style={styles.columns}>
         <Stack grow gap="lg">
@@ -56,7 +55,6 @@ function Overview({ vesselId, standings }: { vesselId: string; standings: DrillS
 export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('drills');
-  const { wide } = useLayout();
   const vessel = useRecord('vessels', vesselId);
   const standings = useDrillStandings(vesselId);
   const complete = useSyncStatus((status) => status.complete);
@@ -81,7 +79,7 @@ export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
       ]}
       footer={
         inCommand &&
-        !!standings?.length && <Button large={!wide} label={t('record.add')} onPress={record} />
+        !!standings?.length && <Button large label={t('record.add')} onPress={record} />
       }
     >
       {standings && (complete || standings.length > 0) ? (

@@ -11,6 +11,7 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { ChecklistField, DateField, FormGate, FormScreen, Notice } from '../../components';
 import { inOneLine } from '../../utils/inOneLine';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { save, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useViewer } from '../../hooks/useViewer';
@@ -47,6 +48,7 @@ function SolasSetForm({ vesselId, offered }: { vesselId: string; offered: DrillP
   return (
     <FormScreen
       title={t('solas.add')}
+      subtitle={useVesselName(vesselId)}
       form={form}
       onSubmit={submit}
       submitLabel={t('solas.submit')}

@@ -64,14 +64,15 @@ export function LogEntryFormScreen({ navigation, route }: ScreenProps<'LogEntryF
   const title = t(entryId ? 'entry.edit' : 'entry.new');
 
   if (log === null) {
-    const onPress = () => navigation.replace('Logbook', { vesselId });
+    const mayStart = can('create', 'trips', { vesselId });
+    const onPress = () => navigation.replace(mayStart ? 'TripForm' : 'Logbook', { vesselId });
     return (
       <Screen title={title}>
         <Blank
           icon="book-outline"
           title={t('entry.noOpenTrip')}
           message={t('entry.noOpenTripHint')}
-          action={{ label: t('entry.openLogbook'), onPress }}
+          action={{ label: t(mayStart ? 'newTrip' : 'entry.openLogbook'), onPress }}
         />
       </Screen>
     );

@@ -7,7 +7,6 @@ import { syncNow } from '../../hooks/syncNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
-import { useSyncStatus } from '../../store/sync';
 import type { ScreenProps } from '../../types/routes';
 
 const textOf = (trip: Trip) => `${trip.from} ${trip.to} ${tripDate(trip)}`;
@@ -20,7 +19,6 @@ export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
   const { t } = useTranslation('logbook');
   const vessel = useRecord('vessels', vesselId);
   const trips = useTrips(vesselId);
-  const complete = useSyncStatus((status) => status.complete);
   const mayStart = useViewer().can('create', 'trips', { vesselId });
 
   const columns: Column<Trip>[] = [
@@ -33,7 +31,7 @@ export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
     <ListScreen
       title={t('title')}
       subtitle={vessel?.name}
-      items={complete || trips?.length ? trips : undefined}
+      items={trips}
       keyOf={({ id }) => id}
       card={(trip) => ({
         icon: 'boat-outline',

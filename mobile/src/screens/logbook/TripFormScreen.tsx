@@ -1,6 +1,7 @@
 import type { FieldsOf, Trip } from '@sternlight/domain';
 import { FieldRow, FormGate, FormScreen, Notice, NumberField, TextField } from '../../components';
 import { MusterWarning } from '../../features/drills/MusterWarning';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { useTrips } from '../../features/logbook/queries';
 import { deviceOffset } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
@@ -45,6 +46,7 @@ function TripForm({ title, vesselId, trip, recent }: Props) {
   return (
     <FormScreen
       title={title}
+      subtitle={useVesselName(vesselId)}
       form={form}
       onSubmit={submit}
       submitLabel={trip ? undefined : t('trip.start')}

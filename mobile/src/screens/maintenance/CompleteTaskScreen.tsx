@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { completing, field, meterHours, taskName, type ScheduledTask } from '@sternlight/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { DateField, FormScreen, FormGate, notify, TextField } from '../../components';
 import { attachmentEdits, AttachmentField } from '../../features/files';
@@ -38,6 +38,7 @@ function CompletionForm({ scheduled }: { scheduled: ScheduledTask }) {
     defaultValues: { doneAt: today, hours: null, notes: '' },
   });
   const { control } = form;
+  const day = useWatch({ control, name: 'doneAt' });
 
   async function submit({ doneAt, hours, notes }: z.output<typeof schema>) {
     const reading = await confirmCompletionHours(vesselId, engine, doneAt, hours);
@@ -63,6 +64,7 @@ function CompletionForm({ scheduled }: { scheduled: ScheduledTask }) {
         <EngineHoursField
           {...{ control, vesselId, engine }}
           name="hours"
+          offerFrom={day}
           optional={!task.intervalHours}
         />
       )}

@@ -7,7 +7,6 @@ import { TaskGap } from '../../features/maintenance/TaskGap';
 import { TaskPills, TaskProgress } from '../../features/maintenance/TaskStatus';
 import { describeEquipment } from '../../features/maintenance/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useLayout } from '../../hooks/useLayout';
 import { save, useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
@@ -16,7 +15,6 @@ import type { ScreenProps } from '../../types/routes';
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { taskId } = route.params;
   const { t } = useTranslation(['maintenance', 'common']);
-  const { wide } = useLayout();
   const { can } = useViewer();
   const record = useScheduledTask(taskId);
   const vessel = useRecord('vessels', record?.task.vesselId);
@@ -64,7 +62,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
       footer={({ task }) =>
         can('create', 'maintenanceCompletions', task) && (
           <Button
-            large={!wide}
+            large
             icon="checkmark"
             label={t('task.complete')}
             onPress={() => navigation.navigate('CompleteTask', { taskId })}

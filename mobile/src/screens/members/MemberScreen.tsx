@@ -4,6 +4,7 @@ import { positionOf } from '../../features/members/berth';
 import { BerthFacts } from '../../features/members/BerthFacts';
 import { ManagersOnly } from '../../features/members/ManagersOnly';
 import { useEmails } from '../../features/members/managing';
+import { MemberRecords } from '../../features/members/MemberRecords';
 import { StatusPill } from '../../features/members/roster';
 import { HandInNotices } from '../../features/recovery/HandInNotices';
 import { useRecord } from '../../hooks/useRecords';
@@ -56,6 +57,7 @@ function MemberDetail({ route, navigation }: ScreenProps<'Member'>) {
               />
             </Card>
           </Section>
+          <MemberRecords member={member} />
         </>
       )}
     </DetailScreen>

@@ -6,6 +6,7 @@ import {
   type RiskAssessment,
 } from '@sternlight/domain';
 import { DateField, FormGate, FormScreen, Notice, TextField } from '../../components';
+import { useVesselName } from '../../features/fleet/useVesselName';
 import { RevisionWarning } from '../../features/risk/Notices';
 import { useAssessment } from '../../features/risk/queries';
 import { STARTER_NAMES, starterDraft } from '../../features/risk/starters';
@@ -44,7 +45,12 @@ function AssessmentForm({ vesselId, assessment, starter }: Props) {
   }
 
   return (
-    <FormScreen title={t(assessment ? 'editTitle' : 'add')} form={form} onSubmit={submit}>
+    <FormScreen
+      title={t(assessment ? 'editTitle' : 'add')}
+      subtitle={useVesselName(vesselId)}
+      form={form}
+      onSubmit={submit}
+    >
       {assessment && <RevisionWarning assessment={assessment} />}
       {starterName && <Notice message={t('starters.notice', { count: hazards.length })} />}
       <TextField control={control} name="title" label={t('fields.title')} />

@@ -17,7 +17,6 @@ import { iconOf } from '../../features/safety/listing';
 import { FaultPill } from '../../features/safety/Pills';
 import { useFault } from '../../features/safety/queries';
 import { syncNow } from '../../hooks/syncNow';
-import { useLayout } from '../../hooks/useLayout';
 import { save, useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
@@ -27,7 +26,6 @@ import { inOneLine } from '../../utils/inOneLine';
 export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
   const { faultId } = route.params;
   const { t } = useTranslation(['safety', 'common']);
-  const { wide } = useLayout();
   const { can } = useViewer();
   const deleteAction = useDeleteAction('faultLogs');
   const record = useFault(faultId);
@@ -76,7 +74,7 @@ export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
         mayEdit &&
         fault.status === 'open' && (
           <Button
-            large={!wide}
+            large
             icon="checkmark"
             label={t('fault.close')}
             onPress={() => navigation.navigate('CloseFault', { faultId })}
