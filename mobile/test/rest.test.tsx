@@ -8,13 +8,11 @@ import {
   restDayId,
 } from '@sternlight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { cells } from '../../test/rest/days.ts';
 import { crewedVessel, fill, goTo, openApp, press, sync } from './support';
+import { sharedBy } from './support/printer';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -129,22 +127,14 @@ test('the Master accepts an amendment, then unlocks the day with a reason', asyn
 });
 
 test('check 10: the Master approves a month, and its printed sheet goes to the share sheet', async () => {
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
-    const file = new File(Paths.cache, 'month.pdf');
-    file.create();
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
-  });
   const { master, vesselId } = await withDay();
   await openApp(master, 'RestCrew', { vesselId, month: '2025-03' });
   await press(/Олена Коваль/);
   await press('Approve month');
   await press('Type', 'radio');
   await finish('Approve');
-  await press('Export PDF');
 
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const shared = new File(jest.mocked(shareAsync).mock.lastCall[0]);
+  const shared = await sharedBy(() => press('Export PDF'));
   expect(shared.name).toMatch(/^Hours-of-rest-March-2025.*\.pdf$/);
   expect(await shared.text()).toMatch(/1 of 31 days recorded.*1 of 1 days.*by Ingrid Solheim/s);
 });

@@ -45,6 +45,7 @@ function effectOf(edit: Edit, before: StoredRecord | undefined, after: StoredRec
     ),
     create: !before,
     deleted: edit.deleted && after.deleted,
+    ...(before && { was: Object.fromEntries(names.map((name) => [name, before.fields[name]])) }),
     ...(lost.length > 0 && { lost }),
     scope: { vesselId, memberId, parentTable },
   };
@@ -107,8 +108,10 @@ function applyChange(
   );
   const standing = verdict === 'instead' ? before : after;
   if (standing === after) workspace.put(after);
+  // After a restore all is received anew, so a replayed change would seem to have seen none of it.
+  const seen = before && !change.stamp && { seenAt: change.seenAt };
   return [
-    ...(standing ? [effectOf(edit, before, standing)] : []),
+    ...(standing ? [{ ...effectOf(edit, before, standing), ...seen }] : []),
     ...consequences.flatMap(({ keepStamps, ...each }) =>
       impose(each, { ...given, keepStamps }, workspace),
     ),

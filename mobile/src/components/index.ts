@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, Chips } from './Chips';
 export { Facts } from './Facts';
+export { HistoryLink } from './HistoryLink';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconSquare } from './IconSquare';

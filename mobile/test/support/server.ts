@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { creating, pullRequest, pushRequest, SyncStopped } from '@sternlight/domain';
+import {
+  byId,
+  creating,
+  historyFor,
+  historyRequest,
+  pullRequest,
+  pushRequest,
+  SyncStopped,
+} from '@sternlight/domain';
 import axios, { AxiosError } from 'axios';
 import { MemoryLedger } from '../../../dev/stand-in/ledger.ts';
 import { Signal } from '../../src/utils/signal';
@@ -33,6 +41,21 @@ export function startServer() {
     return pull({ memberId, params: { ...params, wait: 0 }, signal });
   }
 
+  async function history({ memberId, params }) {
+    const request = historyRequest.parse(params);
+    const members = byId(await ledger.members());
+    const entries = [...ledger.state.operations.values()].reverse().map((operation) => ({
+      memberId: operation.memberId,
+      at: operation.stamp,
+      receivedAt: new Date(ledger.now).toISOString(),
+      effects: operation.changes
+        .filter((each) => 'scope' in each)
+        .filter(({ id, scope }) => request.ids ?? [id, scope.vesselId].includes(request.vesselId)),
+    }));
+    const viewer = { me: members.get(memberId), members };
+    return historyFor(viewer, request, entries).slice(0, request.limit);
+  }
+
   const server = {
     ledger,
     /** While false, no request or reply gets through. */
@@ -43,6 +66,7 @@ export function startServer() {
       'POST /sync/push': ({ memberId, body }) => push(memberId, body),
       'GET /sync/pull': pull,
       'GET /sync/vessels': () => [],
+      'GET /history': history,
       'POST /auth/logout': () => null,
     },
 

@@ -15,6 +15,11 @@ export interface MedicalGap {
   medical: Certificate | undefined;
 }
 
+export function medicalGapCause({ medical }: MedicalGap) {
+  if (!medical) return 'none';
+  return medical.expiresAt ? 'expired' : 'undated';
+}
+
 /** Who among `crew` has no medical that is valid on `date`, judged by their current certificates. */
 export function withoutValidMedical(
   crew: readonly Member[],

@@ -51,19 +51,25 @@ export interface TripTotals {
   hoursRun: { engine: string; hours: number }[];
 }
 
-function minutesOf(trip: Trip, entries: readonly LogEntry[], now: string): number {
+const withoutAddenda = ({ entries }: TripLog) =>
+  entries.filter(({ phase }) => phase !== 'addendum');
+
+/** When a trip began and ended, whenever it was closed. An open one runs until `now`. */
+export function tripTimes(log: TripLog, now: string) {
+  const [trip, entries] = [log.trip, withoutAddenda(log)];
   // A trip written up afterwards may have been under way before the start that it was given.
   const underWayBefore = entries.some(
     ({ at, phase }) => phase !== 'pre_trip' && at < trip.startedAt,
   );
   const start = (underWayBefore ? entries[0]?.at : undefined) ?? trip.startedAt;
   const end = nextPhase(entries) === 'post_trip' ? entries.at(-1)?.at : trip.closedAt;
-  return Math.max(0, Math.round(hoursBetween(start, end ?? now) * 60));
+  return { start, end: end ?? now };
 }
 
 /** Addenda do not count, so the totals of a closed trip never change. */
-export function tripTotals({ vessel, trip, ...log }: TripLog, now: string): TripTotals {
-  const entries = log.entries.filter(({ phase }) => phase !== 'addendum');
+export function tripTotals(log: TripLog, now: string): TripTotals {
+  const [vessel, entries] = [log.vessel, withoutAddenda(log)];
+  const { start, end } = tripTimes(log, now);
   const track = entries.flatMap((entry) => positionOf(entry) ?? []);
   const legs = track.map((position, index) => milesBetween(track[index - 1] ?? position, position));
   const readings = entries.flatMap((entry) =>
@@ -75,7 +81,7 @@ export function tripTotals({ vessel, trip, ...log }: TripLog, now: string): Trip
     })),
   );
   return {
-    minutes: minutesOf(trip, entries, now),
+    minutes: Math.max(0, Math.round(hoursBetween(start, end) * 60)),
     miles: track.length < 2 ? null : legs.reduce((sum, leg) => sum + leg),
     hoursRun: [...groupBy(readings, ({ engine }) => engine)]
       .filter(([, ofEngine]) => ofEngine.length > 1)

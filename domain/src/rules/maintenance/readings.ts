@@ -10,6 +10,8 @@ export type Sighting = Pick<EngineHoursReading, 'at' | 'hours'>;
 const HOUR_MS = 3_600_000;
 /** People round a meter's tenths, and write a reading down a little after taking it. */
 const ROUNDING_HOURS = 1;
+/** Of the hours on a completion only the day is known. */
+export const COMPLETION_SLACK_HOURS = 24;
 
 export const hoursBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / HOUR_MS;

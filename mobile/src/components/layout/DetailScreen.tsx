@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { makeStyles } from '../../theme';
 import { LoadFailure } from '../Blank';
 import { Card } from '../Card';
+import { HistoryLink, type HistoryLinkProps } from '../HistoryLink';
 import { IconSquare } from '../IconSquare';
 import type { RecordCardProps } from '../RecordCard';
 import { Text } from '../Text';
@@ -23,6 +24,8 @@ interface Props<Value> extends Pick<ScreenProps, 'title' | 'subtitle' | 'onRefre
   children: (record: Value) => ReactNode;
   /** A second column when wide, and what follows `children` otherwise. */
   aside?: (record: Value) => ReactNode;
+  /** Ends the screen with a way to this record's change history. */
+  historyOf?: HistoryLinkProps;
 }
 
 function Summary({ title, subtitle, icon, tone, leading, pill, footer }: SummaryProps) {
@@ -52,7 +55,7 @@ function Summary({ title, subtitle, icon, tone, leading, pill, footer }: Summary
 
 /** One record, with its loading, failed and not-found states. */
 export function DetailScreen<Value>(props: Props<Value>) {
-  const { record, error, summary, actions, footer, children, aside, ...screen } = props;
+  const { record, error, summary, actions, footer, children, aside, historyOf, ...screen } = props;
 
   if (error) {
     return (
@@ -72,6 +75,7 @@ export function DetailScreen<Value>(props: Props<Value>) {
     <Screen {...screen} actions={actions?.(record)} footer={footer?.(record)}>
       <Summary {...summary(record)} />
       <Columns aside={aside?.(record)}>{children(record)}</Columns>
+      {historyOf && <HistoryLink {...historyOf} />}
     </Screen>
   );
 }

@@ -1,26 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   groupBy,
+  medicalGapCause,
   withoutValidMedical,
   type Certificate,
-  type MedicalGap,
   type Member,
 } from '@sternlight/domain';
 import { Notice } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 
-function causeOf({ medical }: MedicalGap) {
-  if (!medical) return 'none';
-  return medical.expiresAt ? 'expired' : 'undated';
-}
-
 /** Names those of a crew who have no valid medical, and why. */
 export function CrewMedicals(props: { crew: readonly Member[]; certificates: Certificate[] }) {
   const { t } = useTranslation('certificates');
   const gaps = withoutValidMedical(props.crew, props.certificates, useToday());
   if (gaps.length === 0) return null;
-  const lines = [...groupBy(gaps, causeOf)].map(([cause, alike]) => {
+  const lines = [...groupBy(gaps, medicalGapCause)].map(([cause, alike]) => {
     const names = alike.map(({ member }) => member.displayName).join(', ');
     return `${t(`medical.${cause}`)}: ${names}`;
   });
@@ -40,7 +35,7 @@ export function HolderMedical(props: { holder: Member; certificates: Certificate
   const navigation = useNavigation();
   const [gap] = withoutValidMedical([props.holder], props.certificates, useToday());
   if (!gap) return null;
-  const cause = causeOf(gap);
+  const cause = medicalGapCause(gap);
   const { label, ...params } = {
     none: { label: t('medical.add'), memberId: gap.member.id, type: 'medical' },
     expired: { label: t('detail.renew'), renewsId: gap.medical?.id },

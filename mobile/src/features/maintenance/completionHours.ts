@@ -1,5 +1,6 @@
 import {
   calendarDateOf,
+  COMPLETION_SLACK_HOURS,
   readingFinder,
   timeAmong,
   type CalendarDate,
@@ -7,8 +8,6 @@ import {
 } from '@sternlight/domain';
 import { currentSession } from '../../store/session';
 import { confirmHours } from './confirmHours';
-
-const HOURS_IN_DAY = 24;
 
 /**
  * Checks the hours of a job of which only the day is known, and fits them among that day's
@@ -33,7 +32,8 @@ export async function confirmCompletionHours(
   const readAt = timeAmong(thatDay, hours, usual);
 
   const typed = [{ field: 'hours', engine, hours }];
-  const [reading] = (await confirmHours(vesselId, readAt, typed, { slack: HOURS_IN_DAY })) ?? [];
+  const [reading] =
+    (await confirmHours(vesselId, readAt, typed, { slack: COMPLETION_SLACK_HOURS })) ?? [];
   return reading
     ? { hours, engine: engine.key, readAt, meterReplaced: reading.meterReplaced }
     : null;

@@ -25,8 +25,12 @@ export interface EditInWords {
   record: Fields;
   /** `Maintenance task changed` */
   what: string;
+  /** What the record itself is known by: its title, or else its day or time. */
+  title: string;
   /** `Oil change · Halcyon` */
   subject: string;
+  /** The subject where the vessel goes without saying. */
+  subjectAboard: string;
   facts: FactInWords[];
 }
 
@@ -103,7 +107,9 @@ export async function describerOf(source: RecordSource, edits: readonly Edit[]) 
       edit,
       record,
       what: i18n.t(`records:actions.${actionOf(edit)}`, { kind: kindLabel(table) }),
+      title: titleOf(id, [...TITLES, 'description', 'doneAt', ...TIMES]),
       subject: inOneLine(...new Set([title, ...owners])),
+      subjectAboard: inOneLine(...new Set([title, ...owners.slice(0, -1)])),
       facts: create
         ? describeFields(withoutBlanks(fields), setting).filter(
             ({ field, value }) => !TITLES.includes(field) || value !== title,

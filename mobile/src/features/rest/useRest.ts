@@ -15,7 +15,6 @@ import { exportReport } from '../../services/reports/exportReport';
 import { currentSession } from '../../store/session';
 import { useSyncStatus } from '../../store/sync';
 import { newId } from '../../utils/ids';
-import { restReport } from './sheet';
 
 interface Shelf {
   vessel: Vessel;
@@ -55,8 +54,11 @@ export function useExport(vessel: Vessel | undefined, month: string, memberId?: 
   return {
     label: t('export'),
     icon: 'share-outline',
-    onPress: async () =>
-      exportReport(await restReport(currentSession().replica, { vessel, month, today, memberId })),
+    async onPress() {
+      const { restReport } = await import('./sheet');
+      const wanted = { vessel, month, today, memberId };
+      await exportReport(await restReport(currentSession().replica, wanted));
+    },
   } satisfies ScreenAction;
 }
 

@@ -3,7 +3,6 @@ import type { ScreenAction } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { exportReport } from '../../services/reports/exportReport';
-import { riskReport } from './report';
 
 /** Gives the "Export PDF" action for a draft or a version. */
 export function useExport(vessel: Vessel | null | undefined) {
@@ -13,6 +12,9 @@ export function useExport(vessel: Vessel | null | undefined) {
     label: t('report.action'),
     icon: 'share-outline',
     disabled: !vessel,
-    onPress: () => vessel && exportReport(riskReport({ vessel, editions: [edition], today })),
+    async onPress() {
+      const { riskReport } = await import('./report');
+      if (vessel) await exportReport(riskReport({ vessel, editions: [edition], today }));
+    },
   });
 }

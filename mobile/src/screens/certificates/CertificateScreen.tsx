@@ -24,6 +24,7 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
     <DetailScreen
       title={t('detail.title')}
       record={record}
+      historyOf={{ table: 'certificates', id: certificateId }}
       onRefresh={syncNow}
       summary={({ certificate, renewal }) => ({
         title: certificate.title,

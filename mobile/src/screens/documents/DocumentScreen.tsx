@@ -55,6 +55,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
     <DetailScreen
       title={t('document')}
       record={history}
+      historyOf={{ table: 'documents', id: documentId }}
       actions={({ document, revisions, replaced }) =>
         !replaced && can('edit', 'documents', document)
           ? [

@@ -1,7 +1,6 @@
 import { formatDate, type HeldDrill, type Vessel } from '@sternlight/domain';
 import { useCallback, useMemo } from 'react';
 import { ListScreen, type Column } from '../../components';
-import { drillsReport } from '../../features/drills/drillsReport';
 import { drillIcon } from '../../features/drills/look';
 import { useHeldDrills } from '../../features/drills/queries';
 import { inOneLine } from '../../utils/inOneLine';
@@ -34,6 +33,7 @@ export function DrillHistoryScreen({ navigation, route: { params } }: ScreenProp
   async function exportPdf(vessel: Vessel, held: HeldDrill[]) {
     const where = { drillRecordId: held.map(({ record }) => record.id) };
     const signatures = await currentSession().replica.find('drillSignatures', { where });
+    const { drillsReport } = await import('../../features/drills/drillsReport');
     await exportReport(drillsReport({ vessel, held, signatures, nameOf }));
   }
 

@@ -69,6 +69,7 @@ export function DrillRecordScreen({ route }: ScreenProps<'DrillRecord'>) {
       title={t('record.title')}
       subtitle={useVesselName(drill?.record.vesselId)}
       record={drill}
+      historyOf={{ table: 'drillRecords', id: drillRecordId }}
       onRefresh={syncNow}
       summary={({ type, record }) => ({
         icon: drillIcon(type),

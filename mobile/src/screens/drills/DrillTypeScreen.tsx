@@ -96,6 +96,7 @@ export function DrillTypeScreen({ navigation, route }: ScreenProps<'DrillType'>)
       title={t('type.title')}
       subtitle={useVesselName(standing?.type.vesselId)}
       record={standing}
+      historyOf={{ table: 'drillTypes', id: drillTypeId }}
       onRefresh={syncNow}
       summary={({ type, last, nextDueAt, ...verdict }) => ({
         icon: drillIcon(type),

@@ -1,4 +1,4 @@
-import { Columns, NoRecord, Notice, Screen } from '../../components';
+import { Columns, HistoryLink, NoRecord, Notice, Screen } from '../../components';
 import { restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
@@ -7,7 +7,9 @@ import { SummaryLine } from '../../features/fleet/SummaryLine';
 import { useFleet } from '../../features/fleet/useFleet';
 import { VesselCrew, VesselDetails } from '../../features/fleet/VesselParticulars';
 import { describeVessel } from '../../features/fleet/words';
-import { syncNow } from '../../hooks/syncNow';
+import { RecentActivity } from '../../features/history/RecentActivity';
+import { syncWithHistory } from '../../features/history/useHistory';
+import { InspectionLinks } from '../../features/inspection/InspectionLinks';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -43,7 +45,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
       title={vessel.name}
       subtitle={describeVessel(vessel)}
       actions={[edit]}
-      onRefresh={syncNow}
+      onRefresh={syncWithHistory}
     >
       {vessel.archived ? (
         <Notice
@@ -61,9 +63,18 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
       {!!contact?.warning && <Notice tone="amber" icon="cloud-offline" message={contact.warning} />}
       {!vessel.archived && <QuickActions vesselId={vesselId} />}
       <AreaTiles standing={standing} />
-      <Columns aside={<VesselCrew vesselId={vesselId} />}>
+      <InspectionLinks vessel={vessel} />
+      <Columns
+        aside={
+          <>
+            <VesselCrew vesselId={vesselId} />
+            <VesselDetails vessel={vessel} />
+            <HistoryLink table="vessels" id={vesselId} />
+          </>
+        }
+      >
         {urgent.length > 0 && <MostUrgent findings={urgent} />}
-        <VesselDetails vessel={vessel} />
+        <RecentActivity vesselId={vesselId} />
       </Columns>
     </Screen>
   );

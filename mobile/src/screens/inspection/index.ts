@@ -1,1 +1,3 @@
-export {};
+export { HistoryScreen } from './HistoryScreen';
+export { InspectionPackScreen } from './InspectionPackScreen';
+export { ReadinessScreen } from './ReadinessScreen';

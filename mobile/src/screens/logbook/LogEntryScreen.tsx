@@ -26,6 +26,7 @@ export function LogEntryScreen({ navigation, route }: ScreenProps<'LogEntry'>) {
       title={t('entry.title')}
       subtitle={log ? tripName(log.trip) : undefined}
       record={log && thread && { ...log, ...thread }}
+      historyOf={{ table: 'logEntries', id: entryId }}
       summary={({ entry }) => ({
         icon: PHASE_ICONS[entry.phase],
         title: shipTime(entry.at, entry),

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { nextPhase, threadsOf, type TripLog } from '@sternlight/domain';
 import { useMemo } from 'react';
-import { ListScreen, Screen, Section } from '../../components';
+import { HistoryLink, ListScreen, Screen, Section } from '../../components';
 import { NoRecord } from '../../components/layout/NoRecord';
 import { closeTrip, deleteTrip } from '../../features/logbook/actions';
 import { EntryRow } from '../../features/logbook/EntryRow';
 import { useTripLog } from '../../features/logbook/queries';
 import { TripButtons, useNextSteps } from '../../features/logbook/TripButtons';
-import { tripReport } from '../../features/logbook/tripReport';
 import { TripSummary } from '../../features/logbook/TripSummary';
 import { syncNow } from '../../hooks/syncNow';
 import { useViewer } from '../../hooks/useViewer';
@@ -37,8 +36,10 @@ function Timeline({ log }: { log: TripLog }) {
         {
           icon: 'share-outline',
           label: t('trip.export'),
-          onPress: () =>
-            exportReport(tripReport({ ...log, nameOf, now: new Date().toISOString() })),
+          async onPress() {
+            const { tripReport } = await import('../../features/logbook/tripReport');
+            await exportReport(tripReport({ ...log, nameOf, now: new Date().toISOString() }));
+          },
         },
         mayEdit && {
           icon: 'create-outline',
@@ -62,6 +63,7 @@ function Timeline({ log }: { log: TripLog }) {
       header={
         <>
           <TripSummary log={log} nameOf={nameOf} />
+          <HistoryLink table="trips" id={trip.id} />
           {threads.length > 0 && (
             <Section title={t(isOpen ? 'trip.newestFirst' : 'trip.entries')} />
           )}

@@ -37,6 +37,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
       title={t('task.title')}
       subtitle={vessel?.name}
       record={record}
+      historyOf={{ table: 'maintenanceTasks', id: taskId }}
       onRefresh={syncNow}
       summary={(scheduled) => ({
         title: scheduled.task.title,

@@ -21,6 +21,7 @@ function MemberDetail({ route, navigation }: ScreenProps<'Member'>) {
     <DetailScreen
       title={t('member')}
       record={useRecord('members', memberId)}
+      historyOf={{ table: 'members', id: memberId }}
       summary={(member) => ({
         title: member.displayName,
         subtitle: positionOf(member),

@@ -98,6 +98,7 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
         title={t('one')}
         subtitle={vessel?.name}
         record={assessment}
+        historyOf={{ table: 'riskAssessments', id: assessmentId }}
         onRefresh={syncNow}
         actions={(seen) => (mayEdit ? editing(seen) : [exporting(seen)])}
         summary={(seen) => ({

@@ -44,6 +44,7 @@ export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
       title={t('fault.title')}
       subtitle={vessel?.name}
       record={record}
+      historyOf={{ table: 'faultLogs', id: faultId }}
       onRefresh={syncNow}
       summary={(judged) => ({
         title: judged.item?.name ?? judged.title,

@@ -41,6 +41,7 @@ export function SafetyItemScreen({ route, navigation }: ScreenProps<'SafetyItem'
       title={t('item.title')}
       subtitle={vessel?.name}
       record={record}
+      historyOf={{ table: 'safetyItems', id: itemId }}
       onRefresh={syncNow}
       summary={(entry) => ({
         title: entry.item.name,

@@ -1,1 +1,5 @@
-export type InspectionParams = Record<never, never>;
+export type InspectionParams = {
+  History: { table: string; recordId: string };
+  Readiness: { vesselId: string };
+  InspectionPack: { vesselId: string };
+};

@@ -4,7 +4,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useViewer } from '../../../hooks/useViewer';
 import { useTranslation } from '../../../i18n';
 import { formatDateTime } from '../../../utils/format';
-import { describeBreach } from '../sheet';
+import { describeBreach } from '../sheet/words';
 
 /** Each breach by its rule, and whatever else explains the day's verdict. */
 export function DayNotices({ day }: { day: RestDay }) {

@@ -9,7 +9,7 @@ import {
   type Vessel,
 } from '@sternlight/domain';
 import type { ReactNode } from 'react';
-import { Columns, Screen } from '../../../components';
+import { Columns, HistoryLink, Screen } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
 import { useViewer } from '../../../hooks/useViewer';
 import { useTranslation } from '../../../i18n';
@@ -58,6 +58,7 @@ export function DayPage({ vessel, book, day, drafts, header, onDate }: Props) {
       {date === today && verdict && <NextStart book={book} days={days} today={day} />}
       <DayTools book={book} day={day} editable={editable} onChange={change} />
       <RestLog book={book} date={date} />
+      {day.stored && <HistoryLink table="restDays" id={day.stored.id} />}
     </>
   );
   return (

@@ -1,0 +1,6 @@
+export { changesIn, type FieldChange, type RecordChange } from './changes.ts';
+export type { Concern } from './concern.ts';
+export { historyIdsOf } from './kin.ts';
+export { checkedSpan, inspect, listConcerns } from './readiness.ts';
+export * from './pack.ts';
+export { readTripsDuring } from './trips.ts';

@@ -1,0 +1,117 @@
+import { crewOf } from '../../access/may.ts';
+import type { RecordSource } from '../../records/query.ts';
+import { byUrgency } from '../../status/finding.ts';
+import { AREAS, findingsIn, type AreaFinding } from '../../status/survey.ts';
+import { daysBetween, plusMonths, type CalendarDate } from '../calendar.ts';
+import { readHeldDrills } from '../drills/schedule.ts';
+import { findScheduledTasks } from '../maintenance/upkeep.ts';
+import { monthOf, spanOfMonth, type DateSpan } from '../rest/dates.ts';
+import { readRestBooks } from '../rest/read.ts';
+import { CONCERN_GROUPS, type Concern, type Outlook } from './concern.ts';
+import { workDuringRest } from './duringRest.ts';
+import { engineConcerns } from './engines.ts';
+import { crewConcerns, quietGaps } from './papers.ts';
+import { unrecordedAtSea, unsignedMonths } from './restRecords.ts';
+import { readTripsDuring } from './trips.ts';
+
+const CHECKED_MONTHS = 3;
+
+/** The records that are checked against each other: this month's, and the three before. */
+export const checkedSpan = (today: CalendarDate): DateSpan => ({
+  from: spanOfMonth(monthOf(plusMonths(today, -CHECKED_MONTHS))).from,
+  to: today,
+});
+
+/** What is red on a later day, with its days counted from today. Rest still to come is no gap. */
+async function redBy(source: RecordSource, { vessel, today, until }: Outlook) {
+  const areas = until > today ? AREAS.filter((area) => area !== 'rest') : [];
+  const found = await Promise.all(areas.map((area) => findingsIn(area, source, until)));
+  return found
+    .flat()
+    .flatMap(({ level, reason, ...finding }): AreaFinding | [] => {
+      if (level !== 'red' || !('days' in reason) || !finding.vesselIds.includes(vessel.id)) {
+        return [];
+      }
+      const days = reason.days + daysBetween(today, until);
+      return { ...finding, level: 'amber', reason: { ...reason, days } };
+    })
+    .sort(byUrgency);
+}
+
+/** Checks one vessel's records against each other, and its deadlines against a later day. */
+export async function inspect(source: RecordSource, outlook: Outlook) {
+  const { vessel, today } = outlook;
+  const span = checkedSpan(today);
+  const [members, books, drills, logs, tasks, lapses] = await Promise.all([
+    source.find('members'),
+    readRestBooks(source, vessel, span),
+    readHeldDrills(source, [vessel.id], span.from),
+    readTripsDuring(source, vessel, span),
+    findScheduledTasks(source, [vessel], today),
+    redBy(source, outlook),
+  ]);
+  const crew = crewOf(vessel.id, members);
+  const evidence = { ...outlook, source, span, crew, books, drills, logs, tasks };
+  const read = await Promise.all(
+    [crewConcerns, engineConcerns, unrecordedAtSea, quietGaps].map((check) => check(evidence)),
+  );
+  return {
+    concerns: [...workDuringRest(evidence), ...read.flat(), ...unsignedMonths(evidence)],
+    lapses,
+    criticalIds: tasks.flatMap(({ task }) => (task.critical ? task.id : [])),
+  };
+}
+
+type Inspection = Awaited<ReturnType<typeof inspect>>;
+
+/** Whether a check has said what a finding says, and more. */
+function covers(concern: Concern, { id, memberId, date = '', area, reason }: AreaFinding): boolean {
+  switch (concern.code) {
+    case 'noMedical':
+      return concern.gap.medical?.id === id;
+    case 'hoursRunOut':
+      return concern.scheduled.task.id === id && 'days' in reason;
+    case 'monthUnsigned':
+      return (
+        area === 'rest' &&
+        ['restUnapproved', 'awaitsSignature'].includes(reason.code) &&
+        concern.member.id === memberId &&
+        concern.month === monthOf(date)
+      );
+    case 'tripUnrecorded':
+      return (
+        reason.code === 'restUnrecorded' &&
+        concern.member.id === memberId &&
+        concern.dates.filter((atSea) => atSea >= date).length >= reason.count
+      );
+    default:
+      return false;
+  }
+}
+
+/** What is merely due soon is still in order, so it belongs to no group. */
+function groupOf({ id, area, level, reason }: AreaFinding, criticalIds: readonly string[]) {
+  if (area === 'rest') return 'rest';
+  if (level === 'red') return criticalIds.includes(id) ? 'critical' : 'overdue';
+  return 'days' in reason || 'hours' in reason ? undefined : 'unfinished';
+}
+
+const rankOf = ({ group, level }: Concern) =>
+  2 * CONCERN_GROUPS.indexOf(group) + Number(level !== 'red');
+
+/** Sets an inspection beside the vessel's findings of today: each matter once, group by group. */
+export function listConcerns(inspection: Inspection, findings: readonly AreaFinding[]): Concern[] {
+  const { concerns, lapses, criticalIds } = inspection;
+  const isNews = (finding: AreaFinding) => !concerns.some((concern) => covers(concern, finding));
+  const red = new Set(findings.flatMap(({ id, level }) => (level === 'red' ? id : [])));
+
+  const present = findings.filter(isNews).flatMap((finding): Concern | [] => {
+    const group = groupOf(finding, criticalIds);
+    const level = finding.level === 'red' ? 'red' : 'amber';
+    return group ? { group, level, code: 'finding', finding: { ...finding, level } } : [];
+  });
+  const coming = lapses
+    .filter((finding) => !red.has(finding.id) && isNews(finding))
+    .map((finding): Concern => ({ group: 'lapsing', level: 'amber', code: 'finding', finding }));
+  return [...present, ...coming, ...concerns].sort((a, b) => rankOf(a) - rankOf(b));
+}

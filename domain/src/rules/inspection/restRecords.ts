@@ -1,0 +1,77 @@
+import { plusDays, type CalendarDate } from '../calendar.ts';
+import { groupBy } from '../collections.ts';
+import { datesIn, monthOf, spanOfMonth } from '../rest/dates.ts';
+import { isRestRecord } from '../rest/days.ts';
+import { restMonthOf, standingSignature } from '../rest/month.ts';
+import type { MemberRestBook } from '../rest/read.ts';
+import type { Concern, Evidence } from './concern.ts';
+import { onGrid } from './grid.ts';
+
+/** The days that place a person aboard, earliest first: their rest, drills and log entries. */
+async function tracesOf({ memberId, vesselId, rows }: MemberRestBook, evidence: Evidence) {
+  const { source, span, today, drills, logs } = evidence;
+  const earlier = await source.find('restDays', {
+    where: { memberId, vesselId, planned: false },
+    range: { field: 'date', to: span.from },
+    limit: 1,
+  });
+  return [
+    ...earlier,
+    ...rows.filter((row) => row.vesselId === vesselId && isRestRecord(row, today)),
+    ...drills.filter(({ record }) => record.attendeeIds.includes(memberId)),
+    ...logs
+      .flatMap(({ entries }) => entries.filter(({ authorId }) => authorId === memberId))
+      .map(({ at, utcOffset }) => onGrid(at, utcOffset)),
+  ]
+    .map(({ date }) => date)
+    .sort();
+}
+
+/**
+ * For each person, the past days of trips that they recorded on no vessel. Nobody's joining date is
+ * kept, so a trip that ended before their first trace aboard is not held against them.
+ */
+export async function unrecordedAtSea(evidence: Evidence): Promise<Concern[]> {
+  const { books, logs, crew, span, today } = evidence;
+  const past = datesIn({ from: span.from, to: plusDays(today, -1) });
+  const daysAtSea = logs.flatMap(({ trip, from, to }) =>
+    past.flatMap((date) => (from <= date && date <= to ? { date, to, trip } : [])),
+  );
+
+  async function gapsIn(book: MemberRestBook): Promise<Concern | []> {
+    const { member, rows } = book;
+    const traces = await tracesOf(book, evidence);
+    const joined = traces[0] ?? span.from;
+    const left = crew.some(({ id }) => id === member.id) ? today : (traces.at(-1) ?? '');
+    const recorded = new Set(rows.flatMap((row) => (isRestRecord(row, today) ? row.date : [])));
+    const [first, ...others] = daysAtSea.filter(
+      ({ date, to }) => to >= joined && date <= left && !recorded.has(date),
+    );
+    if (!first) return [];
+    const later = new Set(others.flatMap(({ date }) => (date === first.date ? [] : date)));
+    const dates: [CalendarDate, ...CalendarDate[]] = [first.date, ...later];
+    return { group: 'rest', level: 'red', code: 'tripUnrecorded', member, trip: first.trip, dates };
+  }
+  return (await Promise.all(books.map(gapsIn))).flat();
+}
+
+/** Finished months that lack a signature, or that have changed since it was given. */
+export const unsignedMonths = ({ books, span, today }: Evidence): Concern[] =>
+  books.flatMap((book) =>
+    [...groupBy(book.rows, ({ date }) => monthOf(date))].flatMap(([month, rows]): Concern | [] => {
+      if (month < monthOf(span.from) || month >= monthOf(today)) return [];
+      const isOfMonth = (signed: { month: string }) => signed.month === month;
+      const approvals = book.approvals.filter(isOfMonth);
+      const signatures = book.signatures.filter(isOfMonth);
+      const sheet = restMonthOf(
+        { ...book, rows, approvals, signatures, span: spanOfMonth(month) },
+        today,
+      );
+      const [first, second] = (['seafarer', 'master'] as const).filter(
+        (signer) => !standingSignature(sheet[signer]),
+      );
+      if (!first || sheet.recorded.length === 0) return [];
+      const about = { member: book.member, month, by: second ? 'both' : first } as const;
+      return { group: 'rest', level: 'amber', code: 'monthUnsigned', ...about };
+    }),
+  );

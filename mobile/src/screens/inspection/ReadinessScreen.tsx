@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { field, formatDate, type Vessel } from '@sternlight/domain';
+import { inspect, listConcerns } from '@sternlight/domain/inspection';
+import { useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { Blank, Card, DateField, FieldRow, ListScreen, Notice, Screen } from '../../components';
+import { useFleet } from '../../features/fleet/useFleet';
+import { ConcernRow } from '../../features/inspection/ConcernRow';
+import { InspectionGate } from '../../features/inspection/InspectionGate';
+import { ReadinessVerdict } from '../../features/inspection/ReadinessVerdict';
+import { useDoubts } from '../../features/inspection/useDoubts';
+import { syncNow } from '../../hooks/syncNow';
+import { useDownloaded } from '../../hooks/useDownloaded';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n';
+import type { ScreenProps } from '../../types/routes';
+
+function Readiness({ vessel }: { vessel: Vessel }) {
+  const vesselId = vessel.id;
+  const { t } = useTranslation(['inspection', 'inspectionPack']);
+  const navigation = useNavigation();
+  const today = useToday();
+  const doubts = useDoubts(vesselId);
+
+  const laterDay = field.optional(field.date.refine((date) => date >= today, t('untilPast')));
+  const { control } = useForm({
+    resolver: zodResolver(z.object({ until: laterDay })),
+    defaultValues: { until: null },
+    mode: 'onTouched',
+  });
+  const until = laterDay.safeParse(useWatch({ control, name: 'until' })).data ?? today;
+
+  const outlook = { vessel, today, until };
+  const inspection = useDownloaded(['inspection', outlook], (source) => inspect(source, outlook));
+  const findings = useFleet()?.find((standing) => standing.vessel.id === vesselId)?.findings;
+  const concerns = useMemo(
+    () =>
+      inspection &&
+      findings &&
+      listConcerns(inspection, findings).map((concern, place) => ({ ...concern, place })),
+    [inspection, findings],
+  );
+
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={vessel.name}
+      actions={[
+        {
+          icon: 'documents-outline',
+          label: t('inspectionPack:title'),
+          variant: 'primary',
+          onPress: () => navigation.navigate('InspectionPack', { vesselId }),
+        },
+      ]}
+      header={
+        <>
+          <Card>
+            <FieldRow least={280}>
+              <ReadinessVerdict concerns={concerns} doubtful={doubts.length > 0} />
+              <DateField
+                control={control}
+                name="until"
+                label={t('until')}
+                hint={t('untilHint')}
+                min={today}
+                optional
+              />
+            </FieldRow>
+          </Card>
+          {doubts.length > 0 && (
+            <Notice tone="amber" icon="cloud-offline" message={doubts.join('\n')} />
+          )}
+        </>
+      }
+      items={concerns}
+      keyOf={({ place }) => String(place)}
+      groupOf={({ group }) => t(`groups.${group}`, { until: formatDate(until) })}
+      card={(concern) => <ConcernRow concern={concern} vesselId={vesselId} />}
+      empty={{ icon: 'boat-outline', tone: 'neutral', title: t('clear'), message: t('clearHint') }}
+      onRefresh={syncNow}
+    />
+  );
+}
+
+export function ReadinessScreen({ route }: ScreenProps<'Readiness'>) {
+  const { t } = useTranslation('inspection');
+  return (
+    <InspectionGate title={t('title')} vesselId={route.params.vesselId}>
+      {(vessel) =>
+        vessel.archived ? (
+          <Screen title={t('title')} subtitle={vessel.name}>
+            <Blank icon="archive-outline" tone="neutral" title={t('archived')} />
+          </Screen>
+        ) : (
+          <Readiness vessel={vessel} />
+        )
+      }
+    </InspectionGate>
+  );
+}
