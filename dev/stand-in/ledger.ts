@@ -1,4 +1,5 @@
 import {
+  byId,
   enterEdits,
   flatten,
   readPage,
@@ -126,8 +127,8 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return (await this.source.find('members', { where: { id } }))[0];
   }
 
-  members() {
-    return this.source.find('members');
+  async roster() {
+    return byId(await this.source.find('members'));
   }
 
   scan(after: number, upTo: number) {

@@ -60,6 +60,31 @@ onEachServer((fleet) => {
     expect(idsOf((await waiting).body)).toEqual([id]);
   });
 
+  test('pulls woken by one push each get their own answer', async () => {
+    const { server, manager, crew, engineer } = fleet;
+    const leaver = await server.join(manager, { role: 'dpa' });
+    const waiting = [];
+    for (const user of [crew, leaver, engineer])
+      waiting.push(user.get(`/sync/pull?since=${(await pull(user)).cursor}&wait=20`));
+    await sleep(100);
+    const [crews, engineers] = [crew, engineer].map(({ member }) =>
+      change('certificates', {
+        memberId: member.id,
+        type: 'medical',
+        title: 'ENG1',
+        issuedAt: '2020-01-01',
+        expiresAt: '2021-01-01',
+      }),
+    );
+    const dismissal = change('members', { active: false }, { id: leaver.member.id });
+    await push(manager, crews, engineers, dismissal);
+
+    const answers = (await Promise.all(waiting)).map(({ body }) =>
+      body.error ? body.error.code : idsOf(body).filter((id) => id !== dismissal.id),
+    );
+    expect(answers).toEqual([[crews.id], 'deactivated', [engineers.id]]);
+  });
+
   test('a waiting pull with no news ends empty', async () => {
     const { cursor } = await pull(fleet.crew);
 

@@ -21,7 +21,7 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   fetch(table: Table, field: string, values: string[]) {
-    return this.records.stored(table, { where: { [field]: values }, withDeleted: true });
+    return this.records.matching(table, field, values);
   }
 
   async results(memberId: string, opIds: string[]): Promise<OperationResult[]> {

@@ -1,17 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { SyncStopped } from '@sternlight/domain';
 import { DataSource, type EntityManager } from 'typeorm';
-import { ApiError } from '../core/errors.ts';
 import { LedgerEntity } from '../database/entities/sync.ts';
 import { BookRepository } from './book.repository.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 import { NewsService } from './news.service.ts';
 import { RecordTables } from './record-tables.ts';
 import { RecordsRepository } from './records.repository.ts';
-
-function inCatalogue(error: unknown): never {
-  throw error instanceof SyncStopped ? new ApiError(error.code) : error;
-}
 
 /** The one way to an organisation's synced records. */
 @Injectable()
@@ -31,12 +25,10 @@ export class LedgerService {
     orgId: string,
     work: (ledger: LedgerRepository) => Promise<Result>,
   ): Promise<Result> {
-    return this.database
-      .transaction('REPEATABLE READ', async (manager) => {
-        const ledger = await manager.findOneByOrFail(LedgerEntity, { orgId });
-        return work(new LedgerRepository(manager, this.records(orgId, manager), ledger));
-      })
-      .catch(inCatalogue);
+    return this.database.transaction('REPEATABLE READ', async (manager) => {
+      const ledger = await manager.findOneByOrFail(LedgerEntity, { orgId });
+      return work(new LedgerRepository(manager, this.records(orgId, manager), ledger));
+    });
   }
 
   /** Writes under the organisation's lock, and wakes waiting pulls once that has committed. */
@@ -44,20 +36,18 @@ export class LedgerService {
     orgId: string,
     work: (book: BookRepository) => Promise<Result>,
   ): Promise<Result> {
-    const { result, wrote } = await this.database
-      .transaction(async (manager) => {
-        const [ledger] = await manager.query<[LedgerEntity]>(
-          `INSERT INTO ledgers ("orgId", head, clock, mark) VALUES ($1, 0, 'epoch', '')
+    const { result, wrote } = await this.database.transaction(async (manager) => {
+      const [ledger] = await manager.query<[LedgerEntity]>(
+        `INSERT INTO ledgers ("orgId", head, clock, mark) VALUES ($1, 0, 'epoch', '')
            ON CONFLICT ("orgId") DO UPDATE SET head = ledgers.head RETURNING *`,
-          [orgId],
-        );
-        const book = new BookRepository(manager, this.records(orgId, manager), ledger);
-        const result = await work(book);
-        const wrote = book.head > Number(ledger.head);
-        if (wrote) await this.news.announce(manager, orgId);
-        return { result, wrote };
-      })
-      .catch(inCatalogue);
+        [orgId],
+      );
+      const book = new BookRepository(manager, this.records(orgId, manager), ledger);
+      const result = await work(book);
+      const wrote = book.head > Number(ledger.head);
+      if (wrote) await this.news.announce(manager, orgId);
+      return { result, wrote };
+    });
     if (wrote) this.news.wake(orgId);
     return result;
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
@@ -14,6 +15,7 @@ const RECONNECT_MS = 1000;
 export class NewsService implements OnModuleInit, OnModuleDestroy {
   private readonly organisations = new EventEmitter().setMaxListeners(0);
   private readonly stopping = new AbortController();
+  private readonly process: string = randomUUID();
   private listening?: Promise<void>;
 
   constructor(@InjectSettings() private readonly settings: Settings) {}
@@ -41,7 +43,8 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
 
   /** Call inside the writing transaction: other processes hear of it when that commits. */
   async announce(transaction: EntityManager, orgId: string): Promise<void> {
-    if (this.listening) await transaction.query(`SELECT pg_notify('${CHANNEL}', $1)`, [orgId]);
+    if (this.listening)
+      await transaction.query(`SELECT pg_notify('${CHANNEL}', $1)`, [`${orgId} ${this.process}`]);
   }
 
   wake(orgId: string): void {
@@ -60,7 +63,10 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
         application_name: RUNNING_SERVER,
         ...LINK_OPTIONS,
       });
-      client.on('notification', ({ payload = '' }) => this.wake(payload));
+      client.on('notification', ({ payload = '' }) => {
+        const [orgId = '', sender] = payload.split(' ');
+        if (sender !== this.process) this.wake(orgId);
+      });
       client.on('error', () => undefined);
       try {
         await client.connect();

@@ -9,8 +9,8 @@ export const isoText = (column: string) =>
 export class RecordTable {
   readonly name: string;
   readonly fields: string[];
-  /** Joins each row to `wire`, the record as a pull sends it. */
-  readonly withWire: string;
+  /** Joins each row of `t` to `wire`, the record as a pull sends it. */
+  readonly wire: string;
 
   constructor(
     readonly table: Table,
@@ -19,8 +19,7 @@ export class RecordTable {
     this.name = `"${entity.tableName}"`;
     this.fields = Object.keys(kindOf(table).schema.shape);
     const named = (field: string) => `${this.value(field)} AS "${field}"`;
-    this.withWire = `${this.name} t,
-      LATERAL (SELECT ${this.fields.map(named).join()}) fields,
+    this.wire = `LATERAL (SELECT ${this.fields.map(named).join()}) fields,
       LATERAL (SELECT t.id, '${table}' AS "table", fields, ${named('updatedAt')},
                       t."updatedBy", t.deleted) wire`;
   }
@@ -28,6 +27,10 @@ export class RecordTable {
   /** Throws for a name that the entity lacks, so nothing else ever reaches the SQL. */
   column(field: string): string {
     return `t."${this.describe(field).databaseName}"`;
+  }
+
+  typeOf(field: string): string {
+    return String(this.describe(field).type);
   }
 
   private value(field: string): string {

@@ -2,26 +2,36 @@ import { Injectable } from '@nestjs/common';
 import {
   readPage,
   receivePush,
+  SyncStopped,
   type Page,
   type PullRequest,
   type PushReply,
   type PushRequest,
 } from '@sternlight/domain';
 import type { Caller } from '../core/caller.ts';
+import { ApiError } from '../core/errors.ts';
 import { ContactsService } from './contacts.service.ts';
 import { LedgerService } from './ledger.service.ts';
 import { NewsService } from './news.service.ts';
+import { SnapshotsService } from './snapshots.service.ts';
+
+function inCatalogue(error: unknown): never {
+  throw error instanceof SyncStopped ? new ApiError(error.code) : error;
+}
 
 @Injectable()
 export class SyncService {
   constructor(
     private readonly ledger: LedgerService,
+    private readonly snapshots: SnapshotsService,
     private readonly news: NewsService,
     private readonly contacts: ContactsService,
   ) {}
 
   push({ orgId, memberId }: Caller, request: PushRequest): Promise<PushReply> {
-    return this.ledger.transact(orgId, (book) => receivePush(book, memberId, request));
+    return this.ledger
+      .transact(orgId, (book) => receivePush(book, memberId, request))
+      .catch(inCatalogue);
   }
 
   /** With `wait`, answers as soon as there is something this member may read. No connection is held meanwhile. */
@@ -42,17 +52,17 @@ export class SyncService {
     const unwatch = this.news.watch(orgId, () => wake());
 
     try {
-      for (let { since } = request; ;) {
+      for (let { since, mark } = request; ;) {
         // Armed before reading, so that a write which commits during the read is not slept through.
         const woken = new Promise<void>((resolve) => (wake = resolve));
-        const page = await this.ledger.read(orgId, (ledger) =>
-          readPage(ledger, memberId, { ...request, since }),
-        );
+        const page = await this.snapshots
+          .read(orgId, (snapshot) => readPage(snapshot, memberId, { since, mark }))
+          .catch(inCatalogue);
         const hasNews = page.records.length > 0 || page.more || page.reset;
         if (hasNews || !patient || this.news.closed) return page;
         await woken;
         if (hungUp.aborted || this.news.closed) return page;
-        since = page.cursor;
+        ({ cursor: since, mark } = page);
       }
     } finally {
       clearTimeout(timer);

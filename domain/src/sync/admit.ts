@@ -98,6 +98,18 @@ function admitEdit(edit: Edit, stored: StoredRecord, viewer: Viewer): Edit {
   return { ...edit, fields: Object.fromEntries(free) };
 }
 
+/** Asks for the records that admitting a change will read, at a small part of the cost of judging it. */
+export function lookAhead({ table, id, fields }: Change, workspace: Workspace): void {
+  if (!isTable(table)) return;
+  const { parent } = kindOf(table);
+  const place = workspace.get(table, id)?.fields ?? fields;
+  const owners = parent ? [{ name: parent.field, table: parent.table ?? '' }] : [];
+  for (const { name, table } of [...SCOPES, ...owners]) {
+    const value = place[name];
+    if (typeof value === 'string' && isTable(table)) workspace.get(table, value);
+  }
+}
+
 /** Turns a change as it was sent into the edit that its sender may make, judged by the stored record. */
 export function admit(change: Change, viewer: Viewer, workspace: Workspace): Edit {
   const { table, id, deleted = false } = change;

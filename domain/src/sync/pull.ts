@@ -2,7 +2,6 @@ import { v5 as uuidFrom } from 'uuid';
 import { may, reachOf, type Target } from '../access/may.ts';
 import type { Person } from '../access/policies.ts';
 import type { Table } from '../records/registry.ts';
-import { byId } from '../rules/collections.ts';
 import { checkMark, SyncStopped, type History } from './book.ts';
 import type { PullReply, PullRequest } from './wire.ts';
 
@@ -17,7 +16,8 @@ export interface Snapshot<Payload> extends History {
   /** The highest number given to a record. */
   head: number;
   member(id: string): Promise<Person | undefined>;
-  members(): Promise<Person[]>;
+  /** Every member, by id. */
+  roster(): Promise<ReadonlyMap<string, Person>>;
   /** The records numbered above `after` and up to `upTo`, in order. */
   scan(after: number, upTo: number): Promise<Numbered<Payload>[]>;
 }
@@ -46,7 +46,10 @@ export async function readPage<Payload>(
   let position = resumes ? Number(number) : 0;
 
   const records: Payload[] = [];
-  const viewer = { me, members: byId(position < head ? await snapshot.members() : []) };
+  const viewer = {
+    me,
+    members: position < head ? await snapshot.roster() : new Map<string, Person>(),
+  };
   const end = Math.min(head, position + size * SCANS_PER_PAGE);
   while (position < end && records.length < size / 2) {
     const upTo = Math.min(end, position + size);

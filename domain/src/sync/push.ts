@@ -1,6 +1,7 @@
 import { v5 as uuidFrom } from 'uuid';
 import * as field from '../records/fields.ts';
 import { groupBy } from '../rules/collections.ts';
+import { lookAhead } from './admit.ts';
 import { applyOperation, impose } from './apply.ts';
 import { checkMark, resultOf, type Book, type Entry, type LoggedOperation } from './book.ts';
 import type { Edit } from './edits.ts';
@@ -39,7 +40,10 @@ export async function judge(
   const uploads = new Map(uploaded.map((upload) => [upload.fileKey, upload]));
 
   const withRecords = recordLoader(book);
-  await withRecords((workspace) => workspace.get('members', sender.memberId));
+  await withRecords((workspace) => {
+    workspace.get('members', sender.memberId);
+    for (const { changes } of operations) for (const each of changes) lookAhead(each, workspace);
+  });
   return withRecords((workspace) => {
     const logged = operations.map(({ opId, changes, stamp }): LoggedOperation => {
       const given = { ...sender, stamp, now: book.now, uploads };

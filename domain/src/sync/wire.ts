@@ -106,4 +106,6 @@ export const flatten = <T extends Table>({
   updatedAt,
   updatedBy,
   deleted,
-}: WireRecord) => ({ ...fields, id, updatedAt, updatedBy, deleted }) as RecordOf<T>;
+}: WireRecord) =>
+  // Several times as fast as a spread, on a path that every pulled record takes.
+  Object.assign({}, fields, { id, updatedAt, updatedBy, deleted }) as RecordOf<T>;
