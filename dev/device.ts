@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
 import { credentialsOf, memberApi, publicApi, type Tokens } from '../mobile/src/api/client.ts';
+import { gzipBody } from '../mobile/src/api/gzip.web.ts';
 import { syncTransport, type SyncTransport } from '../mobile/src/api/sync.ts';
 import type { Database, SqlValue } from '../mobile/src/database/database.ts';
 import { prepare } from '../mobile/src/database/migrations.ts';
@@ -48,7 +49,7 @@ export function connectAs(baseURL: string, memberId: string, tokens: Tokens, onE
   };
   const credentials = credentialsOf(memberId, open, vault, onEnded);
   const api = memberApi(open, credentials);
-  return { api, credentials, transport: syncTransport(api) };
+  return { api, credentials, transport: syncTransport(api, gzipBody) };
 }
 
 /** The app's own sync client, in Node. Give two members one `database` for a shared tablet. */

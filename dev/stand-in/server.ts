@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import {
   creating,
   pullRequest,
@@ -62,10 +63,8 @@ export async function startStandIn() {
     const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
     if (pathname === '/sync/pull')
       return pull(caller, pullRequest.parse(Object.fromEntries(searchParams)));
-    const answer = await caller.ledger.push(
-      caller.memberId,
-      pushRequest.parse(await json(request)),
-    );
+    const body = request.headers['content-encoding'] ? request.pipe(createGunzip()) : request;
+    const answer = await caller.ledger.push(caller.memberId, pushRequest.parse(await json(body)));
     news.emit('write');
     return answer;
   }

@@ -2,6 +2,7 @@ import {
   byId,
   flatten,
   groupBy,
+  isAshore,
   kindOf,
   may,
   TABLES,
@@ -59,7 +60,8 @@ export class Inbox {
     return this.database.write([
       {
         sql: `UPDATE viewers SET cursor = iif(cursor = ?2, ?3, NULL), mark = ?4, epoch = epoch + ?5,
-                needsSweep = needsSweep OR ?5, needsPrune = needsPrune OR ?6, seenAt = ?7
+                needsSweep = needsSweep OR (?5 AND EXISTS (SELECT 1 FROM records WHERE viewer = ?1)),
+                needsPrune = needsPrune OR ?6, seenAt = ?7
               WHERE slot = ?1`,
         params: [
           this.viewer,
@@ -161,7 +163,8 @@ export class Inbox {
     });
     const members = byId(roster.map(({ confirmed }) => JSON.parse(confirmed) as Member));
     const me = members.get(this.memberId);
-    if (!me) return [];
+    // What shore staff may read does not depend on who serves where.
+    if (!me || isAshore(me.role)) return [];
 
     const scopes = await this.database.read<{ scope: string }>({
       sql: `SELECT DISTINCT ${SCOPE} AS scope FROM records WHERE ${PERSONAL} AND confirmed IS NOT NULL`,

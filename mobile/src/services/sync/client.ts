@@ -112,7 +112,8 @@ export class SyncClient {
     if (arrived && (await this.replica.outbox.next(1)).length > 0) return again();
   }
 
-  private async push(signal?: AbortSignal): Promise<void> {
+  /** The first half of a round: sends the queue until it is empty. */
+  async push(signal?: AbortSignal): Promise<void> {
     let characters = BATCH_CHARACTERS;
     for (;;) {
       let room = SYNC_LIMITS.changes;

@@ -1,14 +1,12 @@
 import { failedWith } from '../../api/errors';
 import { backoffMs, pause } from '../../utils/backoff';
 import type { SyncClient } from './client';
+import { WAIT_SECONDS } from './pace';
 
 export type Outcome =
   { state: 'synced' | 'offline' | 'deactivated' } | { state: 'failing'; message: string };
 
 export type Link = Outcome | { state: 'syncing'; progress?: number };
-
-/** Under the 60 s after which proxies commonly cut a quiet request. */
-const WAIT_SECONDS = 55;
 
 function linkAfter(error: unknown): Outcome {
   if (failedWith(error, 'unreachable')) return { state: 'offline' };
