@@ -102,6 +102,10 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return Promise.resolve(fileKeys.flatMap((key) => this.state.uploads.get(key) ?? []));
   }
 
+  engagedElsewhere() {
+    return Promise.resolve([]);
+  }
+
   lastStamp(memberId: string, deviceId: string) {
     return Promise.resolve(this.state.lastStamps.get(`${memberId}/${deviceId}`) ?? 0);
   }

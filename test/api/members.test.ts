@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { succeeded } from '../support/client.ts';
 import { deactivate, faultyFields, letPass, outcome, save } from '../support/scenes.ts';
 import { freshEmail, startTestServer, type TestServer, type TestUser } from '../support/server.ts';
+import { CATAMARAN, change, push } from '../support/sync.ts';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -229,4 +230,21 @@ describe('invites and addresses are the fleet manager’s alone', () => {
     expect(await outcome(rival.post(`/invites/${issued.id}/resend`))).toBe('404 not_found');
     expect(await outcome(rival.delete(`/invites/${issued.id}`))).toBe('404 not_found');
   });
+});
+
+test('a leaver who has joined another organisation is not reactivated, and the queue goes on', async () => {
+  const [manager, rival] = [await server.signUp(), await server.signUp()];
+  const leaver = await server.join(manager);
+  await deactivate(manager, leaver);
+  const { code } = await invite(rival, { email: leaver.email });
+  const elsewhere = await succeeded(accept(code, { password: leaver.password }));
+  const reactivation = () => change('members', { active: true }, { id: leaver.member.id });
+
+  expect(await push(manager, reactivation(), change('vessels', CATAMARAN))).toMatchObject([
+    { outcome: 'held', reason: 'not_permitted', problems: [{ field: 'active' }] },
+    { outcome: 'applied' },
+  ]);
+
+  await deactivate(rival, elsewhere);
+  expect(await push(manager, reactivation())).toMatchObject([{ outcome: 'applied' }]);
 });

@@ -175,3 +175,9 @@ test('a joiner’s history reaches the Master without a reset, and goes when the
   await put(manager, 'members', { vesselIds: [tern] }, { id: memberId });
   expect(await vesselsSeen()).toEqual([vesselId]);
 });
+
+test('a day of someone whose id no member could have is held like any other', async () => {
+  const memberId = '11111111-1111-1111-1111-111111111111';
+  const day = { ...berth(), memberId, date: march(1), restCells: cells('0-12') };
+  expect(await attempt(fleet.master, 'restDays', day)).toBe('missing');
+});

@@ -10,6 +10,7 @@ import {
   type Table,
 } from '@sternlight/domain';
 import { Any } from 'typeorm';
+import { MemberEntity } from '../database/entities/fleet.ts';
 import { DeviceEntity, OperationEntity, UploadEntity } from '../database/entities/sync.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 
@@ -46,6 +47,15 @@ export class BookRepository extends LedgerRepository implements Book {
 
   uploads(fileKeys: string[]) {
     return this.manager.findBy(UploadEntity, { orgId: this.orgId, fileKey: Any(fileKeys) });
+  }
+
+  async engagedElsewhere(memberIds: string[]) {
+    const engaged = await this.manager
+      .createQueryBuilder(MemberEntity, 'here')
+      .innerJoin(MemberEntity, 'there', 'there.userId = here.userId AND there.active')
+      .where({ orgId: this.orgId, id: Any(memberIds), active: false })
+      .getMany();
+    return engaged.map(({ id }) => id);
   }
 
   async lastStamp(memberId: string, deviceId: string) {

@@ -126,15 +126,15 @@ export function admit(change: Change, viewer: Viewer, workspace: Workspace): Edi
   return admitCreation(edit, viewer, workspace);
 }
 
-/** Checks that a new, valid record has the right id and lies somewhere that exists. */
+/** Checks that a new, valid record lies somewhere that exists, and has the id derived from there. */
 export function checkPlace({ table, id, fields }: StoredRecord, workspace: Workspace): void {
-  if ((kindOf(table).derivedId?.(fields) ?? id) !== id) {
-    refuse('invalid', 'The id does not match the record.', 'id');
-  }
   for (const scope of SCOPES) {
     const value = fields[scope.name];
     if (typeof value === 'string' && !workspace.get(scope.table, value)) {
       refuse('missing', 'The vessel or person has not reached the server.', scope.name);
     }
+  }
+  if ((kindOf(table).derivedId?.(fields) ?? id) !== id) {
+    refuse('invalid', 'The id does not match the record.', 'id');
   }
 }

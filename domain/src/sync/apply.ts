@@ -17,6 +17,7 @@ import type { Workspace } from './workspace.ts';
 export interface Circumstances extends Hand {
   now: number;
   uploads: ReadonlyMap<string, Upload>;
+  engagedElsewhere: readonly string[];
   /** A fleet manager has accepted this work of a member who has since been deactivated. */
   vouchedFor?: boolean;
 }
@@ -100,6 +101,7 @@ function applyChange(
       where: <T extends Table>(table: T, field: string, value: string) =>
         workspace.where(table, field, value).map(flatten<T>),
       upload: (fileKey) => given.uploads.get(fileKey),
+      engagedElsewhere: given.engagedElsewhere,
       idFor: (purpose) => uuidFrom([opId, change.id, purpose].join('/'), viewer.me.id),
       put: (table, id, fields, manner) =>
         consequences.push({ table, id, fields, create: false, deleted: false, ...manner }),

@@ -54,6 +54,8 @@ export interface Book extends History {
   fetch(table: Table, field: string, values: string[]): Promise<StoredRecord[]>;
   results(memberId: string, opIds: string[]): Promise<OperationResult[]>;
   uploads(fileKeys: string[]): Promise<Upload[]>;
+  /** Those of these members whose account is now an active member of another organisation. */
+  engagedElsewhere(memberIds: string[]): Promise<string[]>;
   lastStamp(memberId: string, deviceId: string): Promise<number>;
   keepLastStamp(memberId: string, deviceId: string, stamp: number): Promise<void>;
   /** Gives each record the organisation's next number, logs the operations and moves `mark`. */

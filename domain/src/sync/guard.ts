@@ -42,6 +42,8 @@ export interface GuardContext {
   ) => RecordOf<T>[];
   /** A file that this change names by its `fileKey`, if the organisation has uploaded it. */
   upload: (fileKey: string) => Upload | undefined;
+  /** The members whom this push reactivates, but who have since joined another organisation. */
+  engagedElsewhere: readonly string[];
   /** An id that is the same whenever this change is applied. */
   idFor: (purpose: string) => string;
   /**

@@ -38,6 +38,10 @@ export async function judge(
     .flatMap(({ fields }) => field.label.safeParse(fields.fileKey).data ?? []);
   const uploaded = fileKeys.length > 0 ? await book.uploads(fileKeys) : [];
   const uploads = new Map(uploaded.map((upload) => [upload.fileKey, upload]));
+  const returning = operations
+    .flatMap(({ changes }) => changes.filter(({ fields }) => fields.active))
+    .flatMap(({ id }) => field.id.safeParse(id).data ?? []);
+  const engagedElsewhere = returning.length > 0 ? await book.engagedElsewhere(returning) : [];
 
   const withRecords = recordLoader(book);
   await withRecords((workspace) => {
@@ -46,7 +50,7 @@ export async function judge(
   });
   return withRecords((workspace) => {
     const logged = operations.map(({ opId, changes, stamp }): LoggedOperation => {
-      const given = { ...sender, stamp, now: book.now, uploads };
+      const given = { ...sender, stamp, now: book.now, uploads, engagedElsewhere };
       const handedIn = !workspace.get('members', sender.memberId)?.fields.active;
       const done = applyOperation(opId, changes, given, workspace);
       const logged = { opId, stamp: new Date(stamp).toISOString(), memberId: sender.memberId };

@@ -4,7 +4,11 @@ import { withEngines } from '../../rules/maintenance/engines.ts';
 import { refuse, type Guards } from '../guard.ts';
 
 export const fleetGuards: Guards = {
-  members({ before, after }, { get, where }) {
+  members({ before, after }, { get, where, engagedElsewhere }) {
+    if (after.active && engagedElsewhere.includes(after.id)) {
+      const message = 'This person has joined another organisation, and must leave it first.';
+      refuse('not_permitted', message, 'active');
+    }
     const managers = () => where('members', 'role', 'fleet_manager');
     const problem = before && lastManagerProblem(before, after, managers);
     if (problem) refuse('not_permitted', problem.message, problem.field);
