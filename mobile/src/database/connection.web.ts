@@ -89,6 +89,7 @@ export function connect(): Promise<Database> {
 
   return Promise.resolve({
     read: async <Row>(read: Statement) => (await run({ read })) as Row[],
-    write: async (write) => void (await run({ write })),
+    // The owner's own writes are never sent twice, so they need no note of having been applied.
+    write: async (write) => (owned ? (await owned).write(write) : void (await run({ write }))),
   });
 }

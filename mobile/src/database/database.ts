@@ -31,23 +31,30 @@ export async function transaction(connection: Connection, work: () => Promise<vo
   }
 }
 
-/** Puts one queue before a connection, since expo-sqlite lets overlapping transactions mix. */
+const ignore = () => undefined;
+
+/**
+ * Gives each write the connection to itself, since expo-sqlite lets overlapping transactions mix.
+ * The reads between two writes run side by side, as each takes several trips to SQLite's thread.
+ */
 export function queued(connection: Connection): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(job: () => Promise<Result>) => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
+  let writesEnded = Promise.resolve();
+  let allEnded = Promise.resolve();
 
   return {
-    read: <Row>({ sql, params = [] }: Statement) =>
-      inTurn(() => connection.getAllAsync<Row>(sql, params)),
-    write: (statements) =>
-      inTurn(() =>
+    read<Row>({ sql, params = [] }: Statement) {
+      const rows = writesEnded.then(() => connection.getAllAsync<Row>(sql, params));
+      allEnded = Promise.allSettled([allEnded, rows]).then(ignore);
+      return rows;
+    },
+    write(statements) {
+      const written = allEnded.then(() =>
         transaction(connection, async () => {
           for (const { sql, params = [] } of statements) await connection.runAsync(sql, params);
         }),
-      ),
+      );
+      writesEnded = allEnded = written.catch(ignore);
+      return written;
+    },
   };
 }

@@ -14,30 +14,35 @@ export interface Replica extends RecordSource {
 /** Whether a whole pull has finished. */
 export const isComplete = ({ cursor, needsSweep }: Position) => cursor !== '' && !needsSweep;
 
-export async function openReplica(
-  database: Database,
-  memberId: string,
-  newId: () => string,
-): Promise<Replica> {
+/** Writes only for a member who is new to the device, so that a full device still opens. */
+async function slotOf(database: Database, memberId: string, newId: () => string): Promise<number> {
+  const [viewer] = await database.read<{ slot: number }>({
+    sql: 'SELECT slot FROM viewers WHERE memberId = ?',
+    params: [memberId],
+  });
+  if (viewer) return viewer.slot;
   await database.write([
     {
       sql: 'INSERT INTO viewers (memberId, deviceId) VALUES (?, ?) ON CONFLICT DO NOTHING',
       params: [memberId, newId()],
     },
   ]);
-  const [viewer] = await database.read<{ slot: number }>({
-    sql: 'SELECT slot FROM viewers WHERE memberId = ?',
-    params: [memberId],
-  });
-  if (!viewer) throw new Error('This member has no place in the database.');
+  return slotOf(database, memberId, newId);
+}
 
+export async function openReplica(
+  database: Database,
+  memberId: string,
+  newId: () => string,
+): Promise<Replica> {
+  const slot = await slotOf(database, memberId, newId);
   return {
     memberId,
-    inbox: new Inbox(database, viewer.slot, memberId),
-    outbox: new Outbox(database, viewer.slot, memberId),
+    inbox: new Inbox(database, slot, memberId),
+    outbox: new Outbox(database, slot, memberId),
     async find<T extends Table>(table: T, query: Query<RecordOf<T>> = {}) {
       const [found] = await database.read<{ list: string }>(
-        selectRecords(viewer.slot, table, query as Query),
+        selectRecords(slot, table, query as Query),
       );
       return JSON.parse(found?.list ?? '[]') as RecordOf<T>[];
     },

@@ -1,6 +1,27 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import type { Database } from './database';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import type { Connection, Database, SqlValue } from './database';
 import { prepare } from './migrations';
 
+/** Keeps each statement compiled. Values are always bound, so the app has only so many statements. */
+function reusingStatements(database: SQLiteDatabase): Connection {
+  const compiled = new Map<string, SQLiteStatement[]>();
+
+  async function run<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
+    const idle = compiled.get(sql) ?? [];
+    compiled.set(sql, idle);
+    const statement = idle.pop() ?? (await database.prepareAsync(sql));
+    try {
+      const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+      idle.push(statement);
+      return rows;
+    } catch (error) {
+      // SQLite reports a statement's failure once more as it is reset or finalized.
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+  return { execAsync: (sql) => database.execAsync(sql), runAsync: run, getAllAsync: run };
+}
+
 export const openSqlite = async (): Promise<Database> =>
-  prepare(await openDatabaseAsync('sternlight.db'));
+  prepare(reusingStatements(await openDatabaseAsync('sternlight.db')));

@@ -5,33 +5,23 @@ export async function openDatabaseAsync() {
   const { Database } = await initSqlJs();
   const database = new Database();
 
-  // expo-sqlite takes parameters one by one, as an array, or as an object of named values.
-  const bound = (params) => (params[0] instanceof Object ? params[0] : params);
-
   return {
     async execAsync(sql) {
       database.exec(sql);
     },
-    async runAsync(sql, ...params) {
-      database.run(sql, bound(params));
-      const changes = database.getRowsModified();
-      const [[lastInsertRowId]] = database.exec('SELECT last_insert_rowid()')[0].values;
-      return { changes, lastInsertRowId };
-    },
-    async getAllAsync(sql, ...params) {
-      const rows = [];
-      database.each(sql, bound(params), (row) => rows.push(row));
-      return rows;
-    },
-    async withTransactionAsync(work) {
-      database.exec('BEGIN');
-      try {
-        await work();
-        database.exec('COMMIT');
-      } catch (error) {
-        database.exec('ROLLBACK');
-        throw error;
-      }
+    async prepareAsync(sql) {
+      const statement = database.prepare(sql);
+      return {
+        async executeAsync(params) {
+          const rows = [];
+          statement.bind(params);
+          while (statement.step()) rows.push(statement.getAsObject());
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+          statement.free();
+        },
+      };
     },
   };
 }
