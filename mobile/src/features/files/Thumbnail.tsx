@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import type { FileFacts, KeptFile } from '../../database/repositories/files';
@@ -7,6 +6,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import { familyOf, iconOf } from './describe';
+import { Image } from './Image';
 import { isLacking, isWhole, useDownload, useFileUri } from './useKept';
 import { useStanding } from './useStanding';
 

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMotion } from '../../../components/motion';
 import type { KeptFile } from '../../../database/repositories/files';
+import { Image } from '../Image';
 import { useFileUri } from '../useKept';
 import { Stage } from './Stage';
 
