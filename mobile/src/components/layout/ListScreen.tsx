@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
@@ -16,6 +16,10 @@ import { useDownloading } from './useDownloading';
 import { useNarrowing, type Narrowing } from './useNarrowing';
 import { useRefresh } from './useRefresh';
 import { useRoomy } from './useRoomy';
+import { WhileInFront } from './WhileInFront';
+
+/** How far beyond the window rows are drawn. In a browser, the list's default is twice this. */
+const DRAW_DISTANCE = 250;
 
 interface Props<Item>
   extends Omit<ScreenProps, 'scroll' | 'scrollRef' | 'children'>, Narrowing<Item> {
@@ -69,22 +73,27 @@ export function ListScreen<Item>(props: Props<Item>) {
     );
   };
 
-  const renderCard = ({ item, index }: { item: Item; index: number }) => {
-    const content = card(item);
-    const before = shown[index - 1];
-    const group = groupOf?.(item);
-    const opensGroup = before === undefined || groupOf?.(before) !== group;
-    return (
-      <View style={styles.item}>
-        {!!group && opensGroup && <Section title={group} />}
-        {'title' in content ? (
-          <RecordCard onPress={onOpen && (() => onOpen(item))} {...content} />
-        ) : (
-          content
-        )}
-      </View>
-    );
-  };
+  const grouped = groupOf && shown;
+  // Every row is drawn again when this changes, so typing in the search box must not change it.
+  const renderCard = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const content = card(item);
+      const before = grouped?.[index - 1];
+      const group = groupOf?.(item);
+      const opensGroup = before === undefined || groupOf?.(before) !== group;
+      return (
+        <View style={styles.item}>
+          {!!group && opensGroup && <Section title={group} />}
+          {'title' in content ? (
+            <RecordCard onPress={onOpen && (() => onOpen(item))} {...content} />
+          ) : (
+            content
+          )}
+        </View>
+      );
+    },
+    [card, grouped, groupOf, onOpen, styles],
+  );
 
   const top =
     header || (hasItems && controls) ? (
@@ -98,6 +107,7 @@ export function ListScreen<Item>(props: Props<Item>) {
   const list = {
     keyExtractor: keyOf,
     refreshControl,
+    drawDistance: DRAW_DISTANCE,
     ListEmptyComponent: nothing(),
     contentContainerStyle: [column, styles.content],
     keyboardShouldPersistTaps: 'handled' as const,
@@ -110,11 +120,13 @@ export function ListScreen<Item>(props: Props<Item>) {
       scroll={false}
       actions={[...(isEmpty ? [] : [add, props.addMany]), ...(props.actions ?? [])]}
     >
-      {roomy && columns ? (
-        <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
-      ) : (
-        <FlashList {...list} data={rows} renderItem={renderCard} ListHeaderComponent={top} />
-      )}
+      <WhileInFront>
+        {roomy && columns ? (
+          <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
+        ) : (
+          <FlashList {...list} data={rows} renderItem={renderCard} ListHeaderComponent={top} />
+        )}
+      </WhileInFront>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { isDocumentDue, type CatalogueEntry } from '@sternlight/domain';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ListScreen, SearchBox, Stack, Text, VerdictPill, type Column } from '../../components';
 import { syncNow } from '../../hooks/syncNow';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -19,7 +19,7 @@ export function Library({ vesselId, category, chooser }: LibraryPart & { chooser
   const { vessels = [], placeOf } = usePlaces();
   const library = useLibrary({ vesselId, category });
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const shown = useMemo(() => library?.find(query), [library, query]);
 
   const within = { ...(vesselId && { vesselId }), ...(category && { category }) };

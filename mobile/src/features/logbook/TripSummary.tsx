@@ -1,9 +1,9 @@
-import type { Trip, TripLog } from '@sternlight/domain';
+import type { Trip, TripLog, Vessel } from '@sternlight/domain';
 import { Facts, Notice, Pill, RecordCard, Text } from '../../components';
 import { useMinute } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { inOneLine } from '../../utils/inOneLine';
-import { useTripLog } from './queries';
+import { useEntries } from './queries';
 import { describeClosing, describeTotals, shipTime, tripName, type NameOf } from './words';
 
 const useNow = () => new Date(useMinute()).toISOString();
@@ -18,9 +18,10 @@ export function TripPill({ trip: { status } }: { trip: Trip }) {
 }
 
 /** A trip's totals in a list. Each row reads its own entries, so only those in view are read. */
-export function TripFigures({ trip }: { trip: Trip }) {
+export function TripFigures({ trip, vessel }: { trip: Trip; vessel?: Vessel | null }) {
   const { t } = useTranslation('logbook');
-  const log = useTripLog(trip.id);
+  const entries = useEntries(trip.id);
+  const log = vessel && entries && { vessel, trip, entries };
   const now = useNow();
   const totals = log && describeTotals(log, now);
   const count = log && t('trip.count', { count: log.entries.length });

@@ -1,4 +1,5 @@
 import {
+  byEntryTime,
   readTripLogs,
   type Query,
   type RecordSource,
@@ -28,6 +29,11 @@ export const useTrips = (vesselId: string, limit?: number) =>
 /** Undefined while it is read, and null if the trip is not on this device. */
 export const useTripLog = (tripId: string) =>
   useLocal(['tripLog', tripId], (source) => readLog(source, { id: tripId }));
+
+export const useEntries = (tripId: string) =>
+  useLocal(['tripEntries', tripId], async (source) =>
+    (await source.find('logEntries', { where: { tripId } })).sort(byEntryTime),
+  );
 
 export const useLogOfEntry = (entryId: string) =>
   useLocal(['logOfEntry', entryId], async (source) => {

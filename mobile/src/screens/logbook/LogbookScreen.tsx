@@ -12,7 +12,6 @@ import type { ScreenProps } from '../../types/routes';
 const textOf = (trip: Trip) => `${trip.from} ${trip.to} ${tripDate(trip)}`;
 const start = (trip: Trip) => shipTime(trip.startedAt, trip);
 const pill = (trip: Trip) => <TripPill trip={trip} />;
-const figures = (trip: Trip) => <TripFigures trip={trip} />;
 
 export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
   const { vesselId } = route.params;
@@ -20,6 +19,7 @@ export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
   const vessel = useRecord('vessels', vesselId);
   const trips = useTrips(vesselId);
   const mayStart = useViewer().can('create', 'trips', { vesselId });
+  const figures = (trip: Trip) => <TripFigures trip={trip} vessel={vessel} />;
 
   const columns: Column<Trip>[] = [
     { title: t('trip.title'), cell: tripName, sortBy: tripName, flex: 3 },
