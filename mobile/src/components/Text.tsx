@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { inkColor, useTheme, type Ink, type TextVariant } from '../theme';
+import { inkColor, makeStyles, useTheme, type Ink, type TextVariant } from '../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -9,12 +9,14 @@ interface Props extends TextProps {
 
 /** All of the app's text, in one of the theme's faces and inks. */
 export function Text({ variant = 'body', tone = 'default', centered, style, ...props }: Props) {
-  const theme = useTheme();
-  const color = inkColor(theme, tone);
+  const color = inkColor(useTheme(), tone);
+  const styles = useStyles();
   return (
     <NativeText
       {...props}
-      style={[theme.type[variant], { color }, centered && { textAlign: 'center' }, style]}
+      style={[styles[variant], { color }, centered && styles.centered, style]}
     />
   );
 }
+
+const useStyles = makeStyles(({ type }) => ({ ...type, centered: { textAlign: 'center' } }));

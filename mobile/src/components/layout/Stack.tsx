@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme, type Theme } from '../../theme';
 
 interface Props extends ViewProps {
@@ -10,19 +10,16 @@ interface Props extends ViewProps {
 /** Children one under another, a step of the theme's spacing apart. */
 export function Stack({ gap = 'md', grow, style, ...props }: Props) {
   const { space } = useTheme();
-  return <View {...props} style={[{ gap: space[gap] }, grow && { flex: 1 }, style]} />;
+  return <View {...props} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return (
-    <Stack
-      {...props}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap', maxWidth: '100%' },
-        style,
-      ]}
-    />
-  );
+  return <Stack {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
+});
