@@ -1,10 +1,13 @@
+import { afterDrawing } from '../utils/afterDrawing';
 import { describeError } from '../utils/format';
 import { loadMotion } from './motion';
 
 const SHOWN_MS = { success: 3000, info: 4000, error: 8000 };
 
 function show(kind: keyof typeof SHOWN_MS, message: string): void {
-  void loadMotion().then(({ toast }) => toast[kind](message, { duration: SHOWN_MS[kind] }));
+  void afterDrawing()
+    .then(loadMotion)
+    .then(({ toast }) => toast[kind](message, { duration: SHOWN_MS[kind] }));
 }
 
 /** Passing messages. `error` takes a sentence, or whatever was thrown. */

@@ -1,7 +1,7 @@
 import { AREAS, byUrgency, findingsIn, type AreaFinding } from '@sternlight/domain';
 import { useQueries } from '@tanstack/react-query';
 import { useSyncStatus } from '../store/sync';
-import { localQuery } from './useRecords';
+import { localQuery, useAsker } from './useRecords';
 import { useToday } from './useToday';
 
 const combine = (areas: { data?: AreaFinding[] }[]) =>
@@ -16,8 +16,10 @@ const combine = (areas: { data?: AreaFinding[] }[]) =>
 export function useFindings(): AreaFinding[] | undefined {
   const today = useToday();
   const complete = useSyncStatus((status) => status.complete);
+  const meta = useAsker();
   const queries = AREAS.map((area) => ({
     ...localQuery(['findings', area, today], (source) => findingsIn(area, source, today)),
+    meta,
     enabled: complete,
   }));
   const findings = useQueries({ queries, combine });

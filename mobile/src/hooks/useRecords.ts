@@ -1,5 +1,13 @@
+import { NavigationRouteContext } from '@react-navigation/native';
 import type { Edit, Query, RecordOf, RecordSource, Table } from '@sternlight/domain';
-import { queryOptions, useQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { use } from 'react';
 import { currentSession } from '../store/session';
 import { tablesRead } from './queryClient';
 
@@ -19,7 +27,7 @@ export const localQuery = <Answer>(
     queryFn({ client, signal }) {
       const { replica } = currentSession();
       const tables = new Set<string>();
-      const query = client.getQueryCache().find({ queryKey });
+      const query = client.getQueryCache().get(hashKey(queryKey));
       if (query) tablesRead.set(query, tables);
       return ask({
         dependOn: (table) => tables.add(table),
@@ -33,9 +41,27 @@ export const localQuery = <Answer>(
     },
   });
 
+/** A query's `meta`, by which the screen in front has its answers read before any other's. */
+export const useAsker = () => ({ screen: use(NavigationRouteContext)?.key });
+
+interface Asking {
+  enabled?: boolean;
+  /** When `key` changes, the last answer stands until the next has been read. */
+  keepLast?: boolean;
+}
+
 /** The answer, or undefined while it is first read. `key` must hold all that `ask` closes over. */
-export const useLocal = <Answer>(key: QueryKey, ask: (source: LocalSource) => Promise<Answer>) =>
-  useQuery(localQuery(key, ask)).data;
+export const useLocal = <Answer>(
+  key: QueryKey,
+  ask: (source: LocalSource) => Promise<Answer>,
+  { enabled, keepLast }: Asking = {},
+) =>
+  useQuery({
+    ...localQuery(key, ask),
+    meta: useAsker(),
+    enabled,
+    placeholderData: keepLast ? keepPreviousData : undefined,
+  }).data;
 
 export const useRecords = <T extends Table>(table: T, query?: Query<RecordOf<T>>) =>
   useLocal(['records', table, query], (source) => source.find(table, query));
@@ -46,11 +72,10 @@ export function useRecord<T extends Table>(
   id: string | null | undefined,
 ): RecordOf<T> | null | undefined {
   const where = { id } as Query<RecordOf<T>>['where'];
-  const { data } = useQuery({
-    ...localQuery(['record', table, id], (source) => source.find(table, { where })),
+  const found = useLocal(['record', table, id], (source) => source.find(table, { where }), {
     enabled: !!id,
   });
-  return id ? data && (data[0] ?? null) : null;
+  return id ? found && (found[0] ?? null) : null;
 }
 
 /** Saves what a person did as one operation, on this device first. */

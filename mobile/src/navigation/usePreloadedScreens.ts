@@ -1,16 +1,18 @@
 import { useEffect } from 'react';
+import { queryClient } from '../hooks/queryClient';
 import { signedInRoutes } from './routes';
 
 const FIRST_SCREEN_MS = 500;
 const BETWEEN_AREAS_MS = 30;
 
-/** Loads the areas one by one after the first screen is drawn, pausing so that taps get through. */
+/** Loads the areas one by one after the first badges are drawn, pausing so that taps get through. */
 export function usePreloadedScreens() {
   useEffect(() => {
     const waiting = [...new Set(signedInRoutes.map((route) => route.preload))];
     let timer = setTimeout(loadNext, FIRST_SCREEN_MS);
 
     function loadNext() {
+      if (queryClient.isFetching({ queryKey: ['findings'] }) > 0) return pause();
       // An area that fails here is fetched again, and its failure shown, when it is opened.
       waiting.shift()?.().then(pause, pause);
     }

@@ -11,25 +11,15 @@ import {
   type RecordSource,
   type ScheduledTask,
 } from '@sternlight/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { localQuery, useLocal } from '../../hooks/useRecords';
+import { useDownloaded } from '../../hooks/useDownloaded';
+import { useLocal } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useSyncStatus } from '../../store/sync';
 
 export const mostUrgentFirst = (a: ScheduledTask, b: ScheduledTask): number =>
   byUrgency(a.verdict, b.verdict) || taskName(a).localeCompare(taskName(b));
 
-/** Withholds an answer until the first download has ended: a task without its readings looks green. */
-const useWhole: typeof useLocal = (key, ask) => {
-  const complete = useSyncStatus((status) => status.complete);
-  // Yesterday's answer stands while midnight's is read, so that an open form is not torn down.
-  const { data } = useQuery({
-    ...localQuery(key, ask),
-    enabled: complete,
-    placeholderData: keepPreviousData,
-  });
-  return complete ? data : undefined;
-};
+/** Yesterday's answer stands while midnight's is read, so that an open form is not torn down. */
+const useWhole: typeof useLocal = (key, ask) => useDownloaded(key, ask, { keepLast: true });
 
 export function useScheduledTasks(vesselId: string) {
   const today = useToday();

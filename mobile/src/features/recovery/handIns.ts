@@ -1,6 +1,5 @@
 import { isTable, signs, type Edit, type HandIn } from '@sternlight/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { localQuery } from '../../hooks/useRecords';
+import { useLocal, type LocalSource } from '../../hooks/useRecords';
 import { useServerAnswer } from '../../hooks/useServerAnswer';
 import { asManager } from '../members/managing';
 import { describerOf, type EditInWords } from '../records/describe';
@@ -24,15 +23,16 @@ const editsOf = ({ changes }: HandIn): Edit[] =>
 export function useHandedIn(memberId: string) {
   const { data, error } = useHandIns();
   const theirs = data?.filter((handIn) => handIn.memberId === memberId) ?? [];
-  const inWords = localQuery(['handedIn', theirs.map(({ opId }) => opId)], async (source) => {
+  const inWords = async (source: LocalSource) => {
     const describe = await describerOf(source, theirs.flatMap(editsOf));
     return theirs.map((handIn): HandedIn => ({
       ...handIn,
       parts: editsOf(handIn).map(describe),
       acceptable: !handIn.changes.some(signs),
     }));
-  });
-  const work = useQuery({ ...inWords, enabled: !!data, placeholderData: keepPreviousData }).data;
+  };
+  const key = ['handedIn', theirs.map(({ opId }) => opId)];
+  const work = useLocal(key, inWords, { enabled: !!data, keepLast: true });
   const waiting = new Set(theirs.map(({ opId }) => opId));
   return { work: work?.filter(({ opId }) => waiting.has(opId)), error };
 }

@@ -6,14 +6,12 @@ import {
   type MemberRestBook,
   type Vessel,
 } from '@sternlight/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ScreenAction } from '../../components';
-import { localQuery } from '../../hooks/useRecords';
+import { useDownloaded } from '../../hooks/useDownloaded';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { exportReport } from '../../services/reports/exportReport';
 import { currentSession } from '../../store/session';
-import { useSyncStatus } from '../../store/sync';
 import { newId } from '../../utils/ids';
 
 interface Shelf {
@@ -25,18 +23,15 @@ interface Shelf {
  * A vessel's books, or one member's; null if there is no such vessel. It is undefined until the
  * device has all its records, since a day that has not arrived would count as rest.
  */
-export function useRestBooks(vesselId: string, span: DateSpan, memberId?: string) {
-  const complete = useSyncStatus((status) => status.complete);
-  const { data } = useQuery({
-    ...localQuery(['rest', vesselId, span, memberId], async (source): Promise<Shelf | null> => {
+export const useRestBooks = (vesselId: string, span: DateSpan, memberId?: string) =>
+  useDownloaded(
+    ['rest', vesselId, span, memberId],
+    async (source): Promise<Shelf | null> => {
       const [vessel] = await source.find('vessels', { where: { id: vesselId } });
       return vessel ? { vessel, books: await readRestBooks(source, vessel, span, memberId) } : null;
-    }),
-    placeholderData: keepPreviousData,
-    enabled: complete,
-  });
-  return complete ? data : undefined;
-}
+    },
+    { keepLast: true },
+  );
 
 /** The date that an address names, or today if it names none that is real. */
 export function useDateParam(date: string | undefined) {

@@ -4,6 +4,7 @@ import { syncTransport } from '../../api/sync';
 import { connect } from '../../database/connection';
 import type { Database } from '../../database/database';
 import { openReplica } from '../../database/replica';
+import { afterDrawing } from '../../utils/afterDrawing';
 import { newId } from '../../utils/ids';
 import { Signal } from '../../utils/signal';
 import { SyncClient } from '../sync/client';
@@ -60,7 +61,7 @@ export async function openSession(
     ended: ending.signal,
     announce: (changed) => tellAll({ changed }),
     syncNow: () => tellAll({ ask: 'wake' }),
-    save: (edits) => client.save(edits).then(session.syncNow),
+    save: (edits) => client.save(edits).then(() => void afterDrawing().then(session.syncNow)),
     saveEach: (actions) => client.saveEach(actions).then(session.syncNow),
     async close() {
       ending.abort();
