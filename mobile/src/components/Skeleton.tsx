@@ -1,15 +1,24 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { Card } from './Card';
 
+/** Most reads end sooner, and an outline would only flicker. */
+const PATIENCE_MS = 120;
+
 /** The outline of cards that are still loading. */
 export function Skeleton({ rows = 4 }: { rows?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
-      {Array.from({ length: rows }, (_, row) => (
+      {Array.from({ length: slow ? rows : 0 }, (_, row) => (
         <Card key={row} style={[styles.card, { opacity: 1 - row / (rows + 1) }]}>
           <View style={styles.square} />
           <View style={styles.lines}>

@@ -1,5 +1,5 @@
 import type { Problem } from '@sternlight/domain';
-import { use, useCallback, useRef, useState } from 'react';
+import { use, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { i18n, translateSentence } from '../../i18n';
 import { describeError } from '../../utils/format';
@@ -60,8 +60,16 @@ export function useSubmission<Values extends FieldValues, Output>(
   };
 
   const failures = new Set([...refusal, ...unshown(listErrors(errors))]);
+  // Every field is drawn again when the scope changes, so it stays the same.
+  const latestSubmit = useRef(submit);
+  useLayoutEffect(() => void (latestSubmit.current = submit));
+  const scope = useMemo(
+    (): Scope => ({ submit: () => latestSubmit.current(), enlist, reveal }),
+    [enlist, reveal],
+  );
+
   return {
-    scope: { submit, enlist, reveal } satisfies Scope,
+    scope,
     busy: isSubmitting,
     dirty: isDirty,
     stranded,

@@ -7,6 +7,7 @@ import {
 } from '@sternlight/domain';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card, Text, Touchable } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
@@ -40,6 +41,7 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
   const { medicals, columns } = certificateMatrix(props.certificates);
   const name = t('types.medical');
   const medical: MatrixColumn = { title: name, short: name, type: 'medical', held: medicals };
+  const shown = useInStages([medical, ...columns], Math.ceil(room / columnWidth));
 
   function open(column: MatrixColumn, memberId: string) {
     const certificateId = column.held.get(memberId)?.id;
@@ -72,7 +74,7 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
         ))}
       </View>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
-        {[medical, ...columns].map((column) => (
+        {shown.map((column) => (
           <View
             key={`${column.type}/${column.title}`}
             style={[styles.column, { width: columnWidth }]}

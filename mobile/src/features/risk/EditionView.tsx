@@ -1,5 +1,6 @@
 import { formatDate, highestResidual, MOST_HAZARDS, type RiskContent } from '@sternlight/domain';
 import { Blank, Card, Facts, Section } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useTranslation } from '../../i18n';
 import { HazardCard } from './HazardCard';
 import { ScorePill } from './Pills';
@@ -35,6 +36,7 @@ interface Props {
 
 export function Hazards({ content: { hazards }, onEdit }: Props) {
   const { t } = useTranslation('risk');
+  const shown = useInStages(hazards, 1);
   const add =
     onEdit &&
     hazards.length < MOST_HAZARDS &&
@@ -58,7 +60,7 @@ export function Hazards({ content: { hazards }, onEdit }: Props) {
     <>
       <RiskProfile hazards={hazards} />
       <Section title={t('hazard.heading')} action={add}>
-        {hazards.map((hazard, index) => (
+        {shown.map((hazard, index) => (
           <HazardCard
             key={hazard.id}
             number={index + 1}

@@ -6,7 +6,7 @@ import {
   type MemberRestBook,
   type RestDay,
 } from '@sternlight/domain';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
@@ -27,7 +27,7 @@ import { inOneLine } from '../../../utils/inOneLine';
 import { lookOf, shortDate, statusOf } from '../words';
 
 /** A month as a square a day, in the same place for everyone so that a column is a date. */
-function DaySquares({ days }: { days: readonly RestDay[] }) {
+const DaySquares = memo(function DaySquares({ days }: { days: readonly RestDay[] }) {
   const { tones } = useTheme();
   const { compact } = useLayout();
   const styles = useStyles();
@@ -53,7 +53,7 @@ function DaySquares({ days }: { days: readonly RestDay[] }) {
       })}
     </View>
   );
-}
+});
 
 /** One person's month among the crew's: what needs the Master, and each day's verdict. */
 export function CrewRow({ book, onPress }: { book: MemberRestBook; onPress: () => void }) {

@@ -1,6 +1,7 @@
 import { formatDate, type CalendarDate, type RestDay } from '@sternlight/domain';
 import { View } from 'react-native';
 import { Card, Icon, Stack, Text, Touchable } from '../../../components';
+import { useInStages } from '../../../hooks/useInStages';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslation } from '../../../i18n';
 import { makeStyles } from '../../../theme';
@@ -21,7 +22,8 @@ export function DayRows({ days, onOpen }: Props) {
   const { t } = useTranslation('rest');
   const styles = useStyles();
   const today = useToday();
-  const shown = days.filter(({ date, state }) => date <= today || state === 'planned');
+  const listed = days.filter(({ date, state }) => date <= today || state === 'planned');
+  const shown = useInStages(listed, 12);
   if (shown.length === 0) return null;
 
   const row = (day: RestDay) => {
