@@ -6,6 +6,11 @@ const indigo = '#635BFF';
 const cameraPermission =
   'Sternlight uses the camera to photograph faults, completed work and certificates.';
 
+const { STERNLIGHT_SERVER_URL } = process.env;
+const server = STERNLIGHT_SERVER_URL ? new URL(STERNLIGHT_SERVER_URL) : undefined;
+/** Links to it, such as mailed ones, open in the app once that host vouches for this build. */
+const host = server?.protocol === 'https:' ? server.hostname : undefined;
+
 const config: ExpoConfig = {
   name: 'Sternlight',
   slug: 'sternlight',
@@ -19,11 +24,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    associatedDomains: host ? [`applinks:${host}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription:
         'Sternlight uses the local network to reach your server when it runs on board.',
+      // Without it, choosing "Save Image" in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: 'Sternlight saves a photo to your library when you ask.',
     },
   },
   android: {
@@ -35,7 +43,24 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: indigo,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: host
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host },
+          },
+        ]
+      : undefined,
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   web: { output: 'single', lang: 'en' },
   plugins: [
@@ -68,7 +93,8 @@ const config: ExpoConfig = {
           'Sternlight reads your position when you ask it to fill in a log entry.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links the motion API, so the App Store refuses a build without it.
+        motionUsagePermission: 'Sternlight does not read your motion or fitness activity.',
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: indigo }],
@@ -87,7 +113,7 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-system-ui',
   ],
-  extra: { serverUrl: process.env.STERNLIGHT_SERVER_URL },
+  extra: { serverUrl: server?.origin },
 };
 
 export default config;

@@ -5,6 +5,7 @@ import { Icon } from '../components';
 import { useAlertsBadge } from '../features/alerts/useAlerts';
 import { useReminderTaps } from '../features/alerts/useReminderTaps';
 import { useHeldCount } from '../features/more/useHeldCount';
+import { useTimeZoneWatch } from '../features/more/useTimeZoneWatch';
 import { useLayout } from '../hooks/useLayout';
 import { useTranslation } from '../i18n';
 import type { TabParams } from '../types/routes';
@@ -28,6 +29,7 @@ export function MainTabs() {
   const held = useHeldCount();
   const alertsBadge = useAlertsBadge();
   useReminderTaps();
+  useTimeZoneWatch();
   usePreloadedScreens();
 
   return (

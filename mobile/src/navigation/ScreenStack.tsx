@@ -14,7 +14,8 @@ export const ScreenStack = memo(function ScreenStack({ home, routes }: Props) {
   return (
     <Stack.Navigator
       initialRouteName={home}
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere goes back, which would take a drag across the rest grid.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       {routes.map(({ name, component }) => (

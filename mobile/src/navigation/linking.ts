@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { DEFAULT_SERVER_URL } from '../config/server';
 import type { RootParams } from '../types/routes';
 import type { Route } from './defineRoutes';
 import { signedInRoutes, signedOutRoutes } from './routes';
@@ -28,7 +29,7 @@ const signedOutState = (path: string) =>
   getStateFromPath<RootParams>(path, signedOutOnly) ?? signedInState(path);
 
 export const linkingFor = (signedIn: boolean): LinkingOptions<ReactNavigation.RootParamList> => ({
-  prefixes: ['sternlight://'],
+  prefixes: ['sternlight://', DEFAULT_SERVER_URL].filter(Boolean),
   config: { screens: { SignedIn, SignedOut } },
   getStateFromPath: signedIn ? signedInState : signedOutState,
 });

@@ -30,6 +30,7 @@ export const inviteLetter = ({
   paragraphs: [
     `${sender} has invited you to join ${organisation} as ${AS_ROLE[role]}.`,
     'Sternlight keeps the fleet’s logbooks, maintenance, certificates and hours of rest, and works at sea without a connection. Join while you still have one.',
+    `If the phone app asks for a server address, enter ${new URL(url).host}.`,
   ],
   action: { label: 'Accept the invite', url },
   code,

@@ -25,7 +25,8 @@ export function ServerForm({ onDone }: { onDone?: () => void }) {
 
   async function connect({ address }: z.output<typeof schema>) {
     if (!(await isHealthy(serverAt(address)))) {
-      return form.setError('address', { message: t('server.silent') });
+      const message = t(address.startsWith('http:') ? 'server.silentHttp' : 'server.silent');
+      return form.setError('address', { message });
     }
     await setServerUrl(address);
     onDone?.();

@@ -101,6 +101,7 @@ export const accounts = {
     example: 'fleet.example.com',
     malformed: 'Enter an address like fleet.example.com.',
     silent: 'No Sternlight server answers here. Check the address and your connection.',
+    silentHttp: 'No Sternlight server answers here. A phone usually needs an https address.',
     connect: 'Connect',
     change: 'Change server',
     changeFrom: 'Change server from {{host}}',

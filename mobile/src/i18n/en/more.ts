@@ -12,6 +12,13 @@ export const more = {
   version: 'Sternlight {{version}}',
   groups: { organisation: 'Organisation', you: 'You', device: 'This device', sync: 'Sync' },
   rename: { action: 'Rename organisation', label: 'New name', confirm: 'Rename' },
+  timeZone: {
+    title: 'The time zone has changed',
+    message:
+      'Sternlight keeps the old zone’s date and time until it restarts. Save any open form first.',
+    restart: 'Restart',
+    later: 'Later',
+  },
   sync: {
     now: 'Sync now',
     status: 'Status',
