@@ -19,6 +19,11 @@ export const fold = (text: string): string =>
     .toLowerCase()
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter);
 
+const collator = new Intl.Collator();
+
+/** Orders names. On a phone, `localeCompare` would set up a collator for every comparison. */
+export const alphabetically = (a: string, b: string): number => collator.compare(a, b);
+
 /** Prepares items for search as you type. An item matches when it holds every word of the query. */
 export function searchable<Item>(
   items: readonly Item[],

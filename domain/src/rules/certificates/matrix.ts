@@ -1,4 +1,5 @@
 import { ascending, groupBy } from '../collections.ts';
+import { alphabetically } from '../text.ts';
 import type { Certificate } from './holdings.ts';
 import { bestMedical } from './medical.ts';
 import { CERTIFICATE_PRESETS, certificateKey, certificatePresetOf } from './presets.ts';
@@ -40,6 +41,6 @@ export function certificateMatrix(certificates: readonly Certificate[]) {
   });
   return {
     medicals: heldAmong(certificates, bestMedical),
-    columns: columns.sort((a, b) => placeOf(a) - placeOf(b) || a.title.localeCompare(b.title)),
+    columns: columns.sort((a, b) => placeOf(a) - placeOf(b) || alphabetically(a.title, b.title)),
   };
 }

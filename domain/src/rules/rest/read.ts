@@ -3,6 +3,7 @@ import type { Query, RecordSource } from '../../records/query.ts';
 import type { Member, RecordOf, Vessel } from '../../records/registry.ts';
 import { plusDays } from '../calendar.ts';
 import { ascending, groupBy } from '../collections.ts';
+import { alphabetically } from '../text.ts';
 import { REST_CONTEXT_DAYS } from './assess.ts';
 import { datesIn, monthOf, type DateSpan } from './dates.ts';
 import type { RestAmendment, RestApproval, RestBook, StoredRestDay } from './days.ts';
@@ -44,7 +45,7 @@ async function peopleOf(source: RecordSource, vesselId: string, span: DateSpan) 
   ]);
   return members
     .filter(({ id }) => ids.has(id))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    .sort((a, b) => alphabetically(a.displayName, b.displayName));
 }
 
 function perMember<Row extends { memberId: string }>(rows: Row[]) {

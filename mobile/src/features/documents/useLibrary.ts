@@ -1,4 +1,4 @@
-import { catalogue, searchable, type DocumentCategory } from '@sternlight/domain';
+import { alphabetically, catalogue, searchable, type DocumentCategory } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -19,7 +19,7 @@ export function usePlaces() {
     () => ({
       vessels: all
         ?.filter(({ archived }) => !archived)
-        .sort((a, b) => a.name.localeCompare(b.name)),
+        .sort((a, b) => alphabetically(a.name, b.name)),
       placeOf: (vesselId: string | null) =>
         vesselId ? (all?.find(({ id }) => id === vesselId)?.name ?? '') : t('fleetWide'),
     }),

@@ -1,4 +1,10 @@
-import { groupBy, type DrillSignature, type HeldDrill, type Vessel } from '@sternlight/domain';
+import {
+  alphabetically,
+  groupBy,
+  type DrillSignature,
+  type HeldDrill,
+  type Vessel,
+} from '@sternlight/domain';
 import { i18n } from '../../i18n';
 import type { Block, Piece, Report, Row } from '../../services/reports';
 import { shipTime, type NameOf } from '../logbook/words';
@@ -32,7 +38,7 @@ function rowOf({ type, record }: HeldDrill, signatures: DrillSignature[], nameOf
       },
       small(t('minutes', { count: record.durationMin })),
       { content: [record.scenario, record.notes].filter(Boolean).map(small) },
-      { content: attendance.sort((a, b) => a.localeCompare(b)).map(small) },
+      { content: attendance.sort(alphabetically).map(small) },
       small(nameOf(record.authorId)),
     ],
   };

@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   byUrgency,
   crewOf,
   drillCountsFrom,
@@ -27,7 +28,7 @@ async function readStandings(source: RecordSource, vesselId: string, today: Cale
       ...drill,
       missed: whoMissedDrill(drill.type, held, crew, today),
     }))
-    .sort((a, b) => byUrgency(a, b) || a.type.name.localeCompare(b.type.name));
+    .sort((a, b) => byUrgency(a, b) || alphabetically(a.type.name, b.type.name));
 }
 
 /** A vessel's drills, the most urgent first. */

@@ -1,3 +1,4 @@
+import { alphabetically } from '@sternlight/domain';
 import { getNames, registerLocale } from 'i18n-iso-countries';
 import english from 'i18n-iso-countries/langs/en.json';
 
@@ -11,4 +12,4 @@ export const flagName = (flag: string): string => names.get(flag) ?? flag;
 export const flagOptions = (current?: string) =>
   [...names.keys(), ...(current && !names.has(current) ? [current] : [])]
     .map((value) => ({ value, label: flagName(value) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => alphabetically(a.label, b.label));

@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   ascending,
   byUrgency,
   findRunning,
@@ -16,7 +17,7 @@ import { useLocal } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
 export const mostUrgentFirst = (a: ScheduledTask, b: ScheduledTask): number =>
-  byUrgency(a.verdict, b.verdict) || taskName(a).localeCompare(taskName(b));
+  byUrgency(a.verdict, b.verdict) || alphabetically(taskName(a), taskName(b));
 
 /** Yesterday's answer stands while midnight's is read, so that an open form is not torn down. */
 const useWhole: typeof useLocal = (key, ask) => useDownloaded(key, ask, { keepLast: true });

@@ -1,4 +1,4 @@
-import { isAshore, ROLES } from '@sternlight/domain';
+import { alphabetically, isAshore, ROLES } from '@sternlight/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ChecklistField, ChoiceField, Notice, SwitchField, TextField } from '../../components';
 import { useRecords } from '../../hooks/useRecords';
@@ -13,7 +13,7 @@ export function BerthFields() {
   const vessels = useRecords('vessels')
     ?.filter(({ archived }) => !archived)
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => alphabetically(a.label, b.label));
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { isAshore, may, type Member, type Role } from '@sternlight/domain';
+import { alphabetically, isAshore, may, type Member, type Role } from '@sternlight/domain';
 import { useCallback } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { i18n } from '../../i18n';
@@ -25,7 +25,7 @@ export function useVesselsOf() {
     ({ role, vesselIds }: Berth) => {
       if (isAshore(role)) return i18n.t('members:allVessels');
       const own = vessels?.filter(({ id, archived }) => !archived && vesselIds.includes(id));
-      const names = own?.map(({ name }) => name).sort((a, b) => a.localeCompare(b));
+      const names = own?.map(({ name }) => name).sort(alphabetically);
       return names?.length === 0 ? i18n.t('members:noVessel') : (names?.join(', ') ?? '');
     },
     [vessels],

@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   draftingRisk,
   usualReviewDate,
   type RiskAssessment,
@@ -20,7 +21,7 @@ export function CopySheet({ seen, onClose }: { seen: RiskAssessment; onClose: ()
   const today = useToday();
   const vessels = (useRecords('vessels', { where: { archived: false } }) ?? [])
     .filter(({ id }) => can('create', 'riskAssessments', { vesselId: id }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => alphabetically(a.name, b.name));
 
   async function copyTo(vessel: Vessel) {
     const id = newId();

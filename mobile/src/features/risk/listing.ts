@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   awaitedSigner,
   reviewVerdict,
   signingObstacle,
@@ -51,5 +52,5 @@ export function listAssessments(
     const group = yours ? 'yours' : review?.level === 'red' ? 'overdue' : stageOf(assessment);
     return { ...assessment, group, review };
   });
-  return listed.sort((a, b) => byGroup(a, b) || a.title.localeCompare(b.title));
+  return listed.sort((a, b) => byGroup(a, b) || alphabetically(a.title, b.title));
 }

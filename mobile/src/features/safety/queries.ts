@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   ascending,
   byUrgency,
   findFaults,
@@ -44,7 +45,7 @@ export function useRegister(where: Query<SafetyItem>['where']): RegisterEntry[] 
         const faults = byItem.get(entry.item.id)?.flatMap(({ verdict }) => verdict ?? []) ?? [];
         return { ...entry, faults, verdict: [...entry.verdicts, ...faults].sort(byUrgency)[0] };
       })
-      .sort((a, b) => mostUrgentFirst(a, b) || a.item.name.localeCompare(b.item.name));
+      .sort((a, b) => mostUrgentFirst(a, b) || alphabetically(a.item.name, b.item.name));
   });
 }
 

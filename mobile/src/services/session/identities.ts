@@ -1,3 +1,4 @@
+import { alphabetically } from '@sternlight/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { Signal } from '../../utils/signal';
@@ -40,7 +41,7 @@ export function watchOtherTabs(onChange: () => void): void {
 /** By name. */
 export async function listSharers(): Promise<Sharer[]> {
   const sharers = (await sharing())
-    .sort((a, b) => a.member.displayName.localeCompare(b.member.displayName))
+    .sort((a, b) => alphabetically(a.member.displayName, b.member.displayName))
     .map(async (one) => ({ ...one, lockedOut: (await triesLeftOf(one.member.id)) === 0 }));
   return Promise.all(sharers);
 }

@@ -1,4 +1,9 @@
-import { REST_PATTERNS, restCellsOfPattern, type RestEntry } from '@sternlight/domain';
+import {
+  alphabetically,
+  REST_PATTERNS,
+  restCellsOfPattern,
+  type RestEntry,
+} from '@sternlight/domain';
 import { useMemo } from 'react';
 import type { IconName } from '../../../components';
 import { useRecords } from '../../../hooks/useRecords';
@@ -39,7 +44,7 @@ export function usePatterns(): Pattern[] {
             hours: { restCells, leave: false },
           };
         })
-        .sort((a, b) => a.label.localeCompare(b.label)),
+        .sort((a, b) => alphabetically(a.label, b.label)),
       ...REST_PATTERNS.map((value) => ({
         value,
         label: t(`pattern.${value}`),
