@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { RecordOf } from '../../records/registry.ts';
 import type { CalendarDate } from '../calendar.ts';
 import { ascending } from '../collections.ts';
@@ -7,17 +8,16 @@ export type EngineHoursReading = RecordOf<'engineHoursReadings'>;
 /** What a meter showed, and when. */
 export type Sighting = Pick<EngineHoursReading, 'at' | 'hours'>;
 
-const HOUR_MS = 3_600_000;
 /** People round a meter's tenths, and write a reading down a little after taking it. */
 const ROUNDING_HOURS = 1;
 /** Of the hours on a completion only the day is known. */
 export const COMPLETION_SLACK_HOURS = 24;
 
 export const hoursBetween = (from: string, to: string): number =>
-  (Date.parse(to) - Date.parse(from)) / HOUR_MS;
+  (Date.parse(to) - Date.parse(from)) / millisecondsInHour;
 
 export const plusHours = (instant: string, hours: number): string =>
-  new Date(Date.parse(instant) + hours * HOUR_MS).toISOString();
+  new Date(Date.parse(instant) + hours * millisecondsInHour).toISOString();
 
 /** The nearest instant before (-1) or after (1), for an order or a range that leaves this one out. */
 export const adjoining = (instant: string, side: -1 | 1): string =>

@@ -17,9 +17,9 @@ import { useToday } from '../../hooks/useToday';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { inOneLine } from '../../utils/inOneLine';
+import { requirePast } from '../../utils/past';
 import { confirmNoExpiry, ExpiryField } from '../expiry/ExpiryField';
 import { PresetChoice } from '../expiry/PresetChoice';
-import { requirePast } from '../expiry/requirePast';
 import { attachmentEdits, AttachmentField } from '../files';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useWatch, type FieldValues, type Path } from 'react-hook-form';
 import { ChoiceField, DateTimeField, type FieldProps } from '../../components';
 import { useTranslation } from '../../i18n';
 import { formatOffset } from '../../utils/format';
-import { deviceOffset } from './shipClock';
+import { deviceOffset } from '../../utils/clock';
 
 const WHOLE_HOURS = Array.from({ length: 27 }, (_, index) => index - 12);
 const PART_HOURS = [-9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 9.5, 10.5, 12.75, 13.75];

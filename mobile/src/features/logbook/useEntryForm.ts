@@ -20,8 +20,8 @@ import * as z from 'zod';
 import { save } from '../../hooks/useRecords';
 import { currentSession } from '../../store/session';
 import { newId } from '../../utils/ids';
+import { hasHappened } from '../../utils/past';
 import { confirmHours } from '../maintenance/confirmHours';
-import { hasHappened } from './shipClock';
 
 const schema = kinds.logEntries.schema
   .and(hasHappened)

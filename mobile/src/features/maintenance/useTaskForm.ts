@@ -17,7 +17,7 @@ import * as z from 'zod';
 import { i18n } from '../../i18n';
 import { currentSession } from '../../store/session';
 import { newId } from '../../utils/ids';
-import { pastDate } from './past';
+import { pastDate } from '../../utils/past';
 import { metersOn } from './queries';
 
 const schema = kinds.maintenanceTasks.schema.safeExtend({

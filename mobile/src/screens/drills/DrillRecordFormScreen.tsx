@@ -14,7 +14,6 @@ import {
 import { DrillSchedule } from '../../features/drills/DrillSchedule';
 import { useDrillStandings } from '../../features/drills/queries';
 import { useVesselName } from '../../features/fleet/useVesselName';
-import { deviceOffset, hasHappened } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
 import { save } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -23,6 +22,8 @@ import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { describeReason } from '../../utils/describeReason';
 import { newId } from '../../utils/ids';
+import { deviceOffset } from '../../utils/clock';
+import { hasHappened } from '../../utils/past';
 
 const schema = kinds.drillRecords.schema.and(hasHappened);
 

@@ -9,13 +9,13 @@ import {
 import { Blank, ChoiceField, FormGate, FormScreen, Screen, TextField } from '../../components';
 import { ObservationFields } from '../../features/logbook/ObservationFields';
 import { useLogAsOpened } from '../../features/logbook/queries';
-import { deviceOffset } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
 import { useEntryForm } from '../../features/logbook/useEntryForm';
 import { tripName } from '../../features/logbook/words';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { deviceOffset } from '../../utils/clock';
 
 interface Props {
   title: string;

@@ -3,7 +3,6 @@ import { FieldRow, FormGate, FormScreen, Notice, NumberField, TextField } from '
 import { MusterWarning } from '../../features/drills/MusterWarning';
 import { useVesselName } from '../../features/fleet/useVesselName';
 import { useTrips } from '../../features/logbook/queries';
-import { deviceOffset } from '../../features/logbook/shipClock';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
 import { tripName } from '../../features/logbook/words';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -12,6 +11,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { deviceOffset } from '../../utils/clock';
 
 /** How many trips back the form looks for ports to suggest. */
 const RECENT_TRIPS = 30;

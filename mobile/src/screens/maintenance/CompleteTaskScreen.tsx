@@ -7,7 +7,6 @@ import { DateField, FormScreen, FormGate, notify, TextField } from '../../compon
 import { attachmentEdits, AttachmentField } from '../../features/files';
 import { confirmCompletionHours } from '../../features/maintenance/completionHours';
 import { EngineHoursField } from '../../features/maintenance/EngineHoursField';
-import { pastDate } from '../../features/maintenance/past';
 import { useScheduledTask } from '../../features/maintenance/queries';
 import { save } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -16,6 +15,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { newId } from '../../utils/ids';
+import { pastDate } from '../../utils/past';
 
 /** A task that falls due by hours cannot be rescheduled without them. */
 const schemaFor = ({ task }: ScheduledTask) =>

@@ -6,13 +6,13 @@ import * as z from 'zod';
 import { DateTimeField, FormScreen, notify } from '../../components';
 import { confirmHours } from '../../features/maintenance/confirmHours';
 import { EngineHoursField } from '../../features/maintenance/EngineHoursField';
-import { pastInstant } from '../../features/maintenance/past';
 import { ReadingsGate } from '../../features/maintenance/ReadingsGate';
 import { save } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { newId } from '../../utils/ids';
+import { pastInstant } from '../../utils/past';
 
 const schema = z.object({ at: pastInstant, hours: z.array(meterHours.nullable()) });
 

@@ -5,7 +5,6 @@ import * as z from 'zod';
 import { DateTimeField, FormScreen, Notice, notify, NumberField } from '../../components';
 import { confirmHours } from '../../features/maintenance/confirmHours';
 import { EngineHoursField } from '../../features/maintenance/EngineHoursField';
-import { pastInstant } from '../../features/maintenance/past';
 import { ReadingsGate } from '../../features/maintenance/ReadingsGate';
 import { save } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -13,6 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 import { newId } from '../../utils/ids';
+import { pastInstant } from '../../utils/past';
 
 const schema = z.object({ at: pastInstant, old: meterHours, fresh: meterHours });
 

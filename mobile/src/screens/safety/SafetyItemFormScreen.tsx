@@ -16,7 +16,6 @@ import {
   TextField,
 } from '../../components';
 import { confirmNoExpiry, ExpiryField } from '../../features/expiry/ExpiryField';
-import { requirePast } from '../../features/expiry/requirePast';
 import { SafetyPresets } from '../../features/safety/SafetyPresets';
 import { save, useRecord, useRecords } from '../../hooks/useRecords';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -25,6 +24,7 @@ import { useToday } from '../../hooks/useToday';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { requirePast } from '../../utils/past';
 
 interface Props {
   title: string;

@@ -12,7 +12,6 @@ import {
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, DateField, FormGate, FormScreen, notify, TextField } from '../../components';
 import { ExpiryField } from '../../features/expiry/ExpiryField';
-import { requirePast } from '../../features/expiry/requirePast';
 import { attachmentEdits, AttachmentField } from '../../features/files';
 import { save, useRecord, useRecords } from '../../hooks/useRecords';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -21,6 +20,7 @@ import { useToday } from '../../hooks/useToday';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { requirePast } from '../../utils/past';
 
 function ServiceForm({ item, history }: { item: SafetyItem; history: SafetyService[] }) {
   const { t } = useTranslation('safety');
