@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { exportReport } from '../src/services/reports/exportReport';
 import { currentSession } from '../src/store/session';
-import { crewedVessel, fill, goTo, openApp, press, sync } from './support';
+import { crewedVessel, expectGone, fill, goTo, openApp, press, sync } from './support';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -135,4 +135,32 @@ test('crew read the log and cannot add to it', async () => {
   expect(screen.queryByRole('button', { name: /Add entry|Close trip|More actions/ })).toBeNull();
   await goTo('LogEntryForm', { vesselId });
   expect(await screen.findByText('Not permitted')).toBeOnTheScreen();
+});
+
+test('deleting a trip takes the entries that were on screen, and never one that was not', async () => {
+  const { server, master, tripId } = await underWay();
+  const deleteTrip = async () => {
+    await press('More actions');
+    await press('Delete trip');
+    await screen.findByText('Delete this trip?');
+    await press('Delete trip');
+    await expectGone('Haze');
+  };
+  await openApp(master, 'Trip', { tripId });
+  await screen.findByText('Haze');
+  server.online = false;
+  await sync();
+  await server.put(master, 'logEntries', { tripId, phase: 'transit', ...LATE_EVENING });
+
+  await deleteTrip();
+  server.online = true;
+  await sync();
+  expect(await server.find('logEntries')).toHaveLength(2);
+  expect(await server.find('engineHoursReadings')).toHaveLength(1);
+  expect(await currentSession().replica.outbox.held()).toMatchObject([{ reason: 'invalid' }]);
+
+  await goTo('Trip', { tripId });
+  await deleteTrip();
+  await sync();
+  expect([await server.find('trips'), await server.find('logEntries')]).toEqual([[], []]);
 });

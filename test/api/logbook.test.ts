@@ -104,3 +104,13 @@ test('deleting an open trip takes its entries and readings, and a later entry is
   expect(await trip.meters()).toEqual([]);
   expect(await attempt(fleet.mate, 'logEntries', trip.entry())).toBe('invalid');
 });
+
+test('a trip stays if it has an entry that whoever deleted it had not seen', async () => {
+  const trip = await startTrip();
+  const entryId = await put(fleet.mate, 'logEntries', trip.entry(port(1230)));
+  const deleting = (seenEntryIds) =>
+    attempt(fleet.master, 'trips', { seenEntryIds }, { id: trip.tripId, deleted: true });
+  expect(await deleting([])).toBe('invalid');
+  expect(await trip.meters()).toHaveLength(1);
+  expect(await deleting([entryId])).toBe('applied');
+});

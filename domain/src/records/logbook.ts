@@ -36,6 +36,8 @@ const trips = defineKind({
     status: field.choice(['open', 'closed']).default('open'),
     closedAt: field.optional(field.instant),
     closedBy: field.optional(field.id),
+    /** Sent with a deletion: the entries that whoever deleted the trip could see in it. */
+    seenEntryIds: field.optional(field.list(field.id, 20_000)),
   },
   groups: [
     ['startedAt', 'utcOffset'],

@@ -13,6 +13,7 @@ export class TripEntity extends SyncedEntity implements Trip {
   @Column('text') status!: Trip['status'];
   @InstantColumn({ nullable: true }) closedAt!: string | null;
   @Column('uuid', { nullable: true }) closedBy!: string | null;
+  @Column('uuid', { array: true, nullable: true }) seenEntryIds!: string[] | null;
 }
 
 @Entity('log_entries')

@@ -4,6 +4,7 @@ export * from './1799342000000-maintenance.ts';
 export * from './1799343000000-files.ts';
 export * from './1799344000000-rest.ts';
 export * from './1799345000000-logbook.ts';
+export * from './1799345500000-seen-entries.ts';
 export * from './1799346000000-registers.ts';
 export * from './1799347000000-risk.ts';
 export * from './1799347500000-imports.ts';

@@ -40,6 +40,9 @@ export const logbookGuards: Guards = {
 
     if (after.deleted) {
       for (const { id } of context.where('logEntries', 'tripId', after.id)) {
+        if (after.seenEntryIds?.includes(id) === false) {
+          refuse('invalid', 'The trip has entries that this device had not seen, so it was kept.');
+        }
         context.remove('logEntries', id);
         voidReadings(id, context);
       }

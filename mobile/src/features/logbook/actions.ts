@@ -32,8 +32,11 @@ const confirmDeleting = (what: 'deleteTrip' | 'deleteEntry') =>
 /** Asks first, and says whether the trip was deleted. */
 export async function deleteTrip({ trip, entries }: TripLog): Promise<boolean> {
   if (!(await confirmDeleting('deleteTrip'))) return false;
-  const ids = entries.map(({ id }) => id);
-  await save(removing('trips', trip.id), ...(await foreseenVoids(currentSession().replica, ids)));
+  const seenEntryIds = entries.map(({ id }) => id);
+  await save(
+    { ...removing('trips', trip.id), fields: { seenEntryIds } },
+    ...(await foreseenVoids(currentSession().replica, seenEntryIds)),
+  );
   return true;
 }
 

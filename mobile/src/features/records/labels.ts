@@ -29,6 +29,7 @@ const BOOKKEEPING = new Set([
   'parentTable',
   'position',
   'readAt',
+  'seenEntryIds',
   'sizeBytes',
   'submittedAt',
   'uploadedAt',
