@@ -1,0 +1,100 @@
+import { execFile } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { promisify } from 'node:util';
+import { AxeBuilder } from '@axe-core/playwright';
+import { flatten, groupBy } from '@sternlight/domain';
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/fleet/cast.ts';
+import { addressIn, DEAD_ENDS, VISITED, VISITS } from '../screens/visits.ts';
+import { jsonClient, succeeded } from '../support/client.ts';
+import { pull } from '../support/sync.ts';
+import { expect, signIn, test } from './support/index.ts';
+
+test.use({ serverSettings: { SMTP_URL: undefined } });
+test.describe.configure({ timeout: 900_000 });
+
+/** Each theme takes one layout, so that two passes see both of each. */
+const LOOKS = [
+  ['light', 'phone', { width: 360, height: 740 }],
+  ['dark', 'desk', { width: 1024, height: 768 }],
+] as const;
+
+const loginOf = (role) => ({ email: SAMPLE_LOGINS[role], password: SAMPLE_PASSWORD });
+const records = {};
+
+test.beforeAll(async ({ server }) => {
+  await promisify(execFile)('node', ['--import', 'tsx', 'test/screens/seed.ts', server.url]);
+  const as = (token) => jsonClient(() => server.url, token);
+  const session = await succeeded(as(undefined).post('/auth/login', loginOf('fleet_manager')));
+  const pulled = (await pull(as(session.accessToken))).records.filter(({ deleted }) => !deleted);
+  for (const [table, rows] of groupBy(pulled, (row) => row.table))
+    records[table] = rows.map(flatten);
+});
+
+/** Goes to an address as Back and Forward do, without starting the app again. */
+const moveTo = (page, address) =>
+  page.evaluate(async (path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+  }, address);
+
+/** The words and controls that reach past either side, and that no strip scrolls into view. */
+function overflowing() {
+  const inStrip = (element) =>
+    !!element && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto], [role=button], input, textarea')]
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < -1 || right > innerWidth + 1) && !inStrip(element.parentElement);
+    })
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], iframes: false })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes: [first] }) => `${id}: ${first.html} ${first.failureSummary}`);
+}
+
+test('every screen has a visit', () => {
+  const exported = readdirSync('mobile/src/screens').flatMap(
+    (area) =>
+      readFileSync(`mobile/src/screens/${area}/index.ts`, 'utf8').match(
+        /(?<= )\w+(?=Screen[ ,])/g,
+      ) ?? [],
+  );
+  expect(VISITED).toEqual(exported.sort());
+});
+
+for (const [role, visits] of Object.entries(VISITS)) {
+  test(`the screens opened by ${role} are accessible, fit the window and log nothing`, async ({
+    page,
+  }) => {
+    const logged = [];
+    if (role === 'nobody') await page.goto('/');
+    else await signIn(page, loginOf(role), '/fleet');
+    page.on('console', (message) => logged.push(message.text()));
+    await expect(page.getByText(role === 'nobody' ? 'Sign in' : /Last synced/).first()).toBeVisible(
+      { timeout: 60_000 },
+    );
+
+    for (const [colorScheme, device, viewport] of LOOKS) {
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize(viewport);
+      for (const [name, address] of Object.entries(visits)) {
+        const where = `${name}, ${colorScheme}, on a ${device}`;
+        await moveTo(page, addressIn(records, address));
+        await expect(page.getByRole('heading').first(), where).toBeVisible();
+        await expect(page.getByRole('progressbar', { name: 'Loading' }), where).toHaveCount(0);
+        await expect(page.getByRole('heading', { name: DEAD_ENDS }), where).toHaveCount(0);
+        expect.soft(await seriousViolations(page), where).toEqual([]);
+        expect.soft(await page.evaluate(overflowing), where).toEqual([]);
+        expect.soft(logged.splice(0), where).toEqual([]);
+      }
+    }
+  });
+}
