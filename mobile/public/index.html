@@ -25,6 +25,9 @@
       #root {
         display: flex;
       }
+      div:has(> [data-row]) {
+        reading-flow: source-order;
+      }
       .cover {
         position: fixed;
         inset: 0;

@@ -100,7 +100,7 @@ describe('a vessel', () => {
     server.online = false;
     await press('Add vessel');
     await fill('Name', 'Halcyon');
-    await press('Flag');
+    await press(/^Flag/);
     await fill('Search', 'malta');
     await press('Malta', 'radio');
     await press('Port');

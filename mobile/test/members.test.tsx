@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { crewedVessel, fill, openApp, press, sync } from './support';
+import { crewedVessel, expectGone, fill, openApp, press, sync } from './support';
 
 async function asManager(handIns = () => []) {
   const fleet = await crewedVessel();
@@ -32,6 +32,26 @@ test('a member is edited and deactivated offline, and the server gets both later
   await sync();
   expect(await server.find('members', { where: { id: crew.member.id } })).toMatchObject([
     { rank: 'Bosun', canLog: true, active: false },
+  ]);
+});
+
+test('a DPA is invited to no vessel, and so does not count as crew', async () => {
+  await asManager();
+  await press('Invite');
+  await press('DPA', 'radio');
+  expect(
+    await screen.findByRole('checkbox', { name: 'Halcyon', checked: false }),
+  ).toBeOnTheScreen();
+});
+
+test('the manager who added a vessel steps off its crew from the dashboard', async () => {
+  const { server, manager, vesselId } = await crewedVessel();
+  await openApp(manager, 'Vessel', { vesselId });
+  await press('I work ashore');
+  await expectGone('You count as crew here');
+  await sync();
+  expect(await server.find('members', { where: { id: manager.member.id } })).toMatchObject([
+    { vesselIds: [] },
   ]);
 });
 

@@ -8,7 +8,7 @@ test('a liferaft added from its preset is amber until a service is recorded', as
   await openApp(engineer, 'Safety', { vesselId });
   await screen.findByText('No safety equipment yet');
   await press('Add item');
-  await press('Common equipment');
+  await press(/^Common equipment/);
   await press(/^Liferaft/, 'radio');
   await press('Save');
   await press(/Last done not known/);

@@ -9,7 +9,7 @@ test('the Master records a fire drill, an attendee signs, and only abandon ship 
   await bridge.getByRole('button', { name: 'Add the SOLAS set' }).click();
   await bridge.getByRole('button', { name: 'Add drills' }).click();
   await bridge.getByRole('button', { name: 'Record a drill' }).click();
-  await bridge.getByRole('button', { name: 'Drill', exact: true }).click();
+  await bridge.getByRole('button', { name: /^Drill,/ }).click();
   await bridge.getByRole('radio', { name: 'Fire' }).click();
   await bridge.getByRole('textbox', { name: 'Duration' }).fill('25');
   await bridge.getByRole('checkbox', { name: 'Select all' }).click();

@@ -12,7 +12,7 @@ test('an engineer logs a fault with a photo, the Master sees both and closes it'
   const engineer = await pageAs(fleet.engineer, `${vessel}/safety`);
   await expect(shown(engineer, 'No safety equipment yet')).toBeVisible();
   await button(engineer, 'Add item').click();
-  await button(engineer, 'Common equipment').click();
+  await button(engineer, /^Common equipment/).click();
   await engineer.getByRole('radio', { name: /^Fire extinguisher/ }).click();
   await textbox(engineer, 'Location').fill('Galley');
   await textbox(engineer, 'Last serviced').fill(inDays(-10));

@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { useMotion } from './motion';
@@ -13,6 +16,13 @@ const ICONS = {
   error: <Icon name="alert-circle" tone="red" />,
   info: <Icon name="information-circle" tone="accent" />,
 };
+
+/** The toasts' own layer on iOS is modal, and would keep VoiceOver from all else. */
+const ToastLayer = ({ children }: { children: ReactNode }) => (
+  <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+    {children}
+  </FullWindowOverlay>
+);
 
 /** Draws what `confirm`, `ask` and `notify` raise. Mount it once, after the navigator. */
 export function Overlays() {
@@ -29,6 +39,7 @@ export function Overlays() {
           offset={insets.top + UNDER_TITLE_BAR}
           positionerStyle={styles.holder}
           theme={dark ? 'dark' : 'light'}
+          ToasterOverlayWrapper={Platform.OS === 'ios' ? ToastLayer : undefined}
           icons={ICONS}
           animation={{ enter: motion.FadeIn, exit: motion.FadeOut }}
           visibleToasts={2}

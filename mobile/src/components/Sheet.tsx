@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -16,6 +15,7 @@ import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { confirmDiscard, UnsavedListener } from './form/unsaved';
 import { IconButton } from './IconButton';
+import { Scroller } from './layout/Scroller';
 import { Text } from './Text';
 
 const RISE = 48;
@@ -103,7 +103,9 @@ function OpenSheet(props: Props) {
           style={[
             styles.panel,
             { transform: [{ translateY: rise }] },
-            compact ? { paddingBottom: insets.bottom } : styles.dialog,
+            compact
+              ? { paddingBottom: insets.bottom }
+              : [styles.dialog, { marginBottom: insets.bottom }],
             !compact && broad && styles.broad,
             !scroll && styles.tall,
           ]}
@@ -116,9 +118,7 @@ function OpenSheet(props: Props) {
           </View>
           <UnsavedListener value={setFormUnsaved}>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
+              <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
             ) : (
               <View style={[styles.body, styles.fill]}>{children}</View>
             )}

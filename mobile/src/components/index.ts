@@ -55,6 +55,7 @@ export { Grid } from './layout/Grid';
 export { ListScreen } from './layout/ListScreen';
 export { NoRecord } from './layout/NoRecord';
 export { Screen } from './layout/Screen';
+export { Scroller } from './layout/Scroller';
 export { Row, Stack } from './layout/Stack';
 export type { ScreenAction } from './layout/TitleBar';
 export type { Filter } from './layout/useNarrowing';

@@ -14,7 +14,7 @@ export const nameField = (page) => page.getByRole('textbox', { name: 'Name', exa
 export async function addVessel(page, name) {
   await button(page, 'Add vessel').click();
   await nameField(page).fill(name);
-  await button(page, 'Flag').click();
+  await button(page, /^Flag/).click();
   await page.getByRole('dialog').getByLabel('Search', { exact: true }).fill('malta');
   await page.getByRole('radio', { name: 'Malta' }).click();
   await button(page, 'Save').click();

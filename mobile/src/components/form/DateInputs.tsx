@@ -15,6 +15,8 @@ const DayPicker = lazy(async () => ({ default: (await import('./pickers')).DayPi
 const ClockPicker = lazy(async () => ({ default: (await import('./pickers')).ClockPicker }));
 
 interface Props extends InputProps {
+  /** Over the picker, in place of the label. */
+  title?: string;
   value: string;
   onChangeText: (text: string) => void;
 }
@@ -26,7 +28,7 @@ interface PickerProps extends Props {
 }
 
 /** A text box with a button that opens a picker, whose choice is typed in for the person. */
-function PickerInput({ opener, picker, broad, ...input }: PickerProps) {
+function PickerInput({ opener, title, picker, broad, ...input }: PickerProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const show = () => {
@@ -45,7 +47,7 @@ function PickerInput({ opener, picker, broad, ...input }: PickerProps) {
         autoCorrect={false}
         trailing={input.editable && <IconButton {...opener} tone="accent" onPress={show} />}
       />
-      <Sheet open={open} broad={broad} title={input.label} onClose={() => setOpen(false)}>
+      <Sheet open={open} broad={broad} title={title ?? input.label} onClose={() => setOpen(false)}>
         <ScreenBoundary fallback={<Text tone="muted">{t('form.noPicker')}</Text>}>
           <Suspense fallback={<Skeleton />}>{picker(pick)}</Suspense>
         </ScreenBoundary>

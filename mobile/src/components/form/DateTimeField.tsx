@@ -57,6 +57,7 @@ function ByOneClock<Values extends FieldValues>(props: Props<Values>) {
       <View style={styles.pair}>
         <View style={styles.date}>
           <DateInput
+            title={props.label}
             {...input}
             {...{ min, max, onBlur }}
             label={t('form.dateOf', { label })}
@@ -67,6 +68,7 @@ function ByOneClock<Values extends FieldValues>(props: Props<Values>) {
         </View>
         <View style={styles.time}>
           <TimeInput
+            title={props.label}
             {...input}
             inputRef={undefined}
             onBlur={onBlur}

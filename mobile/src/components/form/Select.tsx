@@ -7,6 +7,7 @@ import { makeStyles } from '../../theme';
 import { Blank } from '../Blank';
 import { Icon } from '../Icon';
 import type { ChooserProps, Option, OptionValue } from '../option';
+import { ListCell } from '../ListCell';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -24,6 +25,7 @@ function OptionSearch<Value extends OptionValue | null>(props: ChooserProps<Valu
     <>
       <SearchBox value={query} onChange={setQuery} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={find(query)}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
@@ -56,6 +58,7 @@ export function Select<Value extends OptionValue | null>(props: Props<Value>) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? placeholder ?? t('form.choose');
 
   const show = () => {
     Keyboard.dismiss();
@@ -68,7 +71,7 @@ export function Select<Value extends OptionValue | null>(props: Props<Value>) {
   return (
     <>
       <Touchable
-        aria-label={chosen ? `${label}, ${chosen.label}` : label}
+        aria-label={`${label}, ${shown}`}
         aria-expanded={open}
         disabled={disabled}
         onPress={show}
@@ -76,7 +79,7 @@ export function Select<Value extends OptionValue | null>(props: Props<Value>) {
       >
         {chosen?.icon && <Icon name={chosen.icon} tone="muted" />}
         <Text tone={chosen ? 'default' : 'muted'} numberOfLines={1} style={styles.value}>
-          {chosen?.label ?? placeholder ?? t('form.choose')}
+          {shown}
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard, Platform, TextInput, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
@@ -11,13 +11,11 @@ import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useSubmission } from '../form/useSubmission';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from './Screen';
+import { HEADROOM } from './Scroller';
 import { Stack } from './Stack';
 
 type Props<Values extends FieldValues, Output> = FormProps<Values, Output> &
   Pick<ScreenProps, 'title' | 'subtitle' | 'actions'>;
-
-/** How much of what stands above a field stays in view when the form scrolls to it. */
-const HEADROOM = 72;
 
 /** A form that fills the screen. It asks before it is left with changes, except by `onSubmit`. */
 export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>) {
@@ -34,15 +32,6 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
       scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM) }),
     );
   }, []);
-
-  // Android and browsers keep the focused field above the keyboard by themselves.
-  useEffect(() => {
-    if (Platform.OS !== 'ios') return;
-    const shown = Keyboard.addListener('keyboardDidShow', () =>
-      reveal(TextInput.State.currentlyFocusedInput()),
-    );
-    return () => shown.remove();
-  }, [reveal]);
 
   const { scope, busy, failure, ...submission } = useSubmission(form, onSubmit, reveal);
   useDiscardGuard(submission.dirty, submission.isSaving);

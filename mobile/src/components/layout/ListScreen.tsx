@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import type { Action, Maybe } from '../action';
 import { Blank, LoadFailure, type BlankProps } from '../Blank';
+import { ListCell } from '../ListCell';
 import { RecordCard, type RecordCardProps } from '../RecordCard';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
@@ -108,6 +109,7 @@ export function ListScreen<Item>(props: Props<Item>) {
     keyExtractor: keyOf,
     refreshControl,
     drawDistance: DRAW_DISTANCE,
+    CellRendererComponent: ListCell,
     ListEmptyComponent: nothing(),
     contentContainerStyle: [column, styles.content],
     keyboardShouldPersistTaps: 'handled' as const,

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { use, useLayoutEffect, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, Platform, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
 import { present, type Maybe } from '../action';
 import { InButtonRow } from '../Button';
+import { Scroller } from './Scroller';
 import { TitleBar, type ScreenAction } from './TitleBar';
 import { useColumn } from './useColumn';
 import { useRefresh } from './useRefresh';
@@ -22,7 +23,7 @@ export interface ScreenProps {
   narrow?: boolean;
   /** Turn it off for content that scrolls itself. It then fills the screen, unpadded. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
@@ -66,21 +67,22 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
           onBack={stacked ? () => navigation.goBack() : undefined}
         />
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+            // A page with nothing to press must still scroll by keyboard.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             refreshControl={refreshControl}
             style={footerFollows && styles.snug}
             contentContainerStyle={[column, styles.content, footerFollows && styles.snugContent]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
         {!!footer && (
-          <View style={!wide && styles.footer}>
-            <View style={[column, styles.buttons, wide && styles.wideButtons]}>
+          <View style={wide ? column : styles.footer}>
+            <View style={[styles.buttons, wide ? styles.wideButtons : column]}>
               <InButtonRow value={wide}>{footer}</InButtonRow>
             </View>
           </View>
@@ -100,6 +102,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
   footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.canvas },
   buttons: { gap: space.sm, paddingVertical: space.md },
   wideButtons: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     alignItems: 'center',

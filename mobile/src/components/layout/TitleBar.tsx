@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import type { Action } from '../action';
@@ -11,8 +10,9 @@ import { MenuGroup, MenuRow } from '../Menu';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { useColumn } from './useColumn';
+import { useRoomy } from './useRoomy';
 
-/** A phone shows only the icon; a wide layout shows the label too. */
+/** A phone shows only the icon; a tablet or desk shows the label too. */
 export type ScreenAction = Action & { icon: IconName };
 
 interface Props {
@@ -69,10 +69,10 @@ function LabelledActions({ actions, narrow }: Pick<Props, 'actions' | 'narrow'>)
   );
 }
 
-/** The top of a screen: centred on phones and tablets, a console's heading when wide. */
+/** The top of a screen: centred on a phone, and a console's heading where there is room. */
 export function TitleBar({ title, subtitle, actions, narrow, onBack }: Props) {
   const { t } = useTranslation();
-  const { wide } = useLayout();
+  const wide = useRoomy();
   const { target } = useTheme();
   const column = useColumn(narrow);
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Stack, Text } from '../../components';
+import { IconButton, Row, Scroller, Stack, Text } from '../../components';
 import { FootWaves, LogoTile, Wordmark, YachtHero } from '../../components/brand';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
@@ -35,7 +35,7 @@ export function EntranceFrame({ title, lead, hero, children }: FrameProps) {
     <View style={[styles.page, safeArea, pictured && { backgroundColor: skyTop }]}>
       {wide && <BrandPane />}
       <KeyboardAvoidingView behavior="padding" style={styles.side}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+        <Scroller contentContainerStyle={styles.scroll}>
           {pictured && <YachtHero height={compact ? hero : hero * 1.5} />}
           <View style={[styles.column, !pictured && styles.underBack, wide && styles.middle]}>
             {!wide && (
@@ -60,7 +60,7 @@ export function EntranceFrame({ title, lead, hero, children }: FrameProps) {
               <IconButton icon="arrow-back" label={t('back')} onPress={() => navigation.goBack()} />
             </View>
           )}
-        </ScrollView>
+        </Scroller>
       </KeyboardAvoidingView>
     </View>
   );

@@ -26,7 +26,7 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
     }));
 
   if (actions.length === 0) return null;
-  if (!compact || actions.length < 3 || fontScale > 1) {
+  if (actions.length < 2 || fontScale > 1) {
     return (
       <Row gap="sm" wrap>
         {actions.map((action) => (
@@ -35,7 +35,7 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
       </Row>
     );
   }
-  const across = actions.length === 4 ? 4 : 3;
+  const across = compact && actions.length > 4 ? 3 : actions.length;
   return (
     <View style={styles.bar}>
       {actions.map(({ icon, label, onPress }) => (
@@ -46,7 +46,7 @@ export function QuickActions({ vesselId }: { vesselId: string }) {
           onPress={onPress}
         >
           <Icon name={icon} size={22} tone="accent" />
-          <Text variant="badge" tone="accent" centered>
+          <Text variant={compact ? 'badge' : 'label'} tone="accent" centered>
             {label}
           </Text>
         </Touchable>

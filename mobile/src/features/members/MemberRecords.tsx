@@ -8,7 +8,14 @@ import { useTranslation } from '../../i18n';
 export function MemberRecords({ member: { id: memberId, vesselIds } }: { member: Member }) {
   const { t } = useTranslation(['members', 'certificates', 'rest']);
   const navigation = useNavigation();
-  const vessels = useRecords('vessels', { where: { id: vesselIds } });
+  const lastDay = useRecords('restDays', {
+    where: { memberId },
+    orderBy: 'date',
+    descending: true,
+    limit: 1,
+  });
+  const servedOn = [...vesselIds, ...(lastDay ?? []).map(({ vesselId }) => vesselId)];
+  const vessels = useRecords('vessels', { where: { id: [...new Set(servedOn)] } });
   return (
     <MenuGroup title={t('records')}>
       <MenuRow

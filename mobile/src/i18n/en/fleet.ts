@@ -43,6 +43,7 @@ export const fleet = {
     manageCrew: 'Manage',
     noCrew: 'Nobody is assigned to this vessel.',
     logbook: 'Trips and entries',
+    ownOnly: 'Your own',
     tripOpen: 'Trip open',
     archived: 'This vessel is archived',
     archivedHint: 'Its records are kept, but nothing on it counts as due.',

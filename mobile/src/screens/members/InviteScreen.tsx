@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteRequest, type InviteRequest } from '@sternlight/domain';
-import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { inviteRequest, isAshore, type InviteRequest } from '@sternlight/domain';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { FormGate, FormScreen, notify, Sheet, TextField } from '../../components';
 import { ConnectionNotice } from '../../features/accounts/ConnectionNotice';
 import { BerthFields } from '../../features/members/BerthFields';
@@ -14,13 +14,25 @@ import { useTranslation } from '../../i18n';
 import { useSyncStatus } from '../../store/sync';
 import type { ScreenProps } from '../../types/routes';
 
-function InviteForm({ vesselIds, onDone }: { vesselIds: string[]; onDone: () => void }) {
+function InviteForm({ onlyVesselId, onDone }: { onlyVesselId?: string; onDone: () => void }) {
   const { t } = useTranslation('members');
   const [unmailed, setUnmailed] = useState<UnmailedInvite>();
   const form = useForm({
     resolver: zodResolver(inviteRequest),
-    defaultValues: { email: '', role: 'crew' as const, rank: '', vesselIds, canLog: false },
+    defaultValues: {
+      email: '',
+      role: 'crew' as const,
+      rank: '',
+      vesselIds: onlyVesselId ? [onlyVesselId] : [],
+      canLog: false,
+    },
   });
+
+  // Crew join the only vessel there is. Shore staff would count as its crew too, so they do not.
+  const ashore = isAshore(useWatch({ control: form.control, name: 'role' }));
+  useEffect(() => {
+    if (onlyVesselId) form.setValue('vesselIds', ashore ? [] : [onlyVesselId]);
+  }, [form, ashore, onlyVesselId]);
 
   async function submit(request: InviteRequest) {
     // The server must first have a vessel that was added on this device.
@@ -75,7 +87,10 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
       allowed={() => can('edit', 'members')}
     >
       {(ids) => (
-        <InviteForm vesselIds={ids.length === 1 ? ids : []} onDone={() => navigation.goBack()} />
+        <InviteForm
+          onlyVesselId={ids.length === 1 ? ids[0] : undefined}
+          onDone={() => navigation.goBack()}
+        />
       )}
     </FormGate>
   );
