@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { afterDrawing } from '../utils/afterDrawing';
 import { describeError } from '../utils/format';
 import { loadMotion } from './motion';
@@ -5,6 +6,8 @@ import { loadMotion } from './motion';
 const SHOWN_MS = { success: 3000, info: 4000, error: 8000 };
 
 function show(kind: keyof typeof SHOWN_MS, message: string): void {
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   void afterDrawing()
     .then(loadMotion)
     .then(({ toast }) => toast[kind](message, { duration: SHOWN_MS[kind] }));

@@ -8,7 +8,7 @@ import { makeStyles } from '../../../theme';
 import { formatHours } from '../../../utils/format';
 import { inOneLine } from '../../../utils/inOneLine';
 import { DayBar } from '../DayBar';
-import { describeDay, lookOf, statusOf } from '../words';
+import { lookOf, statusOf } from '../words';
 
 const SCALE = ['00', '06', '12', '18', '24'];
 
@@ -41,7 +41,6 @@ export function DayRows({ days, onOpen }: Props) {
     return (
       <Touchable
         key={day.date}
-        aria-label={describeDay(day, today)}
         onPress={() => onOpen(day.date)}
         style={[styles.row, red && styles.red]}
       >
@@ -66,7 +65,9 @@ export function DayRows({ days, onOpen }: Props) {
           <Text variant="label" tone={ink}>
             {day.verdict && formatHours(day.verdict.restHours)}
           </Text>
-          <Icon name={icon} size={16} tone={tone} />
+          <View role="img" aria-label={label}>
+            <Icon name={icon} size={16} tone={tone} />
+          </View>
         </View>
       </Touchable>
     );
