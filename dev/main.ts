@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { env } from 'node:process';
 import { concurrently } from 'concurrently';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './fleet/cast.ts';
 import { buildFleet } from './fleet/index.ts';
 import { launchServer } from './server.ts';
 
 const DATA_DIR = join(import.meta.dirname, '.data');
-const { PORT = '3000', APP_PORT = '8081', SMTP_PORT = '1025', INBOX_PORT = '1080' } = process.env;
+const { PORT = '3000', APP_PORT = '8081', SMTP_PORT = '1025', INBOX_PORT = '1080' } = env;
 
 /** The fleet is built aside and moved in whole, so an interrupted start leaves no half of one. */
 async function seedOnce() {

@@ -46,6 +46,6 @@ function answer(all: Fields[], query: Query): Fields[] {
 export const sourceOver = (recordsOf: (table: Table) => object[] | undefined): RecordSource => ({
   find: <T extends Table>(table: T, query: Query<RecordOf<T>> = {}) =>
     Promise.resolve(
-      answer((recordsOf(table) ?? []) as Fields[], query as Query) as unknown as RecordOf<T>[],
+      answer((recordsOf(table) ?? []) as Fields[], query) as unknown as RecordOf<T>[],
     ),
 });

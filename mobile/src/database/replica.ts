@@ -41,9 +41,7 @@ export async function openReplica(
     inbox: new Inbox(database, slot, memberId),
     outbox: new Outbox(database, slot, memberId),
     async find<T extends Table>(table: T, query: Query<RecordOf<T>> = {}) {
-      const [found] = await database.read<{ list: string }>(
-        selectRecords(slot, table, query as Query),
-      );
+      const [found] = await database.read<{ list: string }>(selectRecords(slot, table, query));
       return JSON.parse(found?.list ?? '[]') as RecordOf<T>[];
     },
   };
