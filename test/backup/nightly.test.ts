@@ -6,7 +6,7 @@ import { backUp } from '../../backend/src/backup/back-up.ts';
 import { verifyBackup } from '../../backend/src/backup/manifest.ts';
 import { samplePdf } from '../../dev/fleet/paper.ts';
 import { upload } from '../support/files.ts';
-import { scratchFolder } from '../support/operations.ts';
+import { scratchFolder } from '../support/folders.ts';
 import { startTestServer } from '../support/server.ts';
 
 async function serverWithFile(settings = {}) {

@@ -7,7 +7,8 @@ import { samplePdf } from '../../dev/fleet/paper.ts';
 import { launchServer, runCommand } from '../../dev/server.ts';
 import { accountsOn } from '../support/accounts.ts';
 import { upload } from '../support/files.ts';
-import { idsOf, lifejacket, scratchFolder, stocking } from '../support/operations.ts';
+import { scratchFolder } from '../support/folders.ts';
+import { idsOf, lifejacket, stocking } from '../support/stock.ts';
 import { outcome } from '../support/scenes.ts';
 import { CATAMARAN, deviceOf, put, seenBy } from '../support/sync.ts';
 

@@ -3,7 +3,7 @@ import { groupBy } from '@sternlight/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { launchServer } from '../../dev/server.ts';
 import { accountsOn } from '../support/accounts.ts';
-import { idsOf, stocking } from '../support/operations.ts';
+import { idsOf, stocking } from '../support/stock.ts';
 import { CATAMARAN, push, put, seenBy } from '../support/sync.ts';
 
 const RECORDS_EACH = 10;

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startClient } from '../../dev/device.ts';
 import { buildFleet } from '../../dev/fleet/index.ts';
-import { lifejacket } from '../support/operations.ts';
+import { lifejacket } from '../support/stock.ts';
 import { startTestServer } from '../support/server.ts';
 import { change } from '../support/sync.ts';
 import { runs, spoilt } from './malformed.ts';

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { JSON_LIMITS, SIGNED_IN_LIMIT } from '../../backend/src/limits/limits.ts';
 import { samplePdf } from '../../dev/fleet/paper.ts';
-import { stocking } from '../support/operations.ts';
+import { stocking } from '../support/stock.ts';
 import { outcome } from '../support/scenes.ts';
 import { freshEmail, startTestServer } from '../support/server.ts';
 import { CATAMARAN, change, push, put } from '../support/sync.ts';

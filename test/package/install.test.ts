@@ -6,12 +6,12 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../dev/server.ts';
 import { accountsOn } from '../support/accounts.ts';
-import { scratchFolder } from '../support/operations.ts';
+import { scratchFolder } from '../support/folders.ts';
 import { outcome } from '../support/scenes.ts';
 import { CATAMARAN, put, seenBy } from '../support/sync.ts';
 
 const ROOT = join(import.meta.dirname, '../..');
-const { PATH, HOME } = process.env;
+const [PATH, HOME] = [process.env.PATH, process.env.HOME];
 
 const npm = (cwd, ...words) => promisify(execFile)('npm', [...words, '--loglevel=error'], { cwd });
 const filesIn = async (...path) => (await readdir(join(...path), { recursive: true })).sort();

@@ -3,7 +3,7 @@ import { calendarDateOf } from '@sternlight/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { DigestService } from '../../backend/src/digest/digest.service.ts';
 import { succeeded } from '../support/client.ts';
-import { lifejacket } from '../support/operations.ts';
+import { lifejacket } from '../support/stock.ts';
 import { startTestServer } from '../support/server.ts';
 import { CATAMARAN, put } from '../support/sync.ts';
 

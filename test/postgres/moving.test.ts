@@ -6,7 +6,7 @@ import { restore } from '../../backend/src/backup/restore.ts';
 import { STORED_SERVER } from '../../dev/stored.ts';
 import { accountsOn } from '../support/accounts.ts';
 import { expectBackupOfOneMoment } from '../support/busyBackup.ts';
-import { rowsIn, scratchFolder } from '../support/operations.ts';
+import { rowsIn, scratchFolder } from '../support/folders.ts';
 import { startTestServer } from '../support/server.ts';
 import { freshStorage } from '../support/storage.ts';
 import { CATAMARAN, put, seenBy } from '../support/sync.ts';

@@ -5,7 +5,7 @@ import { launchServer } from '../../dev/server.ts';
 import { accountsOn } from '../support/accounts.ts';
 import { succeeded } from '../support/client.ts';
 import { upload } from '../support/files.ts';
-import { idsOf, lifejacket, stocking } from '../support/operations.ts';
+import { idsOf, lifejacket, stocking } from '../support/stock.ts';
 import { outcome } from '../support/scenes.ts';
 import { freshStorage } from '../support/storage.ts';
 import { CATAMARAN, pull, push, put, seenBy } from '../support/sync.ts';

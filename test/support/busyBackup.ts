@@ -1,6 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 import { backUp } from '../../backend/src/backup/back-up.ts';
-import { idsOf, rowsIn, scratchFolder, stocking } from './operations.ts';
+import { rowsIn, scratchFolder } from './folders.ts';
+import { idsOf, stocking } from './stock.ts';
 import { startTestServer } from './server.ts';
 import { CATAMARAN, push, put } from './sync.ts';
 

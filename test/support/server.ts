@@ -18,7 +18,14 @@ export const freshEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
  */
 export async function startTestServer(overrides: Record<string, string> = {}) {
   const [storage, mail] = await Promise.all([freshStorage(), startMailCatcher()]);
-  const env = { PORT: '0', LOG_LEVEL: 'error', SMTP_URL: mail.url, ...storage.env, ...overrides };
+  const env = {
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    BACKUP_KEEP: '0',
+    SMTP_URL: mail.url,
+    ...storage.env,
+    ...overrides,
+  };
   let running = await startServer(env);
 
   const as = (accessToken?: string) => jsonClient(() => running.url, accessToken);

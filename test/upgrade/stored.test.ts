@@ -8,7 +8,8 @@ import { openDeviceDatabase } from '../../dev/device.ts';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/fleet/cast.ts';
 import { STORED_DEVICE, STORED_SERVER } from '../../dev/stored.ts';
 import { accountsOn } from '../support/accounts.ts';
-import { idsOf, rowsIn } from '../support/operations.ts';
+import { rowsIn } from '../support/folders.ts';
+import { idsOf } from '../support/stock.ts';
 import { outcome } from '../support/scenes.ts';
 import { startTestServer } from '../support/server.ts';
 import { deviceOf, pull, seenBy } from '../support/sync.ts';
@@ -25,6 +26,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test('the stored server keeps every value of every row through the migrations', async () => {
+  await server.database.query(`SET TIME ZONE 'UTC'`);
   for (const [table, rows] of Object.entries(await rowsIn(STORED_SERVER))) {
     const lost = await server.database.query(
       `WITH present AS MATERIALIZED (SELECT to_jsonb(t.*) AS kept FROM "${table}" t)

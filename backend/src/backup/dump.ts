@@ -42,6 +42,7 @@ export async function* dumpDatabase(database: DataSource): AsyncGenerator<string
   const runner = database.createQueryRunner();
   try {
     await runner.startTransaction('REPEATABLE READ');
+    await runner.query(`SET LOCAL TIME ZONE 'UTC'`);
     for (const table of await tablesIn(runner.manager)) {
       if (!NOT_DUMPED.includes(table)) yield* dumpTable(runner.manager, table);
     }

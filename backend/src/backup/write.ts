@@ -1,7 +1,7 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { link, mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGzip } from 'node:zlib';
 import type { Upload } from '@sternlight/domain';
 import { placesIn } from '../core/data-dir.ts';
@@ -51,9 +51,11 @@ async function sharerOf(earlier: string) {
 /** A stored file never changes and is on the disk before its row, so files may be copied later. */
 async function fill(folder: string, { dump, dataDir, earlier }: BackupSource): Promise<Manifest> {
   const parts = partsOf(folder);
+  // A failure of the dump comes out where this is read.
+  const gzipped = pipeline(dump, createGzip(), () => undefined);
   const manifest: Manifest = {
     madeAt: new Date().toISOString(),
-    database: await writeWithChecksum(parts.database, Readable.from(dump).compose(createGzip())),
+    database: await writeWithChecksum(parts.database, gzipped),
     files: {},
     missingFiles: [],
   };

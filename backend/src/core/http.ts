@@ -77,7 +77,8 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
     });
   }
   app.use(compression());
-  app.use(Router().get('/{*file}', webFiles(settings.WEB_DIR)));
+  // Pulls are most of all requests, and need no look at the disk.
+  app.use(Router().get(/^(?!\/sync\/)/, webFiles(settings.WEB_DIR)));
   app.use(uncached, cookieParser());
   app.use('/sync/push', jsonBodies(SYNC_LIMITS.bytes));
   app.use(jsonBodies(USUAL_BODY_BYTES));

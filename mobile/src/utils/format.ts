@@ -41,14 +41,13 @@ export function formatAgo(instant: string, now = Date.now()): string {
   return formatDateTime(instant);
 }
 
-/** How SQLite, browsers, Android and iOS each say it. */
+/** As SQLite, browsers and phones each say it. On the web a failed write may show only as the last. */
 const OUT_OF_SPACE =
-  /disk is full|quota|ENOSPC|no space (left|available)|enough space|out of space/i;
+  /disk is full|disk I\/O error|QuotaExceeded|ENOSPC|no space left|enough space|out of space|Error finalizing statement/i;
 
 /** The sentence to show for whatever was thrown. */
 export function describeError(error: unknown): string {
-  if (error instanceof Error && OUT_OF_SPACE.test(String(error)))
-    return i18n.t('failure.deviceFull');
+  if (OUT_OF_SPACE.test(String(error))) return i18n.t('failure.deviceFull');
   const message = error instanceof Error ? error.message : error;
   return typeof message === 'string' && message !== ''
     ? translateSentence(message)

@@ -109,7 +109,7 @@ export const common = {
   failure: {
     unknown: 'That did not work. Try again.',
     deviceFull:
-      'This device is out of storage space. Free some, then try again. What you saved before is safe.',
+      'This device’s storage is full or cannot be written to. Free some space, then try again. What you saved before is safe.',
     load: 'This could not be loaded',
     crash: 'This screen ran into a problem',
     crashHint: 'Everything you saved is safe on this device.',

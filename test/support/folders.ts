@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { readDump } from '../../backend/src/backup/dump.ts';
 import { partsOf } from '../../backend/src/backup/manifest.ts';
-import { change } from './sync.ts';
 
 export async function scratchFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'sternlight-'));
@@ -21,14 +19,3 @@ export async function rowsIn(backup) {
   }
   return tables;
 }
-
-export const lifejacket = (vesselId) => ({ vesselId, name: 'Lifejacket', category: 'Lifesaving' });
-
-/** One operation that adds several records, all or none. Their `location` is its id. */
-export function stocking(vesselId, count) {
-  const opId = randomUUID();
-  const fields = { ...lifejacket(vesselId), location: opId };
-  return Array.from({ length: count }, () => change('safetyItems', fields, { opId }));
-}
-
-export const idsOf = (records) => records.map(({ id }) => id).sort();
