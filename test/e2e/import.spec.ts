@@ -73,7 +73,7 @@ test('crew can import only their own certificates, and match a column by hand', 
   ];
   await choose(page, fileOf('crew.csv', lines.join('\n')));
   await taskCard(page, 'Choose a column for: Holder').click();
-  await press(page, 'Holder');
+  await press(page, /^Holder,/);
   await page.getByRole('radio', { name: /A · Who/ }).click();
   await press(page, 'Done');
   await press(page, '3 Apr 2025', 'radio');

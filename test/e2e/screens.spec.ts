@@ -70,6 +70,21 @@ test('every screen has a visit', () => {
   expect(VISITED).toEqual(exported.sort());
 });
 
+test('Tab follows a table’s rows as they are shown, also after a sort', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await signIn(page, loginOf('fleet_manager'), '/more/members');
+  await page.getByRole('button', { name: /Dara Okafor/ }).waitFor({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Sort by Name' }).click();
+  await page.getByRole('button', { name: 'Name, sorted ascending' }).click();
+  await page.getByRole('button', { name: 'Name, sorted descending' }).waitFor();
+
+  await page.getByRole('button', { name: 'Sort by Status' }).focus();
+  for (const name of ['Marta', 'Łukasz', 'Ingrid', 'Elena', 'Dara']) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toContainText(name);
+  }
+});
+
 for (const [role, visits] of Object.entries(VISITS)) {
   test(`the screens opened by ${role} are accessible, fit the window and log nothing`, async ({
     page,

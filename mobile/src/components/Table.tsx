@@ -65,7 +65,12 @@ export function Table<Item>({ items, columns, header, onOpen, ...list }: Props<I
     const next = direction === 'ascending' ? 'descending' : 'ascending';
     const ink = direction ? 'accent' : 'muted';
     const words = (
-      <Text variant="overline" tone={ink} numberOfLines={1}>
+      <Text
+        variant="overline"
+        tone={ink}
+        numberOfLines={title.includes(' ') ? 2 : 1}
+        style={styles.heading}
+      >
         {title}
       </Text>
     );
@@ -156,6 +161,7 @@ const useStyles = makeStyles(({ colors, space, radius, type, target }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  heading: { flexShrink: 1 },
   sorter: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   cell: { fontSize: type.label.fontSize, lineHeight: type.label.lineHeight },
 }));

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout } from '../hooks/useLayout';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, type Tone } from '../theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -18,9 +17,12 @@ interface Props {
   onPress?: () => void;
 }
 
+/** In a narrower window, four large tiles have no room for a title beside the icon. */
+const LARGE_FROM = 1200;
+
 /** One square of a dashboard. Tiles stand in a `Grid`. */
 export function Tile({ icon, title, tone, value, caption, pill, onPress }: Props) {
-  const { compact } = useLayout();
+  const compact = useWindowDimensions().width < LARGE_FROM;
   const styles = useStyles();
   return (
     <Card onPress={onPress} style={[styles.tile, compact && styles.tight]}>

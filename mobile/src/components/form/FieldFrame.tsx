@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { translateSentence, useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { Icon } from '../Icon';
@@ -55,13 +55,14 @@ export function FieldFrame({ label, hint, optional, error, anchor, children, bel
 
 /** Short fields side by side. They stack where each would get less than `least` pixels. */
 export function FieldRow({ least = 150, children }: { least?: number; children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={[styles.cell, { flexBasis: least }]}>
+          <View key={child.key} style={[styles.cell, { flexBasis: least * fontScale }]}>
             {child}
           </View>
         ))}

@@ -80,7 +80,7 @@ export function TitleBar({ title, subtitle, actions, narrow, onBack }: Props) {
   const back = onBack && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} />;
   const words = (
     <View style={[styles.words, wide && styles.wideWords]}>
-      <Text variant={wide ? 'title' : 'heading'} role="heading" centered={!wide} numberOfLines={1}>
+      <Text variant={wide ? 'title' : 'heading'} role="heading" centered={!wide} numberOfLines={2}>
         {title}
       </Text>
       {!!subtitle && (

@@ -1,5 +1,5 @@
 import { enginesOf, formatDate, type Engine, type Vessel } from '@sternlight/domain';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Section, Text } from '../../components';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToday } from '../../hooks/useToday';
@@ -9,9 +9,12 @@ import { makeStyles } from '../../theme';
 import { formatHours, wallClock } from '../../utils/format';
 import { useCurrentReading } from './queries';
 
+const LEAST_WIDTH = 100;
+
 function EngineCard({ vesselId, engine }: { vesselId: string; engine: Engine }) {
   const { t } = useTranslation(['maintenance', 'common']);
   const navigation = useStackNavigation();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const styles = useStyles();
   const reading = useCurrentReading(vesselId, engine);
@@ -19,7 +22,7 @@ function EngineCard({ vesselId, engine }: { vesselId: string; engine: Engine }) 
   const when = readOn && (readOn === today ? t('common:today') : formatDate(readOn));
   return (
     <Card
-      style={styles.card}
+      style={[styles.card, { flexBasis: LEAST_WIDTH * fontScale }]}
       onPress={() => navigation.navigate('Engine', { vesselId, engine: engine.key })}
     >
       <Text variant="badge" tone="accent" numberOfLines={2}>
@@ -59,7 +62,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   card: {
     flexGrow: 1,
-    flexBasis: 100,
     gap: 0,
     padding: space.md,
     backgroundColor: colors.surfaceMuted,
