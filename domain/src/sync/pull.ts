@@ -35,9 +35,10 @@ export async function readPage<Payload>(
   { since = '', mark }: PullRequest,
   size = PAGE_SIZE,
 ): Promise<Page<Payload>> {
+  // Before any refusal, so that a deactivated member's device still replays to a restored server.
+  await checkMark(snapshot, mark);
   const me = await snapshot.member(memberId);
   if (!me?.active) throw new SyncStopped('deactivated');
-  await checkMark(snapshot, mark);
 
   const { head } = snapshot;
   const reach = uuidFrom(reachOf(me), me.id).slice(-12);
