@@ -85,6 +85,18 @@ onEachServer((fleet) => {
     expect(answers).toEqual([[crews.id], 'deactivated', [engineers.id]]);
   });
 
+  test('a device that had caught up misses nothing written before or during its next wait', async () => {
+    const waitFrom = async ({ cursor, mark }) =>
+      (await fleet.crew.get(`/sync/pull?since=${cursor}&mark=${mark}&wait=100`)).body;
+    const caughtUp = await pull(fleet.crew);
+    const before = await addTask();
+    const first = await waitFrom(caughtUp);
+    const second = waitFrom(first);
+    const during = await addTask();
+
+    expect([idsOf(first), idsOf(await second)]).toEqual([[before], [during]]);
+  });
+
   test('a waiting pull with no news ends empty', async () => {
     const { cursor } = await pull(fleet.crew);
 
@@ -115,6 +127,7 @@ onEachServer((fleet) => {
       status: 403,
       body: { error: { code: 'deactivated' } },
     });
+    expect((await leaver.get('/sync/pull?mark=unknown')).status).toBe(409);
     expect(await attempt(leaver, 'maintenanceTasks', { title: 'Mine' }, { id })).toBe(
       'not_permitted',
     );

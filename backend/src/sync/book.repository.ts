@@ -81,34 +81,35 @@ export class BookRepository extends LedgerRepository implements Book {
 
   /** An operation that is judged again, having been held, takes a new place in the log. */
   private async log(operations: LoggedOperation[]): Promise<void> {
-    const rows = operations.map(({ changes, problems, ...result }) => {
-      const effects = changes.filter((each) => 'scope' in each);
-      return {
-        ...result,
-        changes: JSON.stringify(changes),
-        problems: problems && JSON.stringify(problems),
-        recordIds: effects.map(({ id }) => id),
-        vesselId: effects
-          .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
-          .find(Boolean),
-      };
-    });
-    const judged = [
-      'outcome',
-      'reason',
-      'problems',
-      'changes',
-      '"recordIds"',
-      '"vesselId"',
-      '"handedIn"',
-    ];
+    const rows = operations.map(
+      ({ memberId, opId, stamp, outcome, reason, handedIn, changes, problems }) => {
+        const effects = changes.filter((each) => 'scope' in each);
+        return {
+          memberId,
+          opId,
+          stamp,
+          outcome,
+          reason,
+          handedIn,
+          problems: problems && JSON.stringify(problems),
+          recordIds: effects.map(({ id }) => id),
+          vesselId: effects
+            .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
+            .find(Boolean),
+        };
+      },
+    );
+    const judged = ['outcome', 'reason', 'problems', '"recordIds"', '"vesselId"', '"handedIn"'];
+    // Sent as lines of their own, since quoting JSON inside JSON is slow at both ends.
+    const lines = operations.map(({ changes }) => JSON.stringify(changes)).join('\n');
     const given = `"memberId", "opId", stamp, ${judged.join()}`;
     await this.manager.query(
-      `INSERT INTO operations ("orgId", "receivedAt", ${given})
-       SELECT $1, $2, ${given} FROM jsonb_populate_recordset(NULL::operations, $3)
+      `INSERT INTO operations ("orgId", "receivedAt", changes, ${given})
+       SELECT $1, $2, string_to_table, ${given}
+       FROM ROWS FROM (json_populate_recordset(NULL::operations, $3), string_to_table($4, E'\\n'))
        ON CONFLICT ("memberId", "opId") DO UPDATE
-       SET ${['arrival', ...judged].map((column) => `${column} = excluded.${column}`).join()}`,
-      [this.orgId, new Date(this.now), JSON.stringify(rows)],
+       SET ${['arrival', 'changes', ...judged].map((column) => `${column} = excluded.${column}`).join()}`,
+      [this.orgId, new Date(this.now), Buffer.from(JSON.stringify(rows)), Buffer.from(lines)],
     );
   }
 }

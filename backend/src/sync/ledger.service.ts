@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { LedgerEntity } from '../database/entities/sync.ts';
+import type { LedgerEntity } from '../database/entities/sync.ts';
 import { BookRepository } from './book.repository.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 import { NewsService } from './news.service.ts';
@@ -26,7 +26,10 @@ export class LedgerService {
     work: (ledger: LedgerRepository) => Promise<Result>,
   ): Promise<Result> {
     return this.database.transaction('REPEATABLE READ', async (manager) => {
-      const ledger = await manager.findOneByOrFail(LedgerEntity, { orgId });
+      const [ledger] = await manager.query<[LedgerEntity]>(
+        'SELECT * FROM ledgers WHERE "orgId" = $1',
+        [orgId],
+      );
       return work(new LedgerRepository(manager, this.records(orgId, manager), ledger));
     });
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import type { Page } from '@sternlight/domain';
 import { Client } from 'pg';
 import type { EntityManager } from 'typeorm';
 import { InjectSettings, type Settings } from '../core/settings.ts';
@@ -15,6 +16,7 @@ const RECONNECT_MS = 1000;
 export class NewsService implements OnModuleInit, OnModuleDestroy {
   private readonly organisations = new EventEmitter().setMaxListeners(0);
   private readonly stopping = new AbortController();
+  private readonly kept = new Map<string, Map<string, Page<string>>>();
   private readonly process: string = randomUUID();
   private listening?: Promise<void>;
 
@@ -41,6 +43,13 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
     return () => this.organisations.off(orgId, onNews);
   }
 
+  /** A place for answers that hold until the next write. Ask for it before reading them. */
+  keptUntilNews(orgId: string): Map<string, Page<string>> {
+    const answers = this.kept.get(orgId) ?? new Map<string, Page<string>>();
+    this.kept.set(orgId, answers);
+    return answers;
+  }
+
   /** Call inside the writing transaction: other processes hear of it when that commits. */
   async announce(transaction: EntityManager, orgId: string): Promise<void> {
     if (this.listening)
@@ -48,10 +57,12 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
   }
 
   wake(orgId: string): void {
+    this.kept.delete(orgId);
     this.organisations.emit(orgId);
   }
 
   private wakeAll(): void {
+    this.kept.clear();
     for (const orgId of this.organisations.eventNames()) this.organisations.emit(orgId);
   }
 

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { kindOf, TABLES, type Table } from '@sternlight/domain';
 import { DataSource, type EntityMetadata } from 'typeorm';
+import { scanOver } from './scan.ts';
 
 export const isoText = (column: string) =>
   `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -50,6 +51,7 @@ export class RecordTable {
 export class RecordTables {
   readonly all: RecordTable[];
   readonly of: Record<Table, RecordTable>;
+  readonly scan: ReturnType<typeof scanOver>;
 
   constructor({ entityMetadatas }: DataSource) {
     this.all = TABLES.map((table) => {
@@ -60,5 +62,6 @@ export class RecordTables {
       return new RecordTable(table, entity);
     });
     this.of = Object.fromEntries(this.all.map((each) => [each.table, each])) as typeof this.of;
+    this.scan = scanOver(this.all);
   }
 }

@@ -25,7 +25,7 @@ export class SyncController {
     @Res({ passthrough: true }) response: Response,
   ) {
     const hangUp = new AbortController();
-    response.on('close', () => hangUp.abort());
+    response.on('close', () => response.writableEnded || hangUp.abort());
     const { records, ...page } = await this.sync.pull(caller, request, hangUp.signal);
     // The database has already written each record as JSON.
     return `{"records":[${records.join()}],${JSON.stringify(page).slice(1)}`;

@@ -35,12 +35,8 @@ export class SyncService {
   }
 
   /** With `wait`, answers as soon as there is something this member may read. No connection is held meanwhile. */
-  async pull(
-    { orgId, memberId }: Caller,
-    request: PullRequest,
-    hungUp: AbortSignal,
-  ): Promise<Page<string>> {
-    await this.contacts.note(memberId);
+  async pull(caller: Caller, request: PullRequest, hungUp: AbortSignal): Promise<Page<string>> {
+    await this.contacts.note(caller.memberId);
     let patient = !!request.wait;
     let wake: () => void = () => undefined;
     const giveUp = () => {
@@ -49,15 +45,13 @@ export class SyncService {
     };
     const timer = setTimeout(giveUp, (request.wait ?? 0) * 1000);
     hungUp.addEventListener('abort', giveUp);
-    const unwatch = this.news.watch(orgId, () => wake());
+    const unwatch = this.news.watch(caller.orgId, () => wake());
 
     try {
       for (let { since, mark } = request; ;) {
         // Armed before reading, so that a write which commits during the read is not slept through.
         const woken = new Promise<void>((resolve) => (wake = resolve));
-        const page = await this.snapshots
-          .read(orgId, (snapshot) => readPage(snapshot, memberId, { since, mark }))
-          .catch(inCatalogue);
+        const page = await this.page(caller, { since, mark }, patient);
         const hasNews = page.records.length > 0 || page.more || page.reset;
         if (hasNews || !patient || this.news.closed) return page;
         await woken;
@@ -68,5 +62,19 @@ export class SyncService {
       clearTimeout(timer);
       unwatch();
     }
+  }
+
+  /** A device that has just caught up, and asks again in order to wait, costs no reading. */
+  private async page({ orgId, memberId }: Caller, request: PullRequest, patient: boolean) {
+    const caughtUp = this.news.keptUntilNews(orgId);
+    const known = patient && caughtUp.get([memberId, request.since, request.mark].join());
+    if (known) return known;
+
+    const page = await this.snapshots
+      .read(orgId, (snapshot) => readPage(snapshot, memberId, request))
+      .catch(inCatalogue);
+    const place = [memberId, page.cursor, page.mark].join();
+    if (!page.more) caughtUp.set(place, { ...page, records: [], reset: false });
+    return page;
   }
 }

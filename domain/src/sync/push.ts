@@ -30,7 +30,7 @@ function entryOf(workspace: Workspace, operations: LoggedOperation[]): Entry {
 /** Applies or holds each of a member's operations in turn, and says what there is to write. */
 export async function judge(
   book: Book,
-  sender: { memberId: string; vouchedFor?: boolean },
+  { memberId, vouchedFor }: { memberId: string; vouchedFor?: boolean },
   operations: readonly StampedOperation[],
 ): Promise<Entry> {
   const fileKeys = operations
@@ -45,25 +45,19 @@ export async function judge(
 
   const withRecords = recordLoader(book);
   await withRecords((workspace) => {
-    workspace.get('members', sender.memberId);
+    workspace.get('members', memberId);
     for (const { changes } of operations) for (const each of changes) lookAhead(each, workspace);
   });
   return withRecords((workspace) => {
-    const logged = operations.map(({ opId, changes, stamp }): LoggedOperation => {
-      const given = { ...sender, stamp, now: book.now, uploads, engagedElsewhere };
-      const handedIn = !workspace.get('members', sender.memberId)?.fields.active;
+    const logged = operations.map(({ opId, changes, stamp: at }): LoggedOperation => {
+      const given = { memberId, vouchedFor, stamp: at, now: book.now, uploads, engagedElsewhere };
+      const handedIn = !workspace.get('members', memberId)?.fields.active;
       const done = applyOperation(opId, changes, given, workspace);
-      const logged = { opId, stamp: new Date(stamp).toISOString(), memberId: sender.memberId };
-      return done instanceof Refusal
-        ? {
-            ...logged,
-            outcome: 'held',
-            reason: done.reason,
-            problems: done.problems,
-            changes,
-            handedIn,
-          }
-        : { ...logged, outcome: 'applied', changes: done, handedIn: false };
+      const stamp = new Date(at).toISOString();
+      if (!(done instanceof Refusal))
+        return { opId, stamp, memberId, outcome: 'applied', changes: done, handedIn: false };
+      const { reason, problems } = done;
+      return { opId, stamp, memberId, outcome: 'held', reason, problems, changes, handedIn };
     });
     return entryOf(workspace, logged);
   });
@@ -84,7 +78,11 @@ export async function receivePush(
   const open = [...sent].flatMap(([opId, its]) => {
     const earlier = results.get(opId);
     if (earlier && earlier.reason !== 'missing') return [];
-    const stamp = stampOf({ ...its[0], ...earlier }, { now: book.now, sentAt, previous });
+    const stamp = stampOf(earlier ? { ...its[0], ...earlier } : its[0], {
+      now: book.now,
+      sentAt,
+      previous,
+    });
     if (deviceId) previous = Math.max(previous, stamp);
     return { opId, changes: its, stamp };
   });

@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { gzipBody } from './gzip';
 
 export interface SyncTransport {
+  compressesPushes?: boolean;
   push(request: PushRequest, signal?: AbortSignal): Promise<PushReply>;
   pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
 }
@@ -15,6 +16,7 @@ const GZIP_FROM = 1024;
 const GZIPPED_JSON = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 
 export const syncTransport = (api: AxiosInstance, gzip = gzipBody): SyncTransport => ({
+  compressesPushes: !!gzip,
   async push(request, signal) {
     const text = JSON.stringify(request);
     const [body, headers] =

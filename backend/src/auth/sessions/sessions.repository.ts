@@ -18,8 +18,13 @@ export class SessionsRepository extends Repository {
     return this.rows.save({ ...owner, generation: 0, createdAt: now, lastUsedAt: now });
   }
 
-  findLive(id: string) {
-    return this.rows.findOneBy({ id, lastUsedAt: MoreThan(idleLimit()) });
+  /** Every request asks this, so it is spared the query builder. */
+  async findLive(id: string) {
+    const [session] = await this.manager.query<SessionEntity[]>(
+      'SELECT * FROM sessions WHERE id = $1 AND "lastUsedAt" > $2',
+      [id, idleLimit()],
+    );
+    return session;
   }
 
   listLive(accountId: string) {

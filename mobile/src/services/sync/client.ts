@@ -28,6 +28,8 @@ export interface SyncOptions {
 
 /** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
 const BATCH_CHARACTERS = 250_000;
+/** Gzip shrinks everyday changes about eight times. This leaves room for less regular ones. */
+const LEAST_COMPRESSION = 3;
 /** A character takes up to three bytes, and the envelope takes the rest. */
 const OPERATION_CHARACTERS = SYNC_LIMITS.bytes / 4;
 
@@ -38,12 +40,12 @@ const changesOf = (
   edits
     .filter(({ foreseen }) => !foreseen)
     .map((edit) => ({
-      ...edit,
       opId,
       updatedBy,
       updatedAt: madeAt,
       seenAt: seenAt ?? undefined,
       stamp: stamp ?? undefined,
+      ...edit,
     }));
 
 const tablesOf = (items: readonly { table: string }[]) => [
@@ -114,7 +116,7 @@ export class SyncClient {
 
   /** The first half of a round: sends the queue until it is empty. */
   async push(signal?: AbortSignal): Promise<void> {
-    let characters = BATCH_CHARACTERS;
+    let characters = BATCH_CHARACTERS * (this.transport.compressesPushes ? LEAST_COMPRESSION : 1);
     for (;;) {
       let room = SYNC_LIMITS.changes;
       const oldest = await this.replica.outbox.next(characters);
