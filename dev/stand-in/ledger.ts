@@ -131,7 +131,7 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return (await this.source.find('members', { where: { id } }))[0];
   }
 
-  async roster() {
+  async membersById() {
     return byId(await this.source.find('members'));
   }
 

@@ -34,13 +34,13 @@ export class LedgerRepository implements Snapshot<string> {
     return this.records.find('members');
   }
 
-  async roster() {
+  async membersById() {
     return byId(await this.members());
   }
 
   /** The caller as the permission table sees them. Refuses one who has been deactivated. */
   async viewer(memberId: string): Promise<Viewer> {
-    const members = await this.roster();
+    const members = await this.membersById();
     const me = members.get(memberId);
     if (!me?.active) throw new ApiError('deactivated');
     return { me, members };

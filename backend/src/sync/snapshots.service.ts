@@ -19,10 +19,10 @@ function remembered<Args extends unknown[], Answer>(ask: (...args: Args) => Answ
 /** The same snapshot, asking the database each question once. */
 function shared(snapshot: Snapshot<string>): Snapshot<string> {
   const { head, mark, now } = snapshot;
-  const roster = remembered(() => snapshot.roster());
+  const membersById = remembered(() => snapshot.membersById());
   return {
-    ...{ head, mark, now, roster },
-    member: async (id) => (await roster()).get(id),
+    ...{ head, mark, now, membersById },
+    member: async (id) => (await membersById()).get(id),
     knowsMark: remembered((given) => snapshot.knowsMark(given)),
     scan: remembered((after, upTo) => snapshot.scan(after, upTo)),
   };

@@ -16,8 +16,7 @@ export interface Snapshot<Payload> extends History {
   /** The highest number given to a record. */
   head: number;
   member(id: string): Promise<Person | undefined>;
-  /** Every member, by id. */
-  roster(): Promise<ReadonlyMap<string, Person>>;
+  membersById(): Promise<ReadonlyMap<string, Person>>;
   /** The records numbered above `after` and up to `upTo`, in order. */
   scan(after: number, upTo: number): Promise<Numbered<Payload>[]>;
 }
@@ -49,7 +48,7 @@ export async function readPage<Payload>(
   const records: Payload[] = [];
   const viewer = {
     me,
-    members: position < head ? await snapshot.roster() : new Map<string, Person>(),
+    members: position < head ? await snapshot.membersById() : new Map<string, Person>(),
   };
   const end = Math.min(head, position + size * SCANS_PER_PAGE);
   while (position < end && records.length < size / 2) {
