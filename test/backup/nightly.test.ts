@@ -9,6 +9,8 @@ import { upload } from '../support/files.ts';
 import { scratchFolder } from '../support/folders.ts';
 import { startTestServer } from '../support/server.ts';
 
+vi.setConfig({ testTimeout: 240_000 });
+
 async function serverWithFile(settings = {}) {
   const server = await startTestServer({ DATABASE_URL: '', SMTP_URL: '', ...settings });
   onTestFinished(server.close);

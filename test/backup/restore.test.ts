@@ -127,3 +127,16 @@ test.each([
   await expect(restore({ DATA_DIR }, backup, { replace: true })).rejects.toThrow(refusal);
   expect(existsSync(DATA_DIR)).toBe(false);
 });
+
+test('a backup whose dump breaks off leaves nothing that could pass for one', async () => {
+  const folder = await scratchFolder();
+  async function* dump() {
+    yield '"migrations"\n';
+    throw new Error('Connection terminated');
+  }
+
+  await expect(writeBackup(folder, { dump: dump(), dataDir: folder })).rejects.toThrow(
+    'Connection terminated',
+  );
+  expect(await readdir(folder)).toEqual([]);
+});

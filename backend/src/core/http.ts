@@ -13,6 +13,8 @@ import { webFiles } from './web-app.ts';
 
 /** Room for an invite to a thousand vessels, the largest body outside sync. */
 const USUAL_BODY_BYTES = 64 * 1024;
+/** Pulls need no look at the disk. Express decodes the group, and so refuses an unreadable path. */
+const OUTSIDE_SYNC = /^(?!\/sync\/)(.*)/;
 const SELF = "'self'";
 
 const securityHeaders = helmet({
@@ -77,8 +79,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
     });
   }
   app.use(compression());
-  // Pulls are most of all requests, and need no look at the disk.
-  app.use(Router().get(/^(?!\/sync\/)/, webFiles(settings.WEB_DIR)));
+  app.use(Router().get(OUTSIDE_SYNC, webFiles(settings.WEB_DIR)));
   app.use(uncached, cookieParser());
   app.use('/sync/push', jsonBodies(SYNC_LIMITS.bytes));
   app.use(jsonBodies(USUAL_BODY_BYTES));
