@@ -6,8 +6,8 @@ const indigo = '#635BFF';
 const cameraPermission =
   'Sternlight uses the camera to photograph faults, completed work and certificates.';
 
-const { STERNLIGHT_SERVER_URL } = process.env;
-const server = STERNLIGHT_SERVER_URL ? new URL(STERNLIGHT_SERVER_URL) : undefined;
+const serverUrl = process.env.STERNLIGHT_SERVER_URL;
+const server = serverUrl ? new URL(serverUrl) : undefined;
 /** Links to it, such as mailed ones, open in the app once that host vouches for this build. */
 const host = server?.protocol === 'https:' ? server.hostname : undefined;
 

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { succeeded } from '../support/client.ts';
-import { deactivate, faultyFields, letPass, outcome, save } from '../support/scenes.ts';
+import { deactivate, faultyFields, letPass, outcome } from '../support/scenes.ts';
 import { freshEmail, startTestServer, type TestServer, type TestUser } from '../support/server.ts';
-import { CATAMARAN, change, push } from '../support/sync.ts';
+import { CATAMARAN, change, push, put } from '../support/sync.ts';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -23,7 +23,7 @@ const accept = (code: string, given = {}) =>
     ...given,
   });
 const addVessel = (manager: TestUser) =>
-  save(manager, 'vessels', { name: 'Aurora', type: 'yacht', flag: 'MT' });
+  put(manager, 'vessels', { name: 'Aurora', type: 'yacht', flag: 'MT' });
 
 describe('an invite', () => {
   test('is mailed, kept hashed, and makes the member that the manager described', async () => {

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { add, type Duration } from 'date-fns';
-import { expect, onTestFinished, vi } from 'vitest';
-import { succeeded, type Reply } from './client.ts';
+import { onTestFinished, vi } from 'vitest';
+import type { Reply } from './client.ts';
 import type { TestUser } from './server.ts';
+import { put } from './sync.ts';
 
 /** A reply in a few words, such as `204` or `403 not_permitted`. */
 export async function outcome(request: Reply | Promise<Reply>): Promise<string> {
@@ -22,18 +22,5 @@ export function letPass(duration: Duration) {
   onTestFinished(() => void vi.useRealTimers());
 }
 
-/** Pushes one change, which must be applied. Resolves to the record's id. */
-export async function save(
-  user: TestUser,
-  table: string,
-  fields: object,
-  id: string = randomUUID(),
-) {
-  const changes = [{ id, table, fields, updatedAt: new Date().toISOString() }];
-  const { results } = await succeeded(user.post('/sync/push', { changes }));
-  expect(results).toMatchObject([{ outcome: 'applied' }]);
-  return id;
-}
-
 export const deactivate = (manager: TestUser, { member }: TestUser) =>
-  save(manager, 'members', { active: false }, member.id);
+  put(manager, 'members', { active: false }, { id: member.id });
