@@ -103,6 +103,12 @@ test('importing again adds no duplicates, while alike lifejackets each count', a
   expect((await desk.bringIn('readings', readings)).counts.same).toBe(3);
 });
 
+test('a row with a serial number gets its item before a row without one can', async () => {
+  await put(master, 'safetyItems', { vesselId, name: 'EPIRB', location: 'Bridge', serial: 'A1' });
+  const file = ['Item,Location,S/N,Expiry', 'EPIRB,Bridge,,', 'EPIRB,Bridge,A1,2031-01-02'];
+  expect((await desk.preview('safety', file)).outcomes).toEqual(['add', 'update']);
+});
+
 test('a row that the server refuses holds back no other', async () => {
   const tamper = (lines) =>
     lines.with(1, { ...lines[1], fields: { ...lines[1].fields, lastDoneAt: '2190-01-01' } });

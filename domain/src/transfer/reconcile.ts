@@ -23,8 +23,8 @@ const signature = (values: Fields, names: string[]) =>
   JSON.stringify(names.map((name) => comparable(values[name])));
 
 /**
- * Gives each line the record that it names, and no record to two lines. Lines that agree with a
- * record in every value choose first, so that namesakes are not taken for each other.
+ * Gives each line the record that it names, and no record to two lines. The surest identities go
+ * first, and among namesakes the lines that agree with a record in every value.
  */
 function pair(lines: readonly Described[], all: readonly Existing[]): void {
   const namesakes = groupBy(
@@ -34,9 +34,10 @@ function pair(lines: readonly Described[], all: readonly Existing[]): void {
   const queues = new Map<string, Map<string, { existing: Existing }[]>>();
   const taken = new Set<Existing>();
 
-  function take(key: string, values: Fields, names: string[]): Existing | undefined {
+  function take(key: string, values: Fields, exactly: boolean): Existing | undefined {
     const group = namesakes.get(key);
     if (!group) return undefined;
+    const names = exactly ? given(values) : [];
     const id = `${key}\n${names.join()}`;
     const index = queues.get(id) ?? groupBy(group, (one) => signature(one.existing.cells, names));
     queues.set(id, index);
@@ -47,10 +48,12 @@ function pair(lines: readonly Described[], all: readonly Existing[]): void {
     return next?.existing;
   }
 
-  for (const exactly of [true, false]) {
-    for (const line of lines) {
-      const { keys, values } = line.candidate;
-      for (const key of keys) line.existing ??= take(key, values, exactly ? given(values) : []);
+  for (let rank = 0; lines.some(({ candidate }) => rank < candidate.keys.length); rank++) {
+    for (const exactly of [true, false]) {
+      for (const line of lines) {
+        const { keys, values } = line.candidate;
+        line.existing ??= take(keys[rank] ?? '', values, exactly);
+      }
     }
   }
 }

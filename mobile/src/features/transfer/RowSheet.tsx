@@ -26,7 +26,7 @@ export function RowSheet({ line: { row, problems }, columns, onCorrect, onClose 
     <Sheet
       open
       broad
-      firm={Object.keys(typed).length > 0}
+      unsaved={Object.keys(typed).length > 0}
       title={placeOf(row)}
       onClose={onClose}
       footer={

@@ -5,10 +5,10 @@ import { useTranslation } from '../../i18n';
 import type { TransferScope } from '../../types/routes/transfer';
 
 /** Import and Export, for a register's own screen. They load none of the spreadsheet code. */
-export function useTransferActions(kind: RegisterKind | undefined, scope: TransferScope) {
+export function useTransferActions(kind: RegisterKind, scope: TransferScope) {
   const { t } = useTranslation('transfer');
   const navigation = useNavigation();
-  const params = { ...scope, ...(kind && { kind }) };
+  const params = { ...scope, kind };
   return {
     importing: {
       label: t('import'),

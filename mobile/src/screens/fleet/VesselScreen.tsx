@@ -10,6 +10,7 @@ import { describeVessel } from '../../features/fleet/words';
 import { RecentActivity } from '../../features/history/RecentActivity';
 import { syncWithHistory } from '../../features/history/useHistory';
 import { InspectionLinks } from '../../features/inspection/InspectionLinks';
+import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -19,6 +20,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
   const { t } = useTranslation('fleet');
   const { me, can } = useViewer();
   const fleet = useFleet();
+  const { importing } = useTransferActions('maintenance', { vesselId });
   const standing = fleet?.find(({ vessel }) => vessel.id === vesselId);
 
   if (!standing) {
@@ -34,6 +36,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
     ({ level, awaits }) => level !== 'green' || awaits?.includes(me.id),
   );
   const mayRestore = can('edit', 'vessels', vessel, ['archived']);
+  const mayImport = !vessel.archived && can('create', 'maintenanceTasks', { vesselId });
   const edit = can('edit', 'vessels', vessel) && {
     icon: 'create-outline' as const,
     label: t('editVessel'),
@@ -44,7 +47,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
     <Screen
       title={vessel.name}
       subtitle={describeVessel(vessel)}
-      actions={[edit]}
+      actions={[edit, mayImport && importing]}
       onRefresh={syncWithHistory}
     >
       {vessel.archived ? (
