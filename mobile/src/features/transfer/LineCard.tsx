@@ -36,23 +36,15 @@ export function LineCard({ line, register: { table, columns }, vessel, onPress }
   const before: Fields = { ...line.existing?.cells };
   const setting = { table, record: fields, vessel: vessel ?? undefined, titleOf: nameOf };
 
-  const facts =
-    outcome === 'update'
-      ? describeFields(fields, setting)
-          .filter(({ field }) => fields[field] !== before[field])
-          .map(({ field, label, value }) =>
-            t('row.change', {
-              label,
-              before: describeValue(field, before[field], setting),
-              after: value,
-            }),
-          )
-          .join('\n')
-      : inOneLine(
-          ...describeFields(withoutBlanks(fields), setting)
-            .filter(({ field }) => !TITLES.includes(field))
-            .map(({ label, value }) => `${label}:\u00a0${value}`),
-        );
+  const isUpdate = outcome === 'update';
+  const facts = describeFields(isUpdate ? fields : withoutBlanks(fields), setting)
+    .filter(({ field }) => !TITLES.includes(field) && fields[field] !== before[field])
+    .map(({ field, label, value }) =>
+      isUpdate
+        ? t('row.change', { label, value, before: describeValue(field, before[field], setting) })
+        : t('row.fact', { label, value }),
+    )
+    .join('\n');
   const remarks = [
     ...(facts ? [{ text: facts, tone: 'default' as const }] : []),
     ...problems.map(({ column, cell, value, message }) => {
@@ -76,7 +68,7 @@ export function LineCard({ line, register: { table, columns }, vessel, onPress }
         remarks.length > 0 && (
           <Stack gap="xs">
             {remarks.map(({ text, tone }, index) => (
-              <Text key={index} variant="caption" tone={tone} numberOfLines={8}>
+              <Text key={index} variant="caption" tone={tone} numberOfLines={12}>
                 {text}
               </Text>
             ))}

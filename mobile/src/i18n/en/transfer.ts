@@ -81,7 +81,8 @@ export const transfer = {
   },
   row: {
     number: 'Row {{number}}',
-    change: '{{label}}: {{before}} → {{after}}',
+    change: '{{label}}: {{before}} → {{value}}',
+    fact: '{{label}}: {{value}}',
     apply: 'Apply',
     leaveOut: 'Leave this row out',
   },
