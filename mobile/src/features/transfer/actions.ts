@@ -7,10 +7,12 @@ import { currentSession } from '../../store/session';
 const t = i18n.getFixedT(null, 'transfer');
 
 /** Every write makes the screens beneath read their lists again, so writes are few. */
-const OPERATIONS_A_WRITE = 1000;
+const MOST_WRITES = 4;
+const SMALLEST_WRITE = 1000;
 
 export async function saveImport(operations: Edit[][], onProgress: (share: number) => void) {
-  const batches = inBatches(operations, OPERATIONS_A_WRITE);
+  const size = Math.max(SMALLEST_WRITE, Math.ceil(operations.length / MOST_WRITES));
+  const batches = inBatches(operations, size);
   for (const [index, batch] of batches.entries()) {
     await currentSession().saveEach(batch);
     onProgress((index + 1) / batches.length);
