@@ -87,7 +87,7 @@ test('the inspection pack is made offline after a reload, and its contents give 
     Drills: 'Galley fire',
     'Approved risk assessments': 'Work aloft',
     'Hours of rest, \\w+ \\d{4}': 'Олена Коваль|Ingrid Solheim',
-    Logbook: 'Lines off',
+    'Logbook, \\w+ \\d{4}': 'Lines off',
   };
   for (const [title, words] of Object.entries(chapters)) {
     const [, number] = pages[0].match(new RegExp(`Contents.* ${title} (\\d+)`));

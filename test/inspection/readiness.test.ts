@@ -10,8 +10,10 @@ test('a vessel whose records are in order has nothing to find', async () => {
 
 test('a vessel with empty registers is not called ready', async () => {
   const empty = { documents: [], safetyItems: [], maintenanceTasks: [], riskSignatures: [] };
-  const found = await only('nothingOnFile', { ...empty, drillTypes: [] });
-  expect(found.map(({ area }) => area).join()).toBe('documents,safety,maintenance,drills,risk');
+  const found = await only('nothingOnFile', { ...empty, drillTypes: [], restDays: [] });
+  expect(found.map(({ area }) => area).join()).toBe(
+    'documents,safety,maintenance,drills,risk,rest',
+  );
 });
 
 describe('work during recorded rest', () => {

@@ -31,7 +31,7 @@ export const trip = (first, last = 0) => ({
 
 export const entry = (at, more = {}) => ({
   ...{ id: at, tripId: 'trip', at: instant(at), utcOffset: 0 },
-  ...{ phase: 'transit', authorId: 'ann', amendsId: null, ...more },
+  ...{ phase: 'transit', authorId: ann, amendsId: null, ...more },
 });
 
 const musters = ['fire', 'abandon_ship'];
@@ -54,6 +54,7 @@ const IN_ORDER = {
   drillSignatures: musters.flatMap((id) =>
     crew.map((memberId) => ({ drillRecordId: id, memberId })),
   ),
+  restDays: [rested(ann, TODAY)],
   riskAssessments: [{ ...aloft, id: 'aloft' }],
   riskVersions: [
     { ...aloft, id: 'first', assessmentId: 'aloft', version: 1, hazards: [], overtaken: false },

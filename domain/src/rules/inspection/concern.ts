@@ -17,7 +17,7 @@ import type { DatedTrip } from './trips.ts';
 
 /** Something that an inspector would find. A `finding` is one that the dashboard shows too. */
 type Flaw =
-  | { code: 'finding'; finding: AreaFinding }
+  | { code: 'finding'; finding: AreaFinding; equipment?: string }
   | { code: 'hoursRunOut'; scheduled: ScheduledTask; date: CalendarDate }
   | { code: 'noMedical'; gap: MedicalGap }
   | { code: 'noMuster'; member: Member; musters: Muster[] }
@@ -27,7 +27,7 @@ type Flaw =
   | { code: 'tripUnrecorded'; member: Member; trip: Trip; dates: [CalendarDate, ...CalendarDate[]] }
   | { code: 'monthUnsigned'; member: Member; month: string; by: 'seafarer' | 'master' | 'both' }
   | { code: 'riskEdited'; assessment: RiskAssessment }
-  | { code: 'nothingOnFile'; area: Exclude<Area, 'certificates' | 'rest'> };
+  | { code: 'nothingOnFile'; area: Exclude<Area, 'certificates'> };
 
 /** In the order they are listed. */
 export const CONCERN_GROUPS = [

@@ -1,6 +1,7 @@
 import { currentCertificates } from '../certificates/holdings.ts';
 import { withoutValidMedical } from '../certificates/medical.ts';
 import { musterStandings } from '../drills/attendance.ts';
+import { isRestRecord } from '../rest/days.ts';
 import { decidingVersions, readRiskAssessments } from '../risk/read.ts';
 import type { Concern, Evidence } from './concern.ts';
 
@@ -31,7 +32,8 @@ export async function crewConcerns({ source, crew, drills, today }: Evidence): P
 const UNFINISHED = { group: 'unfinished', level: 'amber' } as const;
 
 /** What raises no alert and still fails an inspection: an empty register, or an edit nobody signed. */
-export async function quietGaps({ source, vessel, tasks }: Evidence): Promise<Concern[]> {
+export async function quietGaps(evidence: Evidence): Promise<Concern[]> {
+  const { source, vessel, tasks, books, today } = evidence;
   const where = { vesselId: vessel.id };
   const [assessments, documents, safety, drills] = await Promise.all([
     readRiskAssessments(source, { where }, decidingVersions),
@@ -46,6 +48,7 @@ export async function quietGaps({ source, vessel, tasks }: Evidence): Promise<Co
     ['maintenance', tasks],
     ['drills', drills],
     ['risk', onceApproved],
+    ['rest', books.flatMap(({ rows }) => rows.filter((row) => isRestRecord(row, today)))],
   ] as const;
   return [
     ...onceApproved

@@ -3,6 +3,7 @@ import type { RecordSource } from '../../records/query.ts';
 import { byUrgency } from '../../status/finding.ts';
 import { AREAS, findingsIn, type AreaFinding } from '../../status/survey.ts';
 import { daysBetween, plusMonths, type CalendarDate } from '../calendar.ts';
+import { byId } from '../collections.ts';
 import { readHeldDrills } from '../drills/schedule.ts';
 import { findScheduledTasks } from '../maintenance/upkeep.ts';
 import { monthOf, spanOfMonth, type DateSpan } from '../rest/dates.ts';
@@ -11,7 +12,7 @@ import { CONCERN_GROUPS, type Concern, type Outlook } from './concern.ts';
 import { workDuringRest } from './duringRest.ts';
 import { engineConcerns } from './engines.ts';
 import { crewConcerns, quietGaps } from './papers.ts';
-import { unrecordedAtSea, unsignedMonths } from './restRecords.ts';
+import { countApprovedBreaches, unrecordedAtSea, unsignedMonths } from './restRecords.ts';
 import { readTripsDuring } from './trips.ts';
 
 const CHECKED_MONTHS = 3;
@@ -58,7 +59,8 @@ export async function inspect(source: RecordSource, outlook: Outlook) {
   return {
     concerns: [...workDuringRest(evidence), ...read.flat(), ...unsignedMonths(evidence)],
     lapses,
-    criticalIds: tasks.flatMap(({ task }) => (task.critical ? task.id : [])),
+    tasks: tasks.map(({ task }) => task),
+    approvedBreaches: countApprovedBreaches(evidence),
   };
 }
 
@@ -90,9 +92,9 @@ function covers(concern: Concern, { id, memberId, date = '', area, reason }: Are
 }
 
 /** What is merely due soon is still in order, so it belongs to no group. */
-function groupOf({ id, area, level, reason }: AreaFinding, criticalIds: readonly string[]) {
+function groupOf({ area, level, reason }: AreaFinding, critical = false) {
   if (area === 'rest') return 'rest';
-  if (level === 'red') return criticalIds.includes(id) ? 'critical' : 'overdue';
+  if (level === 'red') return critical ? 'critical' : 'overdue';
   return 'days' in reason || 'hours' in reason ? undefined : 'unfinished';
 }
 
@@ -101,17 +103,20 @@ const rankOf = ({ group, level }: Concern) =>
 
 /** Sets an inspection beside the vessel's findings of today: each matter once, group by group. */
 export function listConcerns(inspection: Inspection, findings: readonly AreaFinding[]): Concern[] {
-  const { concerns, lapses, criticalIds } = inspection;
+  const { concerns, lapses } = inspection;
+  const tasks = byId(inspection.tasks);
+  const about = (finding: AreaFinding) =>
+    ({ code: 'finding', finding, equipment: tasks.get(finding.id)?.equipment }) as const;
   const isNews = (finding: AreaFinding) => !concerns.some((concern) => covers(concern, finding));
   const red = new Set(findings.flatMap(({ id, level }) => (level === 'red' ? id : [])));
 
   const present = findings.filter(isNews).flatMap((finding): Concern | [] => {
-    const group = groupOf(finding, criticalIds);
+    const group = groupOf(finding, tasks.get(finding.id)?.critical);
     const level = finding.level === 'red' ? 'red' : 'amber';
-    return group ? { group, level, code: 'finding', finding: { ...finding, level } } : [];
+    return group ? { group, level, ...about({ ...finding, level }) } : [];
   });
   const coming = lapses
     .filter((finding) => !red.has(finding.id) && isNews(finding))
-    .map((finding): Concern => ({ group: 'lapsing', level: 'amber', code: 'finding', finding }));
+    .map((finding): Concern => ({ group: 'lapsing', level: 'amber', ...about(finding) }));
   return [...present, ...coming, ...concerns].sort((a, b) => rankOf(a) - rankOf(b));
 }

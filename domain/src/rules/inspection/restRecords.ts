@@ -75,3 +75,14 @@ export const unsignedMonths = ({ books, span, today }: Evidence): Concern[] =>
       return { group: 'rest', level: 'amber', code: 'monthUnsigned', ...about };
     }),
   );
+
+/** The days that the Master approved in breach. Nothing puts them right, but the sheets show them. */
+export const countApprovedBreaches = ({ books }: Evidence): number =>
+  books.flatMap(({ rows, approvals }) =>
+    approvals.flatMap(({ id, days }) =>
+      days.filter(
+        ({ date, breaches }) =>
+          breaches?.length && rows.some((row) => row.date === date && row.approvalId === id),
+      ),
+    ),
+  ).length;

@@ -25,7 +25,7 @@ export function particularsOf(finding: AreaFinding, nameOf: (memberId: string) =
 
 interface Props {
   finding: AreaFinding;
-  /** The vessel's name, in a list that spans several. */
+  /** Where it is: the vessel in a list that spans several, or the equipment. */
   place?: string;
 }
 

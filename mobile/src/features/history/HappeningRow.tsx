@@ -26,7 +26,7 @@ function Change({ label, from, to, lost }: ChangeInWords) {
       <Stack grow gap="xs">
         <Text selectable aria-label={replaces ? t('fromTo', { label, from, to }) : undefined}>
           {replaces && <Text tone="muted">{`${from}  →  `}</Text>}
-          <Text style={lost && styles.struck}>{to}</Text>
+          <Text tone={lost && CONFLICT.tone}>{to}</Text>
         </Text>
         {lost && (
           <>
@@ -97,5 +97,4 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   },
   change: { flexDirection: 'row', gap: space.md },
   label: { width: '30%', paddingTop: 2 },
-  struck: { textDecorationLine: 'line-through' },
 }));

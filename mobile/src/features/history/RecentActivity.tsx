@@ -24,12 +24,12 @@ export function RecentActivity({ vesselId }: { vesselId: string }) {
 
   const rows = answer?.entries.flatMap(({ effects, memberId, at, more }, place) =>
     effects.map((effect): TrailEntry => {
-      const { what, subjectAboard } = answer.describe(effect);
-      const others = more ? t('activity.andMore', { count: more }) : '';
+      const { what, title, subjectAboard } = answer.describe(effect);
+      const subject = subjectAboard === nameOf(memberId) ? title : subjectAboard;
       return {
         ...lookOf(effect),
         id: `${place}/${effect.id}`,
-        title: inOneLine(what, `${subjectAboard} ${others}`.trim()),
+        title: inOneLine(what, more ? t('activity.several', { count: more + 1 }) : subject),
         caption: inOneLine(nameOf(memberId), formatAgo(at, now)),
         onPress: () => navigation.navigate('History', { table: effect.table, recordId: effect.id }),
       };

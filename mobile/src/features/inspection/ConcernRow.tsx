@@ -8,7 +8,8 @@ import { describeConcern } from './describeConcern';
 export function ConcernRow({ concern, vesselId }: { concern: Concern; vesselId: string }) {
   const navigation = useNavigation();
   if (concern.code === 'finding') {
-    return <FindingRow finding={{ ...concern.finding, vesselIds: [vesselId] }} />;
+    const finding = { ...concern.finding, vesselIds: [vesselId] };
+    return <FindingRow finding={finding} place={concern.equipment} />;
   }
   const { flaw, fix, ...words } = describeConcern(concern);
   return (

@@ -8,6 +8,7 @@ import { useSyncStatus } from '../../store/sync';
 interface Props {
   /** Undefined until the check has an answer. */
   concerns: Concern[] | undefined;
+  approvedBreaches: number | undefined;
   /** The device may lack some of the records. */
   doubtful: boolean;
 }
@@ -34,7 +35,14 @@ export function ReadinessVerdict(props: Props) {
     props,
     useSyncStatus((status) => status.complete),
   );
-  const { red, amber, level } = tally(props.concerns ?? []);
+  const { concerns = [], approvedBreaches } = props;
+  const { red, amber, level } = tally(concerns);
+  const lapsing = concerns.filter(({ group }) => group === 'lapsing').length;
+  const counts = [
+    { name: 'serious', level: 'red', count: red },
+    { name: 'lesser', level: 'amber', count: amber - lapsing },
+    { name: 'lapsing', level: 'amber', count: lapsing },
+  ] as const;
   const tone = verdict === 'found' || verdict === 'ready' ? level : 'neutral';
   return (
     <Stack>
@@ -46,14 +54,17 @@ export function ReadinessVerdict(props: Props) {
           </Text>
           {verdict === 'found' && (
             <Row gap="xs" wrap>
-              {red > 0 && <LevelPill level="red" label={t('serious', { count: red })} />}
-              {amber > 0 && <LevelPill level="amber" label={t('lesser', { count: amber })} />}
+              {counts.map(
+                ({ name, level, count }) =>
+                  count > 0 && <LevelPill key={name} level={level} label={t(name, { count })} />,
+              )}
             </Row>
           )}
         </Stack>
       </Row>
       <Text variant="caption" tone="muted">
         {t('period', { from: formatDate(from) })}
+        {!!approvedBreaches && ` ${t('approvedBreaches', { count: approvedBreaches })}`}
       </Text>
     </Stack>
   );

@@ -18,7 +18,7 @@ export const history = {
     title: 'Recent activity',
     empty: 'What people record aboard appears here once it has synced.',
     offline: 'Recent activity needs a connection.',
-    andMore: 'and {{count}} more',
+    several: '{{count}} records',
     earlier: 'Show earlier activity',
   },
 } as const;

@@ -17,7 +17,10 @@ export const inspection = {
   },
   serious: '{{count}} serious',
   lesser: '{{count}} minor',
+  lapsing: '{{count}} lapsing',
   period: 'Covers all that is due, and checks the records since {{from}} against each other.',
+  approvedBreaches_one: 'Expect a question about {{count}} day of rest approved in breach.',
+  approvedBreaches_other: 'Expect questions about {{count}} days of rest approved in breach.',
   doubt: {
     incomplete: 'This device does not have all the records yet. Let it finish syncing first.',
     behind: 'This device last synced {{when}}. Anything entered elsewhere since then is missing.',
@@ -65,5 +68,6 @@ export const inspection = {
     maintenance: 'No maintenance planned',
     drills: 'No drills scheduled',
     risk: 'No approved risk assessment',
+    rest: 'No hours of rest recorded',
   },
 } as const;

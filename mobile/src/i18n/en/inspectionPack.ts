@@ -42,6 +42,7 @@ export const inspectionPack = {
     certificate: 'Certificate',
     date: 'Date',
     drill: 'Drill',
+    equipment: 'Equipment',
     expires: 'Expires',
     fault: 'Equipment and fault',
     hours: 'Engine hours',
@@ -108,5 +109,5 @@ export const inspectionPack = {
     blank: 'Months with no hours of rest',
     none: 'No hours of rest were recorded aboard in: {{months}}.',
   },
-  log: { none: 'No trip was logged in this period.' },
+  log: { month: 'Logbook, {{month}}', none: 'No trip was logged in this period.' },
 } as const;

@@ -59,7 +59,11 @@ function Readiness({ vessel }: { vessel: Vessel }) {
         <>
           <Card>
             <FieldRow least={280}>
-              <ReadinessVerdict concerns={concerns} doubtful={doubts.length > 0} />
+              <ReadinessVerdict
+                concerns={concerns}
+                approvedBreaches={inspection?.approvedBreaches}
+                doubtful={doubts.length > 0}
+              />
               <DateField
                 control={control}
                 name="until"

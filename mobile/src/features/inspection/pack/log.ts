@@ -1,6 +1,7 @@
+import { groupBy, monthOf } from '@sternlight/domain';
 import { readTripsDuring } from '@sternlight/domain/inspection';
 import type { PartMaker } from './binder';
-import { chapter, spanOf, t } from './pieces';
+import { chapter, monthName, spanOf, t } from './pieces';
 
 export const log: PartMaker = async (binder) => {
   const { source, vessel, making, nameOf } = binder;
@@ -11,6 +12,8 @@ export const log: PartMaker = async (binder) => {
     return [chapter(binder, { title, subject: spanOf(binder), blocks: [nothing] })];
   }
   const { tripReport } = await import('../../logbook/tripReport');
-  const reports = trips.map((trip) => tripReport({ ...trip, nameOf, now: making.now }));
-  return [{ title, sections: reports.flatMap(({ sections }) => sections) }];
+  return [...groupBy(trips, ({ from }) => monthOf(from))].map(([month, begun]) => ({
+    title: t('log.month', { month: monthName(month) }),
+    sections: begun.flatMap((trip) => tripReport({ ...trip, nameOf, now: making.now }).sections),
+  }));
 };

@@ -7,7 +7,7 @@ import {
   meterFinder,
 } from '@sternlight/domain';
 import { i18n } from '../../../i18n';
-import type { Block } from '../../../services/reports';
+import type { Block, Piece } from '../../../services/reports';
 import { formatHours } from '../../../utils/format';
 import { inOneLine } from '../../../utils/inOneLine';
 import {
@@ -85,15 +85,19 @@ async function workDone(binder: Binder): Promise<Block> {
     const task = tasks.get(taskId);
     const engine = completion.engine ?? task?.engine;
     const place = new Set([task?.equipment, engine && currentEngineName(vessel, engine)]);
-    return voidable(completion, binder, [
+    const texts = [
       day(doneAt),
-      noted(task?.title ?? '', inOneLine(...place)),
+      task?.title ?? '',
+      inOneLine(...place),
       hours === null ? '–' : formatHours(hours),
       notes,
       nameOf(authorId),
-    ]);
+    ];
+    // Daily rounds make this the longest list, so it is set as small as the log.
+    const cells = texts.map((text): Piece => ({ text, style: 'small' }));
+    return voidable(completion, binder, cells);
   });
-  const columns = { date: WIDTH.date, task: 0, hours: 58, notes: 0, by: WIDTH.name };
+  const columns = { date: 54, task: 136, equipment: 112, hours: 54, notes: 0, by: 70 };
   return listing(columns, rows, t('maintenance.noneDone'));
 }
 

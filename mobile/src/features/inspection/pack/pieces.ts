@@ -10,12 +10,13 @@ import type { Binder } from './binder';
 export const t = i18n.getFixedT(null, 'inspectionPack');
 
 /** Column widths that every register shares, so that the pages look alike. */
-export const WIDTH = { date: 66, status: 96, name: 84 } as const;
+export const WIDTH = { date: 69, status: 100 } as const;
 
 export const day = (date: string | null | undefined) => (date ? formatDate(date) : '–');
 export const dayOf = (instant: string | null | undefined) =>
   day(instant && wallClock(instant).date);
 
+export const monthName = (month: string) => formatDate(`${month}-01`, 'MMMM yyyy');
 export const spanOf = ({ from, to }: Binder) => t('span', { from: day(from), to: day(to) });
 export const asOf = ({ today }: Binder) => t('asOf', { date: day(today) });
 

@@ -1,7 +1,7 @@
-import { datesIn, formatDate, monthOf, spanOfMonth } from '@sternlight/domain';
+import { datesIn, monthOf, spanOfMonth } from '@sternlight/domain';
 import type { Report } from '../../../services/reports';
 import type { PartMaker } from './binder';
-import { chapter, spanOf, t } from './pieces';
+import { chapter, monthName, spanOf, t } from './pieces';
 
 /** Everyone's sheet for each month. Months that nobody recorded are named, in place of blank forms. */
 export const rest: PartMaker = async (binder) => {
@@ -11,7 +11,7 @@ export const rest: PartMaker = async (binder) => {
   const blank: string[] = [];
 
   for (const month of new Set(datesIn(binder).map(monthOf))) {
-    const name = formatDate(`${month}-01`, 'MMMM yyyy');
+    const name = monthName(month);
     const [recorded] = await source.find('restDays', {
       where: { vesselId: vessel.id, planned: false },
       range: { field: 'date', ...spanOfMonth(month) },
