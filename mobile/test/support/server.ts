@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 import {
   byId,
   creating,
@@ -103,7 +104,9 @@ export function startServer() {
     const { method, url, data, params, signal, headers } = config;
     const route = server.routes[`${method.toUpperCase()} ${url}`];
     const memberId = String(headers.Authorization).replace('Bearer ', '');
-    const body = typeof data === 'string' ? JSON.parse(data) : data;
+    const zipped = headers['Content-Encoding'] === 'gzip' && typeof data !== 'string';
+    const sent = zipped ? String(gunzipSync(data)) : data;
+    const body = typeof sent === 'string' ? JSON.parse(sent) : sent;
     const lost = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     try {
       if (!server.online) throw lost;
