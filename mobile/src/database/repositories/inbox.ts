@@ -60,7 +60,7 @@ export class Inbox {
     return this.database.write([
       {
         sql: `UPDATE viewers SET cursor = iif(cursor = ?2, ?3, NULL), mark = ?4, epoch = epoch + ?5,
-                needsSweep = needsSweep OR (?5 AND EXISTS (SELECT 1 FROM records WHERE viewer = ?1)),
+                needsSweep = needsSweep OR ?5,
                 needsPrune = needsPrune OR ?6, seenAt = ?7
               WHERE slot = ?1`,
         params: [
