@@ -1,5 +1,6 @@
 import { isAlertFor, tally, waitsFor, type AreaFinding } from '@sternlight/domain';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useFindings } from '../../hooks/useFindings';
 import { i18n } from '../../i18n';
 import { currentSession } from '../../store/session';
@@ -29,7 +30,9 @@ export function useAlertsBadge() {
   const badge = alerts.length > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(alerts.length);
   return {
     tabBarBadge: badge,
-    tabBarAccessibilityLabel: i18n.t('alerts:tab', { count: alerts.length }),
+    // A browser names the tab by what it shows, the badge included.
+    tabBarAccessibilityLabel:
+      Platform.OS === 'web' ? undefined : i18n.t('alerts:tab', { count: alerts.length }),
     tabBarBadgeStyle: {
       backgroundColor: tones[level === 'green' ? 'accent' : level].ink,
       color: colors.surface,
