@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import type { Connection, Database, SqlValue } from './database';
 import { prepare } from './migrations';
 
@@ -23,5 +24,11 @@ function reusingStatements(database: SQLiteDatabase): Connection {
   return { execAsync: (sql) => database.execAsync(sql), runAsync: run, getAllAsync: run };
 }
 
-export const openSqlite = async (): Promise<Database> =>
-  prepare(reusingStatements(await openDatabaseAsync('sternlight.db')));
+export async function openSqlite(): Promise<Database> {
+  const database = await openDatabaseAsync('sternlight.db');
+  if (Platform.OS === 'web') {
+    // One tab owns the files, and opening, closing and deleting a journal each wait for the disk.
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+  }
+  return prepare(reusingStatements(database));
+}
