@@ -2,7 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { LevelPill, MenuGroup, MenuRow } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useSyncStatus } from '../../store/sync';
-import { askToSignOut } from './actions';
+import { useSyncLine } from '../fleet/useSyncLine';
+import { askToSignOut, syncAndTell } from './actions';
+
+export function SyncNowRow() {
+  const { t } = useTranslation('more');
+  const caption = useSyncLine();
+  return (
+    <MenuRow
+      icon="sync"
+      label={t('sync.now')}
+      caption={caption}
+      chevron={false}
+      onPress={syncAndTell}
+    />
+  );
+}
 
 export function NeedsAttentionRow() {
   const { t } = useTranslation('more');

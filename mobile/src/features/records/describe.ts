@@ -52,10 +52,11 @@ async function gather(source: RecordSource, edits: readonly Edit[]): Promise<Kno
   let wanted = edits.flatMap(({ id, fields }) => [id, ...idsIn(fields)]);
   for (let generation = 0; generation < GENERATIONS && wanted.length > 0; generation++) {
     const id = [...new Set(wanted.filter((each) => typeof each === 'string'))];
-    for (const table of TABLES) {
-      const found = await source.find(table, { withDeleted: true, where: { id } });
-      for (const record of found) known.set(record.id, { table, record: { ...record } });
-    }
+    const found = TABLES.map(async (table) => {
+      const records = await source.find(table, { withDeleted: true, where: { id } });
+      return records.map((record) => ({ table, record: { ...record } }));
+    });
+    for (const each of (await Promise.all(found)).flat()) known.set(each.record.id, each);
     wanted = [...known.values()]
       .flatMap(({ record }) => idsIn(record))
       .filter((each) => each && !known.has(each));

@@ -2,9 +2,8 @@ import Constants from 'expo-constants';
 import { Avatar, Card, MenuGroup, MenuRow, Pill, Row, Screen, Stack, Text } from '../../components';
 import { SharedDeviceRows } from '../../features/accounts/tablet/SharedDeviceRows';
 import { useOrganisation } from '../../features/fleet/useOrganisation';
-import { useSyncLine } from '../../features/fleet/useSyncLine';
-import { renameOrganisation, syncAndTell } from '../../features/more/actions';
-import { NeedsAttentionRow, SignOutGroup } from '../../features/more/rows';
+import { renameOrganisation } from '../../features/more/actions';
+import { NeedsAttentionRow, SignOutGroup, SyncNowRow } from '../../features/more/rows';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -14,7 +13,6 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation(['more', 'common']);
   const { me, can } = useViewer();
   const organisation = useOrganisation();
-  const syncLine = useSyncLine();
 
   return (
     <Screen narrow title={t('title')}>
@@ -70,13 +68,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
       </MenuGroup>
 
       <MenuGroup title={t('groups.sync')}>
-        <MenuRow
-          icon="sync"
-          label={t('sync.now')}
-          caption={syncLine}
-          chevron={false}
-          onPress={syncAndTell}
-        />
+        <SyncNowRow />
         <NeedsAttentionRow />
       </MenuGroup>
 
