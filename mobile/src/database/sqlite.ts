@@ -28,7 +28,9 @@ export async function openSqlite(): Promise<Database> {
   const database = await openDatabaseAsync('sternlight.db');
   if (Platform.OS === 'web') {
     // One tab owns the files, and opening, closing and deleting a journal each wait for the disk.
-    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+    await database.execAsync(
+      'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY',
+    );
   }
   return prepare(reusingStatements(database));
 }
