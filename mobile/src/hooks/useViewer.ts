@@ -1,4 +1,11 @@
-import { byId, may, type Action, type Table, type Target } from '@sternlight/domain';
+import {
+  alphabetically,
+  byId,
+  may,
+  type Action,
+  type Table,
+  type Target,
+} from '@sternlight/domain';
 import { useMemo } from 'react';
 import { currentSession } from '../store/session';
 import { useDeactivated } from '../store/sync';
@@ -7,7 +14,7 @@ import { useLocal } from './useRecords';
 /** The signed-in member, everyone in the organisation, and what the permission table allows. */
 export function useViewer() {
   const roster = useLocal(['roster'], async (source) =>
-    (await source.find('members')).sort((a, b) => a.displayName.localeCompare(b.displayName)),
+    (await source.find('members')).sort((a, b) => alphabetically(a.displayName, b.displayName)),
   );
   const deactivated = useDeactivated();
   return useMemo(() => {
