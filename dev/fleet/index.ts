@@ -21,7 +21,7 @@ const SEEDERS = [
 
 export const SAMPLE_FLEET: FleetPlan = { seed: 1, vessels: 3, crew: 7, days: 75 };
 /** About 50,000 records. */
-export const USUAL_FLEET: FleetPlan = { seed: 1, vessels: 3, crew: 12, days: 570 };
+export const USUAL_FLEET: FleetPlan = { seed: 1, vessels: 3, crew: 12, days: 523 };
 /** About 500,000 records. */
 export const LARGE_FLEET: FleetPlan = { seed: 1, vessels: 25, crew: 12, days: 627 };
 
