@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import {
-  byId,
   creating,
   historyFor,
   historyRequest,
@@ -44,7 +43,7 @@ export function startServer() {
 
   async function history({ memberId, params }) {
     const request = historyRequest.parse(params);
-    const members = byId(await ledger.members());
+    const members = await ledger.membersById();
     const entries = [...ledger.state.operations.values()].reverse().map((operation) => ({
       memberId: operation.memberId,
       at: operation.stamp,

@@ -13,8 +13,7 @@ export async function fillIn(page, fields) {
   }
 }
 
-export const expectText = (page, text) =>
-  expect(shown(page, text).first()).toBeVisible();
+export const expectText = (page, text) => expect(shown(page, text).first()).toBeVisible();
 
 export const expectFleet = (page) =>
   expect(page.getByRole('heading', { name: 'Fleet', exact: true })).toBeVisible();
