@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ROLES } from '../access/roles.ts';
 import { bareImo, isValidImo } from '../rules/imo.ts';
+import { SPLIT_RULES } from '../rules/rest/breaches.ts';
 import { fold } from '../rules/text.ts';
 import * as field from './fields.ts';
 import { defineKind } from './kind.ts';
@@ -51,7 +52,7 @@ const vessels = defineKind({
     /** Lets readings and tasks that carry an engine's earlier name still find it. */
     formerEngines: field.list(z.object({ was: field.label, now: field.label }), 500).default([]),
     /** How "rest in no more than two periods" is read aboard. */
-    splitRule: field.choice(['strict', 'two_longest']).default('strict'),
+    splitRule: field.choice(SPLIT_RULES).default('strict'),
     /** The law or agreement that the rest sheet names. */
     governingLaw: field.line,
     archived: field.flag(),

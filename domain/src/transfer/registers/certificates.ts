@@ -4,6 +4,7 @@ import type { CalendarDate } from '../../rules/calendar.ts';
 import { findHoldings, type Certificate } from '../../rules/certificates/holdings.ts';
 import { certificateKey, certificatePresetOf } from '../../rules/certificates/presets.ts';
 import { ascending, groupBy } from '../../rules/collections.ts';
+import { alphabetically } from '../../rules/text.ts';
 import { expiryVerdict } from '../../status/deadline.ts';
 import { column } from '../columns.ts';
 import {
@@ -137,7 +138,7 @@ export async function certificatesRegister(setting: Setting): Promise<Register> 
     columns: COLUMNS,
     needs: [['title'], ['memberId'], ['issuedAt']],
     names: people,
-    existing: current.sort((a, b) => order(a).localeCompare(order(b))).map(existingOf),
+    existing: current.sort((a, b) => alphabetically(order(a), order(b))).map(existingOf),
     examples: [
       {
         title: 'Seafarer medical (ENG1)',

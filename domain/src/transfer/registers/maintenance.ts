@@ -7,6 +7,7 @@ import {
   shorterWarning,
   type MaintenanceTask,
 } from '../../rules/maintenance/schedule.ts';
+import { alphabetically } from '../../rules/text.ts';
 import type { Interval } from '../cells/interval.ts';
 import type { Named } from '../cells/names.ts';
 import { writeNumber } from '../cells/numbers.ts';
@@ -127,7 +128,9 @@ async function existingTasks({ source, vessel, today }: Setting): Promise<Existi
     [vessel.id],
     tasks.flatMap((task) => engineFor(task) ?? []),
   );
-  tasks.sort((a, b) => a.equipment.localeCompare(b.equipment) || a.title.localeCompare(b.title));
+  tasks.sort(
+    (a, b) => alphabetically(a.equipment, b.equipment) || alphabetically(a.title, b.title),
+  );
 
   return Promise.all(
     tasks.map(async (task): Promise<Existing> => {

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../rules/calendar.ts';
 import { groupBy } from '../../rules/collections.ts';
 import { judgeSafetyItem, type SafetyItem } from '../../rules/safety/register.ts';
+import { alphabetically } from '../../rules/text.ts';
 import { tally } from '../../status/finding.ts';
 import { column } from '../columns.ts';
 import {
@@ -109,7 +110,7 @@ export async function safetyRegister(setting: Setting): Promise<Register> {
   const items = await source.find('safetyItems', { where });
   const services = await source.find('safetyServices', { where, orderBy: 'doneAt' });
   const history = groupBy(services, ({ itemId }) => itemId);
-  items.sort((a, b) => a.name.localeCompare(b.name) || a.location.localeCompare(b.location));
+  items.sort((a, b) => alphabetically(a.name, b.name) || alphabetically(a.location, b.location));
   const replaced = new Set(
     items.flatMap(({ id, name }) =>
       (history.get(id) ?? []).flatMap(({ formerSerial }) =>

@@ -1,4 +1,4 @@
-import { searchable } from '@sternlight/domain';
+import { alphabetically, searchable } from '@sternlight/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
@@ -39,7 +39,7 @@ export function useNarrowing<Item>(
   const facetOf = facet?.textOf;
   const facets = useMemo(() => {
     const texts = new Set(facetOf && items?.flatMap(facetOf));
-    return [...texts].filter(Boolean).sort((a, b) => a.localeCompare(b));
+    return [...texts].filter(Boolean).sort(alphabetically);
   }, [items, facetOf]);
   const wanted = facets.includes(picked) ? picked : '';
 

@@ -1,4 +1,4 @@
-import { isAshore } from '@sternlight/domain';
+import { alphabetically, isAshore } from '@sternlight/domain';
 import { Blank, Screen, Skeleton } from '../../components';
 import { CrewMonth } from '../../features/rest/crew/CrewMonth';
 import { DayEditor } from '../../features/rest/day/DayEditor';
@@ -23,7 +23,7 @@ export function RestScreen({ route: { params = {} }, navigation }: ScreenProps<'
     limit: 1,
   });
 
-  const inReach = [...(fleet ?? [])].sort((a, b) => a.name.localeCompare(b.name));
+  const inReach = [...(fleet ?? [])].sort((a, b) => alphabetically(a.name, b.name));
   const own = inReach.filter(({ id }) => me.vesselIds.includes(id));
   const vessels = own.length > 0 ? own : inReach;
   const wanted = params.vesselId ?? latest?.[0]?.vesselId;

@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   FAULT_SEVERITIES,
   safetyItemName,
   type FaultLog,
@@ -65,7 +66,7 @@ function FaultForm({ title, vessel, register, fault, itemId }: Props) {
               label: safetyItemName(item),
               caption: item.serial ?? '',
             }))
-            .sort((a, b) => a.label.localeCompare(b.label))}
+            .sort((a, b) => alphabetically(a.label, b.label))}
         />
       )}
       {!isOnItem && (

@@ -1,3 +1,4 @@
+import { alphabetically } from '@sternlight/domain';
 import { ListScreen, MenuGroup, MenuRow } from '../../components';
 import { itemCard, itemColumns } from '../../features/safety/listing';
 import { LogFaultButton } from '../../features/safety/LogFaultButton';
@@ -46,7 +47,7 @@ export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
       search={{ placeholder: t('list.search'), textOf }}
       facet={{ label: t('fields.location'), allLabel: t('list.everywhere'), textOf: locationOf }}
       filters={categories
-        .sort((a, b) => a.localeCompare(b))
+        .sort(alphabetically)
         .map((label) => ({ label, test: ({ item }: RegisterEntry) => item.category === label }))}
       card={itemCard}
       columns={itemColumns()}
