@@ -28,6 +28,8 @@ const HAZARD = {
 export const newTask = (id, vesselId) =>
   creating('maintenanceTasks', id, { vesselId, title: id, intervalDays: 30, engine: 'Main' });
 export const newTrip = (id, vesselId) => creating('trips', id, { vesselId, startedAt: AT });
+export const newRestDay = (berth) =>
+  enteringRest(berth, { date: DAY }, { restCells: Array(48).fill(true) }, NEXT_DAY);
 export const newRisk = (newId, vesselId) =>
   draftingRisk(
     { id: newId(), vesselId },
@@ -36,6 +38,19 @@ export const newRisk = (newId, vesselId) =>
   );
 
 const act = ({ dice }) => ({ id: dice.newId(), at: AT });
+
+const ruleOn = (day, world) =>
+  day.approvalId
+    ? unlockingRest({ stored: day }, 'Mistake', act(world))
+    : approvingRest({ ...day, splitRule: 'strict' }, [{ ...day, breaches: [] }], act(world));
+
+const flip = (day) =>
+  enteringRest(
+    day,
+    { date: day.date, stored: day },
+    { restCells: day.restCells.map((rest) => !rest) },
+    NEXT_DAY,
+  );
 
 /**
  * What people do: each entry takes one record of its table, as their own device shows it, and gives
@@ -101,19 +116,7 @@ export const WORK = {
     (entry, { dice }) => [editing('logEntries', entry, { notes: dice.newId() })],
     ({ id }) => [removing('logEntries', id)],
   ],
-  restDays: [
-    (day, world) =>
-      day.approvalId
-        ? unlockingRest({ stored: day }, 'Mistake', act(world))
-        : approvingRest({ ...day, splitRule: 'strict' }, [{ ...day, breaches: [] }], act(world)),
-    (day) =>
-      enteringRest(
-        day,
-        { date: day.date, stored: day },
-        { restCells: day.restCells.map((rest) => !rest) },
-        NEXT_DAY,
-      ),
-  ],
+  restDays: [ruleOn, flip, (day, world) => [...ruleOn(day, world), ...flip(day)]],
   restAmendments: [
     (amendment, world) => [decidingAmendment(amendment, world.dice.chance(0.5), act(world))],
   ],

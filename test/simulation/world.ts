@@ -2,7 +2,7 @@ import { creating } from '@sternlight/domain';
 import { diceFor } from '../../dev/fleet/dice.ts';
 import { SimulatedDevice } from './device.ts';
 import { simulatedServer } from './server.ts';
-import { newRisk, newTask, newTrip, WORK } from './work.ts';
+import { newRestDay, newRisk, newTask, newTrip, WORK } from './work.ts';
 
 const [MINUTE, DAY] = [60_000, 86_400_000];
 const ROLES = ['fleet_manager', 'dpa', 'master', 'engineer', 'crew'];
@@ -105,6 +105,7 @@ export async function newWorld(seed, databases) {
     ),
     newTask(dice.newId(), home),
     newTrip(dice.newId(), home),
+    ...newRestDay({ memberId: master, vesselId: home }),
     ...newRisk(dice.newId, home),
   ]);
   world.devices = [[manager], [dpa], [master], [engineer], [crew, master]].map(
