@@ -14,6 +14,10 @@ export const RESTACK: Statement[] = [
   },
   {
     sql: `UPDATE records SET stale = 0, local = CASE
+            -- The commonest case by far, a new record, needs no taking apart.
+            WHEN confirmed IS NULL AND (SELECT count(*) ${ITS_LAYERS}) = 1 THEN (
+              SELECT json_insert(patch, '$.deleted', json('false')) ${ITS_LAYERS} AND creates
+            )
             WHEN EXISTS (SELECT 1 ${ITS_LAYERS} AND (creates OR confirmed IS NOT NULL)) THEN (
               SELECT json_group_object(name, json(value)) FROM (
                 SELECT field.key AS name, patch -> field.fullkey AS value, max(seq)

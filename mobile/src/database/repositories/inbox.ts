@@ -9,6 +9,7 @@ import {
   type Member,
   type PullReply,
   type Table,
+  type WireRecord,
 } from '@sternlight/domain';
 import type { Database, Statement } from '../database';
 import { drop, lift, RESTACK } from '../layers';
@@ -35,6 +36,10 @@ const SCOPE = `json_array(
   kind, confirmed ->> 'vesselId', confirmed ->> 'memberId', confirmed ->> 'parentTable')`;
 type Scope = [Table, string | null, string | null, string | null];
 
+/** Half as costly as building an object with thousands of keys, only to write it out. */
+const byIdAsJson = (records: WireRecord[]) =>
+  `{${records.map((each) => `${JSON.stringify(each.id)}:${JSON.stringify(flatten(each))}`).join()}}`;
+
 /** Stores what one member pulls. */
 export class Inbox {
   constructor(
@@ -52,12 +57,15 @@ export class Inbox {
     return position;
   }
 
-  /** Stores a page with its cursor. It fails whole if the cursor has moved from `since` meanwhile. */
-  store(page: PullReply, since: string): Promise<void> {
+  /**
+   * Stores a page with its cursor, once the `previous` one is stored. It fails whole if the cursor
+   * has moved from `since` meanwhile.
+   */
+  async store(page: PullReply, since: string, previous?: Promise<void>): Promise<void> {
     const restarts = Number(page.reset || since === '');
     const tables = groupBy(page.records, ({ table }) => table);
     const crewChanged = Number(tables.has('members'));
-    return this.database.write([
+    const statements = [
       {
         sql: `UPDATE viewers SET cursor = iif(cursor = ?2, ?3, NULL), mark = ?4, epoch = epoch + ?5,
                 needsSweep = needsSweep OR ?5,
@@ -79,11 +87,7 @@ export class Inbox {
               FROM json_each(?3) WHERE true
               ON CONFLICT DO UPDATE SET confirmed = excluded.confirmed, epoch = excluded.epoch,
                 stale = local IS NOT NULL OR confirmed IS NULL`,
-        params: [
-          this.viewer,
-          table,
-          JSON.stringify(Object.fromEntries(records.map((each) => [each.id, flatten(each)]))),
-        ],
+        params: [this.viewer, table, byIdAsJson(records)],
       })),
       ...RESTACK,
       {
@@ -92,7 +96,9 @@ export class Inbox {
               WHERE viewer = ? AND state = 'held' AND reason = 'missing' AND ?`,
         params: [this.viewer, page.records.length],
       },
-    ]);
+    ];
+    await previous;
+    return this.database.write(statements);
   }
 
   /**

@@ -1,9 +1,17 @@
-import type { Edit, HoldReason, OperationResult, Problem } from '@sternlight/domain';
-import type { Database } from '../database';
+import {
+  SYNC_LIMITS,
+  type Edit,
+  type HoldReason,
+  type OperationResult,
+  type Problem,
+} from '@sternlight/domain';
+import type { Database, Statement } from '../database';
 import { lift, RESTACK } from '../layers';
 
 /** One thing a person did. */
 export interface Operation {
+  /** Its place in the queue. */
+  seq: number;
   opId: string;
   edits: Edit[];
   /** By the device's clock. */
@@ -19,13 +27,9 @@ export interface HeldOperation extends Operation {
   problems: Problem[];
 }
 
-type Stored<Value> = Omit<Value, 'edits' | 'problems'> & { edits: string; problems: string | null };
-
-const revived = <Value>(row: Stored<Value>) => ({
-  ...row,
-  edits: JSON.parse(row.edits) as Edit[],
-  problems: JSON.parse(row.problems ?? '[]') as Problem[],
-});
+/** An operation as JSON text. Its edits and problems are that already, and are not read here. */
+const AS_JSON = `'{"edits":' || edits || ',"problems":' || coalesce(problems, '[]') || ',' || substr(json_object(
+  'seq', seq, 'opId', opId, 'madeAt', madeAt, 'seenAt', seenAt, 'stamp', stamp, 'reason', reason), 2)`;
 
 /**
  * One member's write queue. An operation is `queued`, then `sent` once the server has applied it,
@@ -76,20 +80,20 @@ export class Outbox {
     ]);
   }
 
-  /** The oldest operations to send: at least one, and no more than about `characters` of edits. */
-  async next(characters: number): Promise<Operation[]> {
-    const rows = await this.database.read<Stored<Operation>>({
-      sql: `SELECT opId, edits, madeAt, seenAt, stamp FROM operations WHERE seq IN (
+  /** The oldest to send, or those `after` one: at least one, and about `characters` of edits at most. */
+  next(characters: number, after?: Operation): Promise<Operation[]> {
+    return this.list({
+      sql: `seq IN (
               SELECT seq FROM (
                 SELECT seq, sum(size) OVER (ORDER BY seq) - size AS ahead FROM (
                   SELECT seq, size FROM operations
-                  WHERE viewer = ? AND (state = 'queued' OR retry = 1) ORDER BY seq LIMIT 2000
+                  WHERE viewer = ? AND seq > ? AND (state = 'queued' OR retry = 1)
+                  ORDER BY seq LIMIT ${SYNC_LIMITS.changes}
                 )
               ) WHERE ahead < ?
-            ) ORDER BY seq`,
-      params: [this.viewer, characters],
+            )`,
+      params: [this.viewer, after?.seq ?? 0, characters],
     });
-    return rows.map(revived<Operation>);
   }
 
   /** Takes in the server's answers. */
@@ -121,12 +125,8 @@ export class Outbox {
   }
 
   async held(): Promise<HeldOperation[]> {
-    const rows = await this.database.read<Stored<HeldOperation>>({
-      sql: `SELECT opId, edits, madeAt, seenAt, stamp, reason, problems FROM operations
-            WHERE viewer = ? AND state = 'held' ORDER BY seq DESC`,
-      params: [this.viewer],
-    });
-    return rows.map(revived<HeldOperation>);
+    const condition = { sql: `viewer = ? AND state = 'held'`, params: [this.viewer] };
+    return (await this.list<HeldOperation>(condition)).reverse();
   }
 
   /** Takes a held operation off the list, at the person's own wish. */
@@ -146,5 +146,14 @@ export class Outbox {
       params: [this.viewer],
     });
     return counts ?? { waiting: 0, held: 0 };
+  }
+
+  /** Oldest first. They come in one row, since each row is costly to bring from SQLite's thread. */
+  private async list<Listed extends Operation>({ sql, params }: Statement): Promise<Listed[]> {
+    const [found] = await this.database.read<{ list: string | null }>({
+      sql: `SELECT group_concat(${AS_JSON}) AS list FROM operations WHERE ${sql}`,
+      params,
+    });
+    return (JSON.parse(`[${found?.list ?? ''}]`) as Listed[]).sort((a, b) => a.seq - b.seq);
   }
 }

@@ -1,67 +1,38 @@
-import {
-  kindOf,
-  SYNC_LIMITS,
-  type Change,
-  type Edit,
-  type PullReply,
-  type PullRequest,
-  type PushReply,
-} from '@sternlight/domain';
-import { failedWith, unreachable } from '../../api/errors';
+import { kindOf, SYNC_LIMITS, type Edit } from '@sternlight/domain';
+import { failedWith } from '../../api/errors';
 import type { SyncTransport } from '../../api/sync';
 import type { Replica } from '../../database/replica';
-import type { Operation } from '../../database/repositories/outbox';
 import { Signal } from '../../utils/signal';
+import type { Ends } from './ends';
+import { pullPages, type SyncOptions } from './pull';
+import { pushQueue } from './push';
 
 export interface Device {
   now: () => Date;
   newId: () => string;
 }
 
-export interface SyncOptions {
-  /** Seconds for the server to hold the pull open when there is no news. */
-  wait?: number;
-  signal?: AbortSignal;
-  /** Called as each page arrives, with how far along the pull is while more is to come. */
-  onPage?: (progress: number | undefined) => void;
-}
-
-/** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
-const BATCH_CHARACTERS = 250_000;
-/** Gzip shrinks everyday changes about eight times. This leaves room for less regular ones. */
-const LEAST_COMPRESSION = 3;
 /** A character takes up to three bytes, and the envelope takes the rest. */
 const OPERATION_CHARACTERS = SYNC_LIMITS.bytes / 4;
-
-const changesOf = (
-  { opId, edits, madeAt, seenAt, stamp }: Operation,
-  updatedBy: string,
-): Change[] =>
-  edits
-    .filter(({ foreseen }) => !foreseen)
-    .map((edit) => ({
-      opId,
-      updatedBy,
-      updatedAt: madeAt,
-      seenAt: seenAt ?? undefined,
-      stamp: stamp ?? undefined,
-      ...edit,
-    }));
-
-const tablesOf = (items: readonly { table: string }[]) => [
-  ...new Set(items.map(({ table }) => table)),
-];
 
 /** Keeps one member's replica and the server in step. It has no timers, and runs anywhere. */
 export class SyncClient {
   /** Names the tables whose shown records may have changed. */
   readonly changed = new Signal<readonly string[]>();
+  private readonly ends: Ends;
 
   constructor(
     readonly replica: Replica,
-    private readonly transport: SyncTransport,
+    transport: SyncTransport,
     private readonly device: Device,
-  ) {}
+  ) {
+    this.ends = {
+      replica,
+      transport,
+      now: () => device.now(),
+      onChange: (records) => this.changed.send([...new Set(records.map(({ table }) => table))]),
+    };
+  }
 
   /** Saves what a person did as one operation. It shows at once, and is sent when it can be. */
   save(edits: readonly Edit[]): Promise<void> {
@@ -76,7 +47,7 @@ export class SyncClient {
       .map((edits) => ({ opId: this.device.newId(), edits }));
     if (operations.length === 0) return;
     await this.replica.outbox.add(operations, this.device.now().toISOString());
-    this.changed.send(tablesOf(operations.flatMap(({ edits }) => edits)));
+    this.ends.onChange(operations.flatMap(({ edits }) => edits));
   }
 
   private prepared(edits: readonly Edit[]): Edit[] {
@@ -115,83 +86,18 @@ export class SyncClient {
   }
 
   /** The first half of a round: sends the queue until it is empty. */
-  async push(signal?: AbortSignal): Promise<void> {
-    let characters = BATCH_CHARACTERS * (this.transport.compressesPushes ? LEAST_COMPRESSION : 1);
-    for (;;) {
-      let room = SYNC_LIMITS.changes;
-      const oldest = await this.replica.outbox.next(characters);
-      const batch = oldest.filter(({ edits }) => (room -= edits.length) >= 0);
-      if (batch.length === 0) return;
-
-      const reply = await this.send(batch, signal);
-      if (!reply) {
-        characters /= 2;
-        continue;
-      }
-      await this.replica.outbox.settle(reply.results, reply.mark);
-      const held = batch.filter((_, index) => reply.results[index]?.outcome === 'held');
-      this.changed.send(tablesOf(held.flatMap(({ edits }) => edits)));
-    }
-  }
-
-  /**
-   * Gives nothing when the server refuses the batch as a whole, so that a smaller one is tried.
-   * One operation that is refused alone is held, or it would block the queue for ever.
-   */
-  private async send(batch: Operation[], signal?: AbortSignal): Promise<PushReply | undefined> {
-    const { deviceId, mark } = await this.replica.inbox.position();
-    const changes = batch.flatMap((operation) => changesOf(operation, this.replica.memberId));
-    const sentAt = this.device.now().toISOString();
-    try {
-      const request = { changes, deviceId, sentAt, mark: mark || undefined };
-      const reply: Partial<PushReply> = await this.transport.push(request, signal);
-      if (batch.some(({ opId }, index) => reply.results?.[index]?.opId !== opId))
-        throw unreachable();
-      return reply as PushReply;
-    } catch (error) {
-      if (!failedWith(error, 'invalid', 'too_large')) throw error;
-      if (batch.length > 1) return undefined;
-      const problems = [{ field: '', message: error.message }];
-      const held = { outcome: 'held', reason: 'invalid', problems, stamp: sentAt } as const;
-      return { results: batch.map(({ opId }) => ({ opId, ...held })), mark };
-    }
+  push(signal?: AbortSignal): Promise<void> {
+    return pushQueue(this.ends, signal);
   }
 
   /** Says whether any record arrived. */
-  private async pull({ wait, signal, onPage }: SyncOptions, pushed: boolean): Promise<boolean> {
-    const { inbox } = this.replica;
-    const { cursor, mark } = await inbox.position();
+  private async pull(options: SyncOptions, pushed: boolean): Promise<boolean> {
+    const { inbox, outbox } = this.replica;
     // An operation that is sent and not yet confirmed should not stay on top for a whole wait.
-    const patient = pushed && !(await this.replica.outbox.awaitsConfirmation());
-    let since = cursor;
-    let page = await this.fetch({ since, mark, wait: patient ? wait : undefined }, signal);
-    let arrived = false;
-
-    for (;;) {
-      onPage?.(page.progress);
-      // The next page crosses the network while this one is stored.
-      const [stored, next] = await Promise.allSettled([
-        inbox.store(page, since),
-        page.more ? this.fetch({ since: page.cursor, mark: page.mark }, signal) : undefined,
-      ]);
-      if (stored.status === 'rejected') throw stored.reason;
-      if (page.records.length > 0) {
-        arrived = true;
-        this.changed.send(tablesOf(page.records));
-      }
-      if (next.status === 'rejected') throw next.reason;
-      if (!next.value) break;
-      [since, page] = [page.cursor, next.value];
-    }
-
+    const wait = pushed && !(await outbox.awaitsConfirmation()) ? options.wait : undefined;
+    const { arrived, serverTime } = await pullPages(this.ends, { ...options, wait });
     const syncedAt = pushed ? this.device.now().toISOString() : null;
-    this.changed.send(await inbox.finish(page.serverTime, syncedAt));
+    this.changed.send(await inbox.finish(serverTime, syncedAt));
     return arrived;
-  }
-
-  private async fetch(request: PullRequest, signal?: AbortSignal): Promise<PullReply> {
-    const page = await this.transport.pull({ ...request, mark: request.mark || undefined }, signal);
-    if (!Array.isArray(page.records) || typeof page.cursor !== 'string') throw unreachable();
-    return page;
   }
 }

@@ -1,0 +1,11 @@
+import type { SyncTransport } from '../../api/sync';
+import type { Replica } from '../../database/replica';
+
+/** What a push and a pull work between. */
+export interface Ends {
+  replica: Replica;
+  transport: SyncTransport;
+  now: () => Date;
+  /** Told of records whose shown version may have changed. */
+  onChange: (records: readonly { table: string }[]) => void;
+}

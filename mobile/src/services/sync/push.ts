@@ -1,0 +1,86 @@
+import { SYNC_LIMITS, type Change, type PushReply, type PushRequest } from '@sternlight/domain';
+import { failedWith, unreachable } from '../../api/errors';
+import type { Operation } from '../../database/repositories/outbox';
+import type { Ends } from './ends';
+
+/** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
+const BATCH_CHARACTERS = 250_000;
+/** Gzip shrinks everyday changes about eight times. This leaves room for less regular ones. */
+const LEAST_COMPRESSION = 3;
+
+const changesOf = (
+  { opId, edits, madeAt, seenAt, stamp }: Operation,
+  updatedBy: string,
+): Change[] =>
+  edits
+    .filter(({ foreseen }) => !foreseen)
+    .map((edit) => ({
+      opId,
+      updatedBy,
+      updatedAt: madeAt,
+      seenAt: seenAt ?? undefined,
+      stamp: stamp ?? undefined,
+      ...edit,
+    }));
+
+/**
+ * Gives nothing when the server refuses the batch as a whole, so that a smaller one is tried.
+ * One operation that is refused alone is held, or it would block the queue for ever.
+ */
+async function send(
+  { replica, transport, now }: Ends,
+  batch: Operation[],
+  { deviceId, mark }: Required<Pick<PushRequest, 'deviceId' | 'mark'>>,
+  signal?: AbortSignal,
+): Promise<PushReply | undefined> {
+  const changes = batch.flatMap((operation) => changesOf(operation, replica.memberId));
+  const sentAt = now().toISOString();
+  try {
+    const request = { changes, deviceId, sentAt, mark: mark || undefined };
+    const reply: Partial<PushReply> = await transport.push(request, signal);
+    if (batch.some(({ opId }, index) => reply.results?.[index]?.opId !== opId)) throw unreachable();
+    return reply as PushReply;
+  } catch (error) {
+    if (!failedWith(error, 'invalid', 'too_large')) throw error;
+    if (batch.length > 1) return undefined;
+    const problems = [{ field: '', message: error.message }];
+    const held = { outcome: 'held', reason: 'invalid', problems, stamp: sentAt } as const;
+    return { results: batch.map(({ opId }) => ({ opId, ...held })), mark };
+  }
+}
+
+/** Sends the queue, in its order and a batch at a time, until it is empty. */
+export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void> {
+  const { inbox, outbox } = ends.replica;
+  let characters = BATCH_CHARACTERS * (ends.transport.compressesPushes ? LEAST_COMPRESSION : 1);
+
+  async function batchAfter(sent: Operation[]) {
+    let room = SYNC_LIMITS.changes;
+    const oldest = await outbox.next(characters, sent.at(-1));
+    return oldest.filter(({ edits }) => (room -= edits.length) >= 0);
+  }
+  async function settle(batch: Operation[], { results, mark }: PushReply) {
+    await outbox.settle(results, mark);
+    const held = batch.filter((_, index) => results[index]?.outcome === 'held');
+    ends.onChange(held.flatMap(({ edits }) => edits));
+  }
+
+  for (let batch = await batchAfter([]); batch.length > 0; batch = await batchAfter([])) {
+    const position = await inbox.position();
+    let settled = Promise.resolve();
+    while (batch.length > 0) {
+      // While the server has this batch, the answer to the last is stored and the next is read.
+      const sent = batch;
+      const following = settled.then(() => batchAfter(sent));
+      const sending = send(ends, sent, position, signal);
+      await Promise.allSettled([following, sending]);
+      const [next, reply] = [await following, await sending];
+      if (!reply) {
+        characters /= 2;
+        break;
+      }
+      [batch, position.mark, settled] = [next, reply.mark, settle(sent, reply)];
+    }
+    await settled;
+  }
+}
