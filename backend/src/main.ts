@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// Before any schema is made.
+import 'zod/compile';
 import { program } from './cli/program.ts';
 import { OperatorError } from './core/operator-error.ts';
 

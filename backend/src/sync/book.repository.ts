@@ -9,10 +9,27 @@ import {
   type Problem,
   type Table,
 } from '@sternlight/domain';
-import { Any } from 'typeorm';
+import { Any, Raw } from 'typeorm';
+import { bulkInsert } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
 import { DeviceEntity, OperationEntity, UploadEntity } from '../database/entities/sync.ts';
 import { LedgerRepository } from './ledger.repository.ts';
+
+const effectsOf = ({ changes }: LoggedOperation) => changes.filter((each) => 'scope' in each);
+
+/** The log's columns that depend on how an operation was judged. */
+const JUDGED: Record<string, (operation: LoggedOperation) => unknown> = {
+  outcome: ({ outcome }) => outcome,
+  reason: ({ reason }) => reason,
+  problems: ({ problems }) => problems,
+  handedIn: ({ handedIn }) => handedIn,
+  changes: ({ changes }) => changes,
+  recordIds: (operation) => effectsOf(operation).map(({ id }) => id),
+  vesselId: (operation) =>
+    effectsOf(operation)
+      .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
+      .find(Boolean),
+};
 
 /** A ledger that is locked, and so may be written. */
 export class BookRepository extends LedgerRepository implements Book {
@@ -35,7 +52,13 @@ export class BookRepository extends LedgerRepository implements Book {
         problems: true,
         stamp: true,
       },
-      where: { memberId, opId: Any(opIds) },
+      // Told how many there are, the planner would sooner read the whole log than use its index.
+      where: {
+        memberId,
+        opId: Raw((opId) => `${opId} = ANY(ARRAY(SELECT unnest(CAST(:opIds AS text[]))))`, {
+          opIds,
+        }),
+      },
     });
     return known.map(({ opId, outcome, reason, problems, stamp }) => ({
       opId,
@@ -68,10 +91,11 @@ export class BookRepository extends LedgerRepository implements Book {
     await this.manager.upsert(DeviceEntity, device, ['memberId', 'deviceId']);
   }
 
-  async write({ records, operations, joiners }: Entry): Promise<void> {
-    this.head = await this.records.renumber(joiners, await this.records.store(records, this.head));
+  async write(entry: Entry): Promise<void> {
+    const stored = await this.records.store(entry, this.head);
+    this.head = await this.records.renumber(entry.joiners, stored);
     this.mark = randomBytes(9).toString('base64url');
-    await this.log(operations);
+    await this.log(entry);
     await this.manager.query(
       `WITH kept AS (INSERT INTO marks ("orgId", mark) VALUES ($1, $2))
        UPDATE ledgers SET mark = $2, head = $3, clock = $4 WHERE "orgId" = $1`,
@@ -80,36 +104,23 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   /** An operation that is judged again, having been held, takes a new place in the log. */
-  private async log(operations: LoggedOperation[]): Promise<void> {
-    const rows = operations.map(
-      ({ memberId, opId, stamp, outcome, reason, handedIn, changes, problems }) => {
-        const effects = changes.filter((each) => 'scope' in each);
-        return {
-          memberId,
-          opId,
-          stamp,
-          outcome,
-          reason,
-          handedIn,
-          problems: problems && JSON.stringify(problems),
-          recordIds: effects.map(({ id }) => id),
-          vesselId: effects
-            .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
-            .find(Boolean),
-        };
+  private log({ operations, replaced }: Entry): Promise<void> {
+    const receivedAt = new Date(this.now).toISOString();
+    return bulkInsert(
+      this.manager,
+      this.manager.dataSource.getMetadata(OperationEntity),
+      operations,
+      {
+        ...JUDGED,
+        orgId: () => this.orgId,
+        receivedAt: () => receivedAt,
+        memberId: ({ memberId }) => memberId,
+        opId: ({ opId }) => opId,
+        stamp: ({ stamp }) => stamp,
       },
-    );
-    const judged = ['outcome', 'reason', 'problems', '"recordIds"', '"vesselId"', '"handedIn"'];
-    // Sent as lines of their own, since quoting JSON inside JSON is slow at both ends.
-    const lines = operations.map(({ changes }) => JSON.stringify(changes)).join('\n');
-    const given = `"memberId", "opId", stamp, ${judged.join()}`;
-    await this.manager.query(
-      `INSERT INTO operations ("orgId", "receivedAt", changes, ${given})
-       SELECT $1, $2, string_to_table, ${given}
-       FROM ROWS FROM (json_populate_recordset(NULL::operations, $3), string_to_table($4, E'\\n'))
-       ON CONFLICT ("memberId", "opId") DO UPDATE
-       SET ${['arrival', 'changes', ...judged].map((column) => `${column} = excluded.${column}`).join()}`,
-      [this.orgId, new Date(this.now), Buffer.from(JSON.stringify(rows)), Buffer.from(lines)],
+      operations.some(({ opId }) => replaced.has(opId))
+        ? ['arrival', ...Object.keys(JUDGED)]
+        : undefined,
     );
   }
 }

@@ -52,7 +52,7 @@ export class HandInsService {
     return this.ledger.transact(caller.orgId, async (book) => {
       const chosen = await waiting(book, caller, { memberId, opId: Any(opIds) });
       const stamped = accept
-        ? chosen.map((each) => ({ ...each, stamp: Date.parse(each.stamp) }))
+        ? chosen.map((each) => ({ ...each, stamp: Date.parse(each.stamp), again: true }))
         : [];
       const entry = await judge(book, { memberId, vouchedFor: true }, stamped);
       const applied = entry.operations.filter(({ outcome }) => outcome === 'applied');

@@ -1,28 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { kindOf, TABLES, type Table } from '@sternlight/domain';
 import { DataSource, type EntityMetadata } from 'typeorm';
+import { recordText } from './record-text.ts';
 import { scanOver } from './scan.ts';
 
-export const isoText = (column: string) =>
-  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const META = ['id', 'updatedAt', 'updatedBy', 'deleted'];
 
 /** The SQL that is particular to one record kind. Its table always goes by the alias `t`. */
 export class RecordTable {
   readonly name: string;
   readonly fields: string[];
-  /** Joins each row of `t` to `wire`, the record as a pull sends it. */
-  readonly wire: string;
+  readonly text: ReturnType<typeof recordText>;
 
   constructor(
     readonly table: Table,
-    private readonly entity: EntityMetadata,
+    readonly entity: EntityMetadata,
   ) {
     this.name = `"${entity.tableName}"`;
     this.fields = Object.keys(kindOf(table).schema.shape);
-    const named = (field: string) => `${this.value(field)} AS "${field}"`;
-    this.wire = `LATERAL (SELECT ${this.fields.map(named).join()}) fields,
-      LATERAL (SELECT t.id, '${table}' AS "table", fields, ${named('updatedAt')},
-                      t."updatedBy", t.deleted) wire`;
+    const columns = (fields: string[]) => fields.map((field) => this.describe(field));
+    this.text = recordText(table, columns(META), columns(this.fields));
   }
 
   /** Throws for a name that the entity lacks, so nothing else ever reaches the SQL. */
@@ -32,11 +29,6 @@ export class RecordTable {
 
   typeOf(field: string): string {
     return String(this.describe(field).type);
-  }
-
-  private value(field: string): string {
-    const column = this.column(field);
-    return this.describe(field).type === 'timestamptz' ? isoText(column) : column;
   }
 
   private describe(field: string) {

@@ -1,6 +1,7 @@
 import {
   flatten,
   groupBy,
+  type Entry,
   type Query,
   type RecordOf,
   type RecordSource,
@@ -8,7 +9,11 @@ import {
   type Table,
 } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
-import type { RecordTables } from './record-tables.ts';
+import { bulkInsert } from '../database/bulk-insert.ts';
+import type { RecordTable, RecordTables } from './record-tables.ts';
+import { SEPARATOR } from './record-text.ts';
+
+const BESIDE_FIELDS = ['stamps', 'updatedAt', 'updatedBy', 'deleted'] as const;
 
 /** One organisation's records, of every kind. */
 export class RecordsRepository implements RecordSource {
@@ -51,7 +56,7 @@ export class RecordsRepository implements RecordSource {
 
     const order = orderBy ? `ORDER BY ${kind.column(orderBy)} ${descending ? 'DESC' : ''}` : '';
     const clauses = `WHERE ${conditions.join(' AND ')} ${order} LIMIT ${bind(limit)}`;
-    return this.select(`${kind.name} t, ${kind.wire} ${clauses}`, params);
+    return this.select(kind, `${kind.name} t ${clauses}`, params);
   }
 
   /**
@@ -61,9 +66,10 @@ export class RecordsRepository implements RecordSource {
   matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
     const kind = this.tables.of[table];
     return this.select(
+      kind,
       `unnest($2::${kind.typeOf(field)}[]) wanted, LATERAL (
          SELECT * FROM ${kind.name} t WHERE t."orgId" = $1 AND ${kind.column(field)} = wanted OFFSET 0
-       ) t, ${kind.wire}`,
+       ) t`,
       [this.orgId, values],
     );
   }
@@ -73,25 +79,18 @@ export class RecordsRepository implements RecordSource {
   }
 
   /** Stores records under the numbers that follow `head`. Gives the last number used. */
-  async store(records: StoredRecord[], head: number): Promise<number> {
-    for (const [table, ofTable] of groupBy(records, ({ table }) => table)) {
-      const { name, fields } = this.tables.of[table];
-      const rows = ofTable.map(({ fields, id, stamps, updatedAt, updatedBy, deleted }) => ({
-        orgId: this.orgId,
-        seq: ++head,
-        id,
-        stamps,
-        updatedAt,
-        updatedBy,
-        deleted,
-        ...fields,
-      }));
-      const changing = [...fields, 'seq', 'stamps', 'updatedAt', 'updatedBy', 'deleted'];
-      await this.manager.query(
-        `INSERT INTO ${name} SELECT * FROM json_populate_recordset(NULL::${name}, $1)
-         ON CONFLICT ("orgId", id) DO UPDATE
-         SET ${changing.map((column) => `"${column}" = excluded."${column}"`).join()}`,
-        [Buffer.from(JSON.stringify(rows))],
+  async store({ records, replaced }: Entry, head: number): Promise<number> {
+    for (const [table, rows] of groupBy(records, ({ table }) => table)) {
+      const { entity, fields } = this.tables.of[table];
+      const changing: Record<string, (record: StoredRecord) => unknown> = { seq: () => ++head };
+      for (const name of fields) changing[name] = (record) => record.fields[name];
+      for (const name of BESIDE_FIELDS) changing[name] = (record) => record[name];
+      await bulkInsert(
+        this.manager,
+        entity,
+        rows,
+        { ...changing, orgId: () => this.orgId, id: ({ id }) => id },
+        rows.some(({ id }) => replaced.has(id)) ? Object.keys(changing) : undefined,
       );
     }
     return head;
@@ -113,10 +112,13 @@ export class RecordsRepository implements RecordSource {
     return head;
   }
 
-  private async select(source: string, params: unknown[]): Promise<StoredRecord[]> {
-    const rows = await this.manager.query<
-      { wire: Omit<StoredRecord, 'stamps'>; stamps: StoredRecord['stamps'] }[]
-    >(`SELECT row_to_json(wire) AS wire, t.stamps FROM ${source}`, params);
-    return rows.map(({ wire, stamps }) => Object.assign(wire, { stamps }));
+  private async select({ text }: RecordTable, source: string, params: unknown[]) {
+    const rows = await this.manager.query<{ line: string; stamps: StoredRecord['stamps'] }[]>(
+      `SELECT ${text.sql} AS line, t.stamps FROM ${source}`,
+      params,
+    );
+    return rows.map(({ line, stamps }) =>
+      Object.assign(JSON.parse(text.json(line.split(SEPARATOR))) as StoredRecord, { stamps }),
+    );
   }
 }

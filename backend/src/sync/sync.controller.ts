@@ -3,11 +3,15 @@ import { ApiOperation } from '@nestjs/swagger';
 import { pullRequest, pushRequest, type PullRequest, type PushRequest } from '@sternlight/domain';
 import type { Response } from 'express';
 import { Caller } from '../core/caller.ts';
+import { PagesService } from './pages.service.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')
 export class SyncController {
-  constructor(private readonly sync: SyncService) {}
+  constructor(
+    private readonly sync: SyncService,
+    private readonly pages: PagesService,
+  ) {}
 
   @Post('push')
   @HttpCode(200)
@@ -26,8 +30,10 @@ export class SyncController {
   ) {
     const hangUp = new AbortController();
     response.on('close', () => response.writableEnded || hangUp.abort());
-    const { records, ...page } = await this.sync.pull(caller, request, hangUp.signal);
+    const page = await this.sync.pull(caller, request, hangUp.signal);
+    response.once('finish', () => this.pages.readAhead(caller, page));
+    const { records, ...rest } = page;
     // The database has already written each record as JSON.
-    return `{"records":[${records.join()}],${JSON.stringify(page).slice(1)}`;
+    return `{"records":[${records.join()}],${JSON.stringify(rest).slice(1)}`;
   }
 }

@@ -6,6 +6,7 @@ import { leanHeaders } from './lean-headers.ts';
 import { LedgerService } from './ledger.service.ts';
 import { NewsService } from './news.service.ts';
 import { OversightController } from './oversight.controller.ts';
+import { PagesService } from './pages.service.ts';
 import { RecordTables } from './record-tables.ts';
 import { SnapshotsService } from './snapshots.service.ts';
 import { SyncController } from './sync.controller.ts';
@@ -19,6 +20,7 @@ import { SyncService } from './sync.service.ts';
     HistoryService,
     LedgerService,
     NewsService,
+    PagesService,
     RecordTables,
     SnapshotsService,
     SyncService,

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  readPage,
   receivePush,
   SyncStopped,
   type Page,
@@ -13,7 +12,7 @@ import { ApiError } from '../core/errors.ts';
 import { ContactsService } from './contacts.service.ts';
 import { LedgerService } from './ledger.service.ts';
 import { NewsService } from './news.service.ts';
-import { SnapshotsService } from './snapshots.service.ts';
+import { PagesService } from './pages.service.ts';
 
 function inCatalogue(error: unknown): never {
   throw error instanceof SyncStopped ? new ApiError(error.code) : error;
@@ -23,7 +22,7 @@ function inCatalogue(error: unknown): never {
 export class SyncService {
   constructor(
     private readonly ledger: LedgerService,
-    private readonly snapshots: SnapshotsService,
+    private readonly pages: PagesService,
     private readonly news: NewsService,
     private readonly contacts: ContactsService,
   ) {}
@@ -51,7 +50,7 @@ export class SyncService {
       for (let { since, mark } = request; ;) {
         // Armed before reading, so that a write which commits during the read is not slept through.
         const woken = new Promise<void>((resolve) => (wake = resolve));
-        const page = await this.page(caller, { since, mark }, patient);
+        const page = await this.pages.read(caller, { since, mark }, patient).catch(inCatalogue);
         const hasNews = page.records.length > 0 || page.more || page.reset;
         if (hasNews || !patient || this.news.closed) return page;
         await woken;
@@ -62,19 +61,5 @@ export class SyncService {
       clearTimeout(timer);
       unwatch();
     }
-  }
-
-  /** A device that has just caught up, and asks again in order to wait, costs no reading. */
-  private async page({ orgId, memberId }: Caller, request: PullRequest, patient: boolean) {
-    const caughtUp = this.news.keptUntilNews(orgId);
-    const known = patient && caughtUp.get([memberId, request.since, request.mark].join());
-    if (known) return known;
-
-    const page = await this.snapshots
-      .read(orgId, (snapshot) => readPage(snapshot, memberId, request))
-      .catch(inCatalogue);
-    const place = [memberId, page.cursor, page.mark].join();
-    if (!page.more) caughtUp.set(place, { ...page, records: [], reset: false });
-    return page;
   }
 }

@@ -29,13 +29,18 @@ export function may(
 ): boolean {
   const policy = policyOf(table, target);
   if (!policy || !viewer.me.active) return false;
-  const subject = table === 'vessels' ? { vesselId: target.id } : target;
+  const subject = {
+    vesselId: table === 'vessels' ? target.id : target.vesselId,
+    memberId: target.memberId,
+    authorId: action === 'create' ? viewer.me.id : target.authorId,
+    logEntryId: target.logEntryId,
+  } satisfies Record<keyof Subject, unknown>;
 
   switch (action) {
     case 'read':
       return policy.read(viewer, subject);
     case 'create':
-      return (policy.create ?? policy.write)(viewer, { ...subject, authorId: viewer.me.id });
+      return (policy.create ?? policy.write)(viewer, subject);
     case 'edit':
       return (
         policy.write(viewer, subject) &&

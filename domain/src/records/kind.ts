@@ -37,7 +37,14 @@ interface KindDefinition<Shape extends z.ZodRawShape> extends KindTraits<
   derivedId?: (fields: FieldsIn<Shape>) => string;
 }
 
-export interface Kind<Shape extends z.ZodRawShape> extends KindTraits {
+/** The traits that follow from the others. */
+export interface DerivedTraits extends KindTraits {
+  /** The fields that say where a record lies. They never change. */
+  anchors: readonly string[];
+  editable: readonly string[];
+}
+
+export interface Kind<Shape extends z.ZodRawShape> extends DerivedTraits {
   schema: z.ZodObject<Shape>;
   derivedId?: (fields: FieldsIn<Shape>) => string;
 }
@@ -46,8 +53,15 @@ export interface Kind<Shape extends z.ZodRawShape> extends KindTraits {
 export function defineKind<Shape extends z.ZodRawShape>({
   fields,
   check,
-  ...traits
+  ...declared
 }: KindDefinition<Shape>): Kind<Shape> {
+  const { parent, editable = Object.keys(fields) } = declared;
+  const anchors = ['vesselId', 'memberId', ...(parent ? [parent.field, 'parentTable'] : [])];
+  const traits = {
+    ...declared,
+    anchors,
+    editable: editable.filter((name) => !anchors.includes(name)),
+  };
   const plain = z.object(fields) as z.ZodObject<Shape>;
   if (!check) return { ...traits, schema: plain };
   const schema = plain.superRefine((value, context) => {

@@ -11,7 +11,7 @@ import { remindersKinds } from './reminders.ts';
 import { restKinds } from './rest.ts';
 import { riskKinds } from './risk.ts';
 import { safetyKinds } from './safety.ts';
-import type { KindTraits } from './kind.ts';
+import type { DerivedTraits } from './kind.ts';
 
 /** Every kind of record that syncs, by its table name. */
 export const kinds = {
@@ -55,7 +55,7 @@ export type Vessel = RecordOf<'vessels'>;
 /** The fields of a record whose kind is only known at run time. */
 export type Fields = Record<string, unknown>;
 
-export interface AnyKind extends KindTraits {
+export interface AnyKind extends DerivedTraits {
   schema: z.ZodObject<Record<string, z.ZodType>>;
   derivedId?(fields: Fields): string;
 }

@@ -17,19 +17,14 @@ const SCOPES = [
   { name: 'memberId', table: 'members' },
 ] as const;
 
-/** The fields that say where a record lies. They never change. */
-const anchorsOf = ({ parent }: AnyKind) => [
-  ...SCOPES.map(({ name }) => name),
-  ...(parent ? [parent.field, 'parentTable'] : []),
-];
-
 const forbid = () => refuse('not_permitted', 'Your role does not allow this change.');
 
 function writableFields(kind: AnyKind, sent: Fields): Fields {
   const fields: Fields = {};
-  for (const [name, value] of Object.entries(sent)) {
-    if (Object.hasOwn(kind.schema.shape, name)) {
-      if (name !== kind.author) fields[name] = value;
+  const { shape } = kind.schema;
+  for (const name in sent) {
+    if (Object.hasOwn(shape, name)) {
+      if (name !== kind.author) fields[name] = sent[name];
     } else if (!SERVER_SET.includes(name) && !kind.computed?.includes(name)) {
       refuse('invalid', 'The server does not know this field.', name);
     }
@@ -39,7 +34,7 @@ function writableFields(kind: AnyKind, sent: Fields): Fields {
 
 /** A change that does not say whether it creates does so if it places or completes a record. */
 const looksNew = (kind: AnyKind, fields: Fields) =>
-  anchorsOf(kind).some((name) => name in fields) ||
+  kind.anchors.some((name) => name in fields) ||
   (kind.schema.safeParse(fields).error?.issues ?? []).every(
     ({ path }) => String(path[0]) in fields,
   );
@@ -47,7 +42,9 @@ const looksNew = (kind: AnyKind, fields: Fields) =>
 /** Completes a new record with its author, and with the scope of its parent. */
 export function placed(edit: Edit, memberId: string, workspace: Workspace): Edit {
   const { parent, author, access, schema } = kindOf(edit.table);
-  const fields = author ? { ...edit.fields, [author]: memberId } : { ...edit.fields };
+  if (!parent && !author) return edit;
+  const fields = Object.assign({}, edit.fields);
+  if (author) fields[author] = memberId;
   // Where the kind lets its parent be left out, a record without one names its own scope.
   if (!parent || schema.shape[parent.field]?.safeParse(fields[parent.field]).data === null) {
     return { ...edit, fields };
@@ -73,9 +70,8 @@ export function placed(edit: Edit, memberId: string, workspace: Workspace): Edit
 
 function admitCreation(edit: Edit, viewer: Viewer, workspace: Workspace): Edit {
   const creation = placed(edit, viewer.me.id, workspace);
-  const target = { ...creation.fields, id: edit.id } as Target;
-  if (!may(viewer, 'create', edit.table, target)) forbid();
-  if (edit.deleted && !may(viewer, 'remove', edit.table, target)) forbid();
+  if (!may(viewer, 'create', edit.table, creation.fields)) forbid();
+  if (edit.deleted && !may(viewer, 'remove', edit.table, creation.fields)) forbid();
   return creation;
 }
 
@@ -89,9 +85,7 @@ function admitEdit(edit: Edit, stored: StoredRecord, viewer: Viewer): Edit {
   if (!may(viewer, 'edit', edit.table, target, changed)) forbid();
   if (edit.deleted && !may(viewer, 'remove', edit.table, target)) forbid();
 
-  const anchors = anchorsOf(kind);
-  const isFree = (name: string) =>
-    !anchors.includes(name) && kind.editable?.includes(name) !== false;
+  const isFree = (name: string) => kind.editable.includes(name);
   const fixed = changed.find((name) => !isFree(name));
   if (fixed) refuse('not_permitted', 'This cannot be changed once it is recorded.', fixed);
   const free = Object.entries(edit.fields).filter(([name]) => isFree(name));

@@ -2,7 +2,7 @@ import sameValue from 'fast-deep-equal';
 import { v5 as uuidFrom } from 'uuid';
 import type { Target } from '../access/may.ts';
 import type { Viewer } from '../access/policies.ts';
-import type { RecordOf, Table } from '../records/registry.ts';
+import type { Fields, RecordOf, Table } from '../records/registry.ts';
 import { admit, checkPlace, placed } from './admit.ts';
 import type { StoredRecord, Upload } from './book.ts';
 import { removing, type Edit } from './edits.ts';
@@ -15,7 +15,7 @@ import { flatten, type Change } from './wire.ts';
 import type { Workspace } from './workspace.ts';
 
 export interface Circumstances extends Hand {
-  now: number;
+  now: string;
   uploads: ReadonlyMap<string, Upload>;
   engagedElsewhere: readonly string[];
   /** A fleet manager has accepted this work of a member who has since been deactivated. */
@@ -31,25 +31,24 @@ function merged(edit: Edit, hand: Hand, workspace: Workspace) {
 
 function effectOf(edit: Edit, before: StoredRecord | undefined, after: StoredRecord): Effect {
   const { vesselId, memberId, parentTable } = after.fields as Target;
-  const names = Object.keys(edit.fields).filter((name) => name in after.fields);
-  const lost = names.filter(
-    (name) =>
-      before &&
-      sameValue(before.fields[name], after.fields[name]) &&
-      !sameValue(edit.fields[name], after.fields[name]),
-  );
-  return {
+  const effect: Effect = {
     table: edit.table,
     id: edit.id,
-    fields: Object.fromEntries(
-      names.map((name) => [name, (lost.includes(name) ? edit : after).fields[name]]),
-    ),
+    fields: {},
     create: !before,
     deleted: edit.deleted && after.deleted,
-    ...(before && { was: Object.fromEntries(names.map((name) => [name, before.fields[name]])) }),
-    ...(lost.length > 0 && { lost }),
     scope: { vesselId, memberId, parentTable },
   };
+  const was: Fields = {};
+  for (const name in edit.fields) {
+    if (!(name in after.fields)) continue;
+    const [sent, kept] = [edit.fields[name], after.fields[name]];
+    const isLost = before && sameValue(before.fields[name], kept) && !sameValue(sent, kept);
+    effect.fields[name] = isLost ? sent : kept;
+    if (isLost) (effect.lost ??= []).push(name);
+    if (before) was[name] = before.fields[name];
+  }
+  return before ? { ...effect, was } : effect;
 }
 
 /** Makes an edit on the server's own authority: validated, but neither authorised nor guarded. */
@@ -63,8 +62,13 @@ export function impose(edit: Edit, hand: Hand, workspace: Workspace): Effect[] {
   return [effectOf(complete, before, after)];
 }
 
-const readable = <T extends Table>(record: StoredRecord | undefined): RecordOf<T> | undefined =>
-  record && flatten<T>(record);
+/** A stored record never changes, and most of a push reads the same member, vessel and parent. */
+const flattened = new WeakMap<StoredRecord, unknown>();
+
+function readable<T extends Table>(record: StoredRecord | undefined): RecordOf<T> | undefined {
+  if (record && !flattened.has(record)) flattened.set(record, flatten(record));
+  return record && (flattened.get(record) as RecordOf<T>);
+}
 
 function viewerOf({ memberId, vouchedFor }: Circumstances, workspace: Workspace): Viewer {
   const members = { get: (id: string) => readable<'members'>(workspace.get('members', id)) };
@@ -72,7 +76,7 @@ function viewerOf({ memberId, vouchedFor }: Circumstances, workspace: Workspace)
   if (!me || !(me.active || vouchedFor)) {
     refuse('not_permitted', 'Your access has ended. A fleet manager can still accept this work.');
   }
-  return { me: { ...me, active: true }, members };
+  return { me: me.active ? me : { ...me, active: true }, members };
 }
 
 function applyChange(
@@ -95,8 +99,8 @@ function applyChange(
     { before: readable(before), after: flatten(after) },
     {
       viewer,
-      now: new Date(given.now).toISOString(),
-      stamp: new Date(given.stamp).toISOString(),
+      now: given.now,
+      stamp: given.stamp,
       get: (table, id) => readable(workspace.get(table, id)),
       where: <T extends Table>(table: T, field: string, value: string) =>
         workspace.where(table, field, value).map(flatten<T>),
@@ -110,14 +114,14 @@ function applyChange(
   );
   const standing = verdict === 'instead' ? before : after;
   if (standing === after) workspace.put(after);
+  const effect = standing && effectOf(edit, before, standing);
   // After a restore all is received anew, so a replayed change would seem to have seen none of it.
-  const seen = before && !change.stamp && { seenAt: change.seenAt };
-  return [
-    ...(standing ? [{ ...effectOf(edit, before, standing), ...seen }] : []),
-    ...consequences.flatMap(({ keepStamps, ...each }) =>
-      impose(each, { ...given, keepStamps }, workspace),
-    ),
-  ];
+  if (effect && before && !change.stamp) effect.seenAt = change.seenAt;
+  const effects = effect ? [effect] : [];
+  for (const { keepStamps, ...each } of consequences) {
+    effects.push(...impose(each, { ...given, keepStamps }, workspace));
+  }
+  return effects;
 }
 
 /** Applies all of an operation's changes and gives their effects, or applies none and says why. */

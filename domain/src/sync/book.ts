@@ -4,7 +4,7 @@ import type { Change, OperationResult, WireRecord } from './wire.ts';
 
 export interface StoredRecord extends WireRecord {
   table: Table;
-  /** When each field was last written, in milliseconds. A group goes by its first field. */
+  /** When each field that can change was last written, in milliseconds. A group goes by its first field. */
   stamps: Record<string, number>;
 }
 
@@ -24,16 +24,20 @@ export interface LoggedOperation extends OperationResult {
 }
 
 export const resultOf = ({
-  memberId,
-  changes,
-  handedIn,
-  ...result
-}: LoggedOperation): OperationResult => result;
+  opId,
+  outcome,
+  reason,
+  problems,
+  stamp,
+}: LoggedOperation): OperationResult =>
+  reason ? { opId, outcome, reason, problems, stamp } : { opId, outcome, stamp };
 
 /** What one transaction writes. */
 export interface Entry {
   records: StoredRecord[];
   operations: LoggedOperation[];
+  /** The ids of those among them that are stored already. */
+  replaced: ReadonlySet<string>;
   /** Members who joined a vessel. Their personal records are renumbered, to reach its Master. */
   joiners: string[];
 }

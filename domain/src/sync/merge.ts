@@ -6,7 +6,10 @@ import { Refusal } from './guard.ts';
 
 export interface Hand {
   memberId: string;
-  stamp: number;
+  /** When they acted, on the server's clock. */
+  stamp: string;
+  /** The same in milliseconds. */
+  time: number;
   /** The server's own writes land whatever their stamp. */
   overriding?: boolean;
   /** Leaves each field's stamp as it is, so that an earlier edit still on its way does not lose. */
@@ -26,30 +29,31 @@ function validated(table: Table, fields: Fields): Fields {
 export function merge(stored: StoredRecord | undefined, edit: Edit, hand: Hand): StoredRecord {
   if (stored?.deleted) return stored;
   const { table, id, deleted } = edit;
-  const { groups = [] } = kindOf(table);
-  const fields = { ...stored?.fields };
-  const stamps = { ...stored?.stamps };
+  const { groups = [], editable } = kindOf(table);
+  const fields = Object.assign({}, stored?.fields);
+  const stamps = Object.assign({}, stored?.stamps);
   let won = !stored || deleted;
 
-  for (const [name, value] of Object.entries(edit.fields)) {
+  for (const name in edit.fields) {
+    const value = edit.fields[name];
     const group = groups.find((names) => names.includes(name));
     const key = group?.[0] ?? name;
     // When two devices create one record, a field that one left blank yields to the other's.
     if (edit.create && !group && (value === null || value === '')) {
       if (!stored) fields[name] = value;
-    } else if (hand.overriding || hand.stamp >= (stamps[key] ?? 0)) {
+    } else if (hand.overriding || hand.time >= (stamps[key] ?? 0)) {
       fields[name] = value;
-      if (!hand.keepStamps) stamps[key] = Math.max(hand.stamp, stamps[key] ?? 0);
+      if (!hand.keepStamps && editable.includes(name))
+        stamps[key] = Math.max(hand.time, stamps[key] ?? 0);
       won = true;
     }
   }
   if (stored && !won) return stored;
 
-  const at = new Date(hand.stamp).toISOString();
   const last =
-    stored && !deleted && stored.updatedAt > at
+    stored && !deleted && stored.updatedAt > hand.stamp
       ? stored
-      : { updatedAt: at, updatedBy: hand.memberId };
+      : { updatedAt: hand.stamp, updatedBy: hand.memberId };
   const { updatedAt, updatedBy } = last;
   return { table, id, fields: validated(table, fields), stamps, updatedAt, updatedBy, deleted };
 }

@@ -14,17 +14,21 @@ export interface StampedOperation {
   opId: string;
   changes: Change[];
   stamp: number;
+  /** It is in the log already, as held. */
+  again: boolean;
 }
 
-function entryOf(workspace: Workspace, operations: LoggedOperation[]): Entry {
+function entryOf(workspace: Workspace, operations: LoggedOperation[], again: string[] = []): Entry {
   const writes = workspace.writes();
-  const joiners = writes.flatMap(({ before, after }) => {
+  const edits = writes.filter(({ before }) => before);
+  const replaced = new Set([...again, ...edits.map(({ after }) => after.id)]);
+  const joiners = edits.flatMap(({ before, after }) => {
     if (!before || after.table !== 'members') return [];
     const [was, is] = [flatten<'members'>(before), flatten<'members'>(after)];
     const joined = !was.active || is.vesselIds.some((id) => !was.vesselIds.includes(id));
     return is.active && joined ? is.id : [];
   });
-  return { records: writes.map(({ after }) => after), operations, joiners };
+  return { records: writes.map(({ after }) => after), operations, replaced, joiners };
 }
 
 /** Applies or holds each of a member's operations in turn, and says what there is to write. */
@@ -33,33 +37,36 @@ export async function judge(
   { memberId, vouchedFor }: { memberId: string; vouchedFor?: boolean },
   operations: readonly StampedOperation[],
 ): Promise<Entry> {
-  const fileKeys = operations
-    .flatMap(({ changes }) => changes.filter(({ fields }) => fields.fileKey))
+  const all = operations.flatMap(({ changes }) => changes);
+  const fileKeys = all
+    .filter(({ fields }) => fields.fileKey)
     .flatMap(({ fields }) => field.label.safeParse(fields.fileKey).data ?? []);
   const uploaded = fileKeys.length > 0 ? await book.uploads(fileKeys) : [];
   const uploads = new Map(uploaded.map((upload) => [upload.fileKey, upload]));
-  const returning = operations
-    .flatMap(({ changes }) => changes.filter(({ fields }) => fields.active))
+  const returning = all
+    .filter(({ fields }) => fields.active)
     .flatMap(({ id }) => field.id.safeParse(id).data ?? []);
   const engagedElsewhere = returning.length > 0 ? await book.engagedElsewhere(returning) : [];
 
   const withRecords = recordLoader(book);
   await withRecords((workspace) => {
     workspace.get('members', memberId);
-    for (const { changes } of operations) for (const each of changes) lookAhead(each, workspace);
+    for (const change of all) lookAhead(change, workspace);
   });
   return withRecords((workspace) => {
-    const logged = operations.map(({ opId, changes, stamp: at }): LoggedOperation => {
-      const given = { memberId, vouchedFor, stamp: at, now: book.now, uploads, engagedElsewhere };
+    const now = new Date(book.now).toISOString();
+    const logged = operations.map(({ opId, changes, stamp: time }): LoggedOperation => {
+      const stamp = new Date(time).toISOString();
+      const given = { memberId, vouchedFor, time, stamp, now, uploads, engagedElsewhere };
       const handedIn = !workspace.get('members', memberId)?.fields.active;
       const done = applyOperation(opId, changes, given, workspace);
-      const stamp = new Date(at).toISOString();
       if (!(done instanceof Refusal))
         return { opId, stamp, memberId, outcome: 'applied', changes: done, handedIn: false };
       const { reason, problems } = done;
       return { opId, stamp, memberId, outcome: 'held', reason, problems, changes, handedIn };
     });
-    return entryOf(workspace, logged);
+    const again = operations.filter(({ again }) => again).map(({ opId }) => opId);
+    return entryOf(workspace, logged, again);
   });
 }
 
@@ -84,7 +91,7 @@ export async function receivePush(
       previous,
     });
     if (deviceId) previous = Math.max(previous, stamp);
-    return { opId, changes: its, stamp };
+    return { opId, changes: its, stamp, again: !!earlier };
   });
 
   const entry = await judge(book, { memberId }, open);
@@ -105,7 +112,9 @@ export async function enterEdits(book: Book, memberId: string, opId: string, edi
   const withRecords = recordLoader(book);
   await withRecords((workspace) => edits.map(({ table, id }) => workspace.get(table, id)));
   const entry = await withRecords((workspace) => {
-    const changes = edits.flatMap((edit) => impose(edit, { memberId, stamp: book.now }, workspace));
+    const changes = edits.flatMap((edit) =>
+      impose(edit, { memberId, time: book.now, stamp }, workspace),
+    );
     return entryOf(workspace, [
       { opId, outcome: 'applied', stamp, memberId, changes, handedIn: false },
     ]);

@@ -1,85 +1,94 @@
 import * as field from '../records/fields.ts';
 import type { Table } from '../records/registry.ts';
-import { groupBy } from '../rules/collections.ts';
 import type { Book, StoredRecord } from './book.ts';
 
-interface Lookup {
-  table: Table;
-  field: string;
-  value: string;
+/** A map that makes each value as it is first asked for. Nested, it is quicker than joined keys. */
+class Drawers<Key, Value> extends Map<Key, Value> {
+  constructor(private readonly make: (key: Key) => Value) {
+    super();
+  }
+
+  of(key: Key): Value {
+    let value = this.get(key);
+    if (value === undefined) this.set(key, (value = this.make(key)));
+    return value;
+  }
 }
 
-type Index = Map<unknown, Set<string>>;
+type Records = Drawers<Table, Map<string, StoredRecord>>;
+const noRecords = (): Records => new Drawers(() => new Map<string, StoredRecord>());
 
-const keyOf = (table: Table, id: string) => `${table}/${id}`;
+/** The ids of the records that have each value of one field. */
+type Index = Drawers<unknown, Set<string>>;
+const noSets = <Key>() => new Drawers<Key, Set<string>>(() => new Set());
 
 /** The records that a push has loaded, with its own writes laid over them. */
 export class Workspace {
-  private readonly written = new Map<string, StoredRecord>();
-  private undo = new Map<string, StoredRecord | undefined>();
-  private readonly indexes = new Map<Table, Map<string, Index>>();
+  private readonly written = noRecords();
+  private undo: { after: StoredRecord; before: StoredRecord | undefined }[] = [];
+  private readonly indexes = new Drawers(
+    (table: Table) => new Drawers((field: string) => this.index(table, field)),
+  );
 
   constructor(
-    private readonly loaded: ReadonlyMap<string, StoredRecord>,
-    private readonly need: (lookup: Lookup) => void,
+    private readonly loaded: Records,
+    private readonly need: (table: Table, field: string, value: string) => void,
   ) {}
 
   get(table: Table, id: string): StoredRecord | undefined {
-    const key = keyOf(table, id);
-    const record = this.written.get(key) ?? this.loaded.get(key);
-    if (!record) this.need({ table, field: 'id', value: id });
+    const record = this.atHand(table, id);
+    if (!record) this.need(table, 'id', id);
     return record;
   }
 
   where(table: Table, field: string, value: string): StoredRecord[] {
-    this.need({ table, field, value });
-    return [...(this.index(table, field).get(value) ?? [])]
-      .flatMap((key) => this.written.get(key) ?? this.loaded.get(key) ?? [])
+    this.need(table, field, value);
+    return [...this.indexes.of(table).of(field).of(value)]
+      .flatMap((id) => this.atHand(table, id) ?? [])
       .filter((record) => !record.deleted && record.fields[field] === value);
   }
 
-  put(record: StoredRecord): void {
-    const key = keyOf(record.table, record.id);
-    if (!this.undo.has(key)) this.undo.set(key, this.written.get(key));
-    this.written.set(key, record);
-    this.indexes.get(record.table)?.forEach((index, field) => file(record, field, index));
+  put(after: StoredRecord): void {
+    const { table, id, fields } = after;
+    this.undo.push({ after, before: this.written.of(table).get(id) });
+    this.written.of(table).set(id, after);
+    this.indexes.get(table)?.forEach((index, field) => index.of(fields[field]).add(id));
   }
 
   /** Keeps what was put since the last commit or rollback. */
   commit(): void {
-    this.undo = new Map();
+    this.undo = [];
   }
 
   rollback(): void {
-    for (const [key, record] of this.undo) {
-      if (record) this.written.set(key, record);
-      else this.written.delete(key);
+    for (const { before, after } of this.undo.reverse()) {
+      if (before) this.written.of(after.table).set(after.id, before);
+      else this.written.of(after.table).delete(after.id);
     }
     this.commit();
   }
 
   writes(): { before: StoredRecord | undefined; after: StoredRecord }[] {
-    return [...this.written].map(([key, after]) => ({ before: this.loaded.get(key), after }));
+    return [...this.written].flatMap(([table, records]) =>
+      [...records.values()].map((after) => ({
+        before: this.loaded.of(table).get(after.id),
+        after,
+      })),
+    );
+  }
+
+  private atHand(table: Table, id: string): StoredRecord | undefined {
+    return this.written.of(table).get(id) ?? this.loaded.of(table).get(id);
   }
 
   /** An index only ever grows: `where` checks each record it names. */
   private index(table: Table, field: string): Index {
-    const ofTable = this.indexes.get(table) ?? new Map<string, Index>();
-    let index = ofTable.get(field);
-    if (!index) {
-      index = new Map();
-      this.indexes.set(table, ofTable.set(field, index));
-      for (const record of [...this.loaded.values(), ...this.written.values()]) {
-        if (record.table === table) file(record, field, index);
-      }
+    const index: Index = noSets();
+    for (const records of [this.loaded, this.written]) {
+      for (const { id, fields } of records.of(table).values()) index.of(fields[field]).add(id);
     }
     return index;
   }
-}
-
-function file(record: StoredRecord, field: string, index: Index): void {
-  const value = record.fields[field];
-  index.set(value, (index.get(value) ?? new Set<string>()).add(keyOf(record.table, record.id)));
 }
 
 /**
@@ -87,29 +96,29 @@ function file(record: StoredRecord, field: string, index: Index): void {
  * whatever else it asked for is then fetched in bulk and it is tried again, until it lacks nothing.
  */
 export function recordLoader(book: Pick<Book, 'fetch'>) {
-  const loaded = new Map<string, StoredRecord>();
-  const asked = new Set<string>();
+  const loaded = noRecords();
+  const asked = new Drawers<Table, Drawers<string, Set<string>>>(noSets);
+  const wanted = new Drawers<Table, Drawers<string, Set<string>>>(noSets);
+
+  function need(table: Table, name: string, value: string) {
+    const known = asked.of(table).of(name);
+    if (known.has(value)) return;
+    known.add(value);
+    if (name !== 'id' || field.id.safeParse(value).success) wanted.of(table).of(name).add(value);
+  }
 
   return async <Result>(run: (workspace: Workspace) => Result): Promise<Result> => {
     for (;;) {
-      const wanted: Lookup[] = [];
-      const result = run(
-        new Workspace(loaded, (lookup) => {
-          const question = `${lookup.table}/${lookup.field}/${lookup.value}`;
-          if (asked.has(question)) return;
-          asked.add(question);
-          if (lookup.field !== 'id' || field.id.safeParse(lookup.value).success)
-            wanted.push(lookup);
-        }),
-      );
-      if (wanted.length === 0) return result;
+      const result = run(new Workspace(loaded, need));
+      if (wanted.size === 0) return result;
 
-      for (const alike of groupBy(wanted, (each) => `${each.table}/${each.field}`).values()) {
-        const values = alike.map(({ value }) => value);
-        for (const record of await book.fetch(alike[0].table, alike[0].field, values)) {
-          loaded.set(keyOf(record.table, record.id), record);
+      for (const [table, fields] of wanted) {
+        for (const [name, values] of fields) {
+          const found = await book.fetch(table, name, [...values]);
+          for (const record of found) loaded.of(table).set(record.id, record);
         }
       }
+      wanted.clear();
     }
   };
 }
