@@ -115,7 +115,11 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return Promise.resolve();
   }
 
-  write({ records, operations, joiners }: Entry) {
+  async write(entries: AsyncIterable<Entry> | Entry[]) {
+    for await (const entry of entries) this.store(entry);
+  }
+
+  protected store({ records, operations, joiners }: Entry) {
     const { state } = this;
     const theirs = this.all().filter(({ fields }) => joiners.some((id) => id === fields.memberId));
     for (const record of [...theirs, ...records]) {
@@ -124,7 +128,6 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     for (const each of operations)
       moveToEnd(state.operations, `${each.memberId}/${each.opId}`, each);
     state.marks.push(this.surroundings.newId());
-    return Promise.resolve();
   }
 
   async member(id: string) {

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { fsyncSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SchedulerRegistry } from '@nestjs/schedule';
 import { startServer } from '@sternlight/backend';
@@ -8,9 +8,15 @@ import { DataSource } from 'typeorm';
 import { expect, test, vi, type TestContext } from 'vitest';
 import { freshStorage } from '../support/storage.ts';
 
-vi.mock('node:fs', async (original) => {
-  const fs = await original<typeof import('node:fs')>();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+vi.mock('node:worker_threads', async (original) => {
+  const threads = await original<typeof import('node:worker_threads')>();
+  const execArgv = ['--require', join(import.meta.dirname, '../support/fsync-tally.cjs')];
+  class Worker extends threads.Worker {
+    constructor(script, options) {
+      super(script, { ...options, execArgv });
+    }
+  }
+  return { ...threads, Worker };
 });
 
 async function embeddedFolder({ onTestFinished }: TestContext) {
@@ -25,13 +31,16 @@ async function embeddedFolder({ onTestFinished }: TestContext) {
 }
 
 test('a commit reaches the disk before it is acknowledged', async (context) => {
-  const { database } = await (await embeddedFolder(context)).start();
+  const { folder, start } = await embeddedFolder(context);
+  const tally = join(folder, 'fsyncs');
+  vi.stubEnv('FSYNC_TALLY', tally);
+  const { database } = await start().finally(vi.unstubAllEnvs);
   await database.query('CREATE TABLE notes (line text)');
-  vi.mocked(fsyncSync).mockClear();
+  await writeFile(tally, '');
 
   await database.query(`INSERT INTO notes VALUES ('oil changed')`);
 
-  expect(fsyncSync).toHaveBeenCalled();
+  expect(await readFile(tally, 'utf8')).toContain('fsync');
 });
 
 test('of overlapping transactions, exactly those that commit leave rows', async (context) => {

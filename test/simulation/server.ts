@@ -8,7 +8,7 @@ const PERMANENT = /^(riskVersions|riskSignatures|restApprovals|restUnlocks|restA
 
 /** The real push and pull, checking at every write what must hold at all times. */
 class WatchedLedger extends MemoryLedger {
-  async write(entry) {
+  store(entry) {
     const stored = (table, id) => this.state.records.get(`${table}/${id}`);
     for (const { memberId, opId } of entry.operations) {
       assert.notEqual(
@@ -36,7 +36,7 @@ class WatchedLedger extends MemoryLedger {
         assert.equal(fields.phase, 'addendum', 'a closed trip gained an entry');
       }
     }
-    await super.write(entry);
+    super.store(entry);
     for (const { table, fields: day } of entry.records) {
       if (table !== 'restDays' || !day.approvalId) continue;
       const seen = stored('restApprovals', day.approvalId).fields.days.find(

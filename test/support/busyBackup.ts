@@ -20,10 +20,12 @@ export async function expectBackupOfOneMoment() {
   await Promise.all([write(), write(), backUp(server.env, backup).finally(() => (busy = false))]);
 
   const tables = await rowsIn(backup);
-  const [[ledger], operations, items] = ['ledgers', 'operations', 'safety_items'].map((name) =>
+  const [[ledger], history, items] = ['ledgers', 'history', 'safety_items'].map((name) =>
     tables[name].map((row) => JSON.parse(row)),
   );
-  const logged = operations.flatMap(({ changes }) => JSON.parse(changes));
+  const logged = history
+    .flatMap(({ entries }) => JSON.parse(entries))
+    .flatMap(({ effects }) => effects);
   expect(idsOf(items)).toEqual(idsOf(logged.filter(({ table }) => table === 'safetyItems')));
   expect(Math.max(...items.map(({ seq }) => seq))).toBe(ledger.head);
 }

@@ -25,11 +25,21 @@ beforeAll(async () => {
 }, 240_000);
 afterAll(() => server.close());
 
+/** The tables that a migration has split, put together again. */
+const REJOINED = {
+  operations: `(
+    SELECT o."memberId", "opId", o."orgId", arrival, o.stamp, o."receivedAt", outcome, reason,
+      problems, "handedIn", "decidedBy", "vesselId", coalesce("recordIds", '{}') AS "recordIds",
+      coalesce(changes, entries::json -> 0 ->> 'effects') AS changes
+    FROM operations o LEFT JOIN history USING (arrival, "orgId", "memberId", stamp, "receivedAt")
+    WHERE outcome = 'held' OR (entries::json -> 0 ->> 'at')::timestamptz = o.stamp)`,
+};
+
 test('the stored server keeps every value of every row through the migrations', async () => {
   await server.database.query(`SET TIME ZONE 'UTC'`);
   for (const [table, rows] of Object.entries(await rowsIn(STORED_SERVER))) {
     const lost = await server.database.query(
-      `WITH present AS MATERIALIZED (SELECT to_jsonb(t.*) AS kept FROM "${table}" t)
+      `WITH present AS MATERIALIZED (SELECT to_jsonb(t.*) AS kept FROM ${REJOINED[table] ?? `"${table}"`} t)
        SELECT stored FROM jsonb_array_elements($1) stored
        WHERE NOT EXISTS (SELECT FROM present WHERE kept @> stored)`,
       [`[${rows.join()}]`],

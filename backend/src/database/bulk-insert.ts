@@ -1,8 +1,9 @@
-import type { EntityManager, EntityMetadata } from 'typeorm';
+import type { EntityManager, EntityMetadata, EntityTarget } from 'typeorm';
 
 export type Column = EntityMetadata['columns'][number];
 
-const quoted = (text: string) => `"${text.replace(/["\\]/g, '\\$&')}"`;
+const quoted = (text: string) =>
+  `"${text.includes('"') || text.includes('\\') ? text.replace(/["\\]/g, '\\$&') : text}"`;
 
 /** The driver would write a list of lists as one array of two dimensions, which must be square. */
 const arrayText = (values: readonly unknown[]): string => `{${values.map(elementText).join()}}`;
@@ -25,18 +26,26 @@ function sourceOf(column: Column, values: unknown[], bind: (value: unknown) => s
   return `unnest(${bind(arrayText(values))}::${column.isArray ? 'text' : type}[])::${type}`;
 }
 
+/** For the columns whose values are a row's properties of the same names. */
+export const properties = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(
+    names.map((name) => [name, (row: Partial<Record<Name, unknown>>) => row[name]]),
+  );
+
 /**
- * Inserts rows with one statement, sent a column at a time: PostgreSQL reads that three times as
+ * Inserts rows with one statement, sent a column at a time: PostgreSQL reads that twice as
  * fast as a JSON object for each row. `columns` says how to get each value, and an object is stored
  * as JSON. With `replace`, a row whose key is taken overwrites those columns, at a quarter more time.
  */
 export async function bulkInsert<Row>(
   manager: EntityManager,
-  entity: EntityMetadata,
+  target: EntityTarget<object>,
   rows: readonly Row[],
   columns: Record<string, (row: Row, place: number) => unknown>,
   replace?: readonly string[],
 ): Promise<void> {
+  if (rows.length === 0) return;
+  const entity = manager.dataSource.getMetadata(target);
   const params: unknown[] = [];
   const bind = (value: unknown) => `$${params.push(value)}`;
   const given = entity.columns.flatMap((column) => {

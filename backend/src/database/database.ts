@@ -1,7 +1,6 @@
 import { DataSource, MigrationExecutor, type EntityManager } from 'typeorm';
 import { OperatorError } from '../core/operator-error.ts';
 import type { Settings } from '../core/settings.ts';
-import { exitOnPanic } from './embedded/exit-on-panic.ts';
 import * as entities from './entities/index.ts';
 import * as migrations from './migrations/index.ts';
 
@@ -30,7 +29,8 @@ async function connect({ DATABASE_URL, DATA_DIR }: Storage): Promise<Database> {
   const dataSource = new DataSource({
     type: 'postgres',
     url: DATABASE_URL,
-    extra: embedded?.pool ?? LINK_OPTIONS,
+    // Statements that are given together leave together, and run in that order.
+    extra: { pipeline: true, ...(embedded?.pool ?? LINK_OPTIONS) },
     installExtensions: false,
     uuidExtension: 'pgcrypto',
     entities: Object.values(entities),
@@ -48,7 +48,6 @@ async function connect({ DATABASE_URL, DATA_DIR }: Storage): Promise<Database> {
     const reason = cause.message || cause.code;
     throw new OperatorError(`The database in ${setting} cannot be opened: ${reason}`, { cause });
   });
-  if (embedded) dataSource.subscribers.push(exitOnPanic);
   return { dataSource, close };
 }
 

@@ -12,15 +12,12 @@ const { depth, entries, values } = JSON_LIMITS;
  */
 export function checkJsonShape(json: Buffer): void {
   const enclosing: number[] = [];
-  let [commasHere, valuesSoFar, inText] = [0, 0, false];
+  let [commasHere, valuesSoFar] = [0, 0];
 
-  for (let at = 0; at < json.length; at++) {
+  for (let at = 0, { length } = json; at < length; at++) {
     const byte = json[at];
-    if (inText) {
-      if (byte === BACKSLASH) at++;
-      else inText = byte !== QUOTE;
-    } else if (byte === QUOTE) {
-      inText = true;
+    if (byte === QUOTE) {
+      while (++at < length && json[at] !== QUOTE) if (json[at] === BACKSLASH) at++;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
       commasHere = enclosing.pop() ?? 0;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import {
   enterEdits,
   type Book,
@@ -10,25 +11,15 @@ import {
   type Table,
 } from '@sternlight/domain';
 import { Any, Raw } from 'typeorm';
-import { bulkInsert } from '../database/bulk-insert.ts';
+import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
 import { DeviceEntity, OperationEntity, UploadEntity } from '../database/entities/sync.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 
-const effectsOf = ({ changes }: LoggedOperation) => changes.filter((each) => 'scope' in each);
-
 /** The log's columns that depend on how an operation was judged. */
-const JUDGED: Record<string, (operation: LoggedOperation) => unknown> = {
-  outcome: ({ outcome }) => outcome,
-  reason: ({ reason }) => reason,
-  problems: ({ problems }) => problems,
-  handedIn: ({ handedIn }) => handedIn,
-  changes: ({ changes }) => changes,
-  recordIds: (operation) => effectsOf(operation).map(({ id }) => id),
-  vesselId: (operation) =>
-    effectsOf(operation)
-      .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
-      .find(Boolean),
+const JUDGED = {
+  ...properties('outcome', 'reason', 'problems', 'handedIn'),
+  changes: ({ outcome, changes }: LoggedOperation) => (outcome === 'held' ? changes : null),
 };
 
 /** A ledger that is locked, and so may be written. */
@@ -91,11 +82,27 @@ export class BookRepository extends LedgerRepository implements Book {
     await this.manager.upsert(DeviceEntity, device, ['memberId', 'deviceId']);
   }
 
-  async write(entry: Entry): Promise<void> {
-    const stored = await this.records.store(entry, this.head);
-    this.head = await this.records.renumber(entry.joiners, stored);
+  async write(entries: AsyncIterable<Entry> | Entry[]): Promise<void> {
+    const joiners: string[] = [];
+    let stored: Promise<unknown> | undefined;
+    try {
+      for await (const entry of entries) {
+        joiners.push(...entry.joiners);
+        stored = Promise.all([
+          stored,
+          this.records.store(entry, () => ++this.head),
+          this.log(entry),
+        ]);
+        // Lets its statements leave, so that the database works while the next entry is made.
+        await Promise.race([stored, setImmediate()]);
+      }
+    } finally {
+      await stored;
+    }
+    if (!stored) return;
+
+    this.head = await this.records.renumber(joiners, this.head);
     this.mark = randomBytes(9).toString('base64url');
-    await this.log(entry);
     await this.manager.query(
       `WITH kept AS (INSERT INTO marks ("orgId", mark) VALUES ($1, $2))
        UPDATE ledgers SET mark = $2, head = $3, clock = $4 WHERE "orgId" = $1`,
@@ -104,23 +111,23 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   /** An operation that is judged again, having been held, takes a new place in the log. */
-  private log({ operations, replaced }: Entry): Promise<void> {
+  private log({ operations, replaced }: Entry) {
     const receivedAt = new Date(this.now).toISOString();
-    return bulkInsert(
+    const applied = operations.filter((each) => each.outcome === 'applied');
+    const answers = bulkInsert(
       this.manager,
-      this.manager.dataSource.getMetadata(OperationEntity),
+      OperationEntity,
       operations,
       {
         ...JUDGED,
         orgId: () => this.orgId,
         receivedAt: () => receivedAt,
-        memberId: ({ memberId }) => memberId,
-        opId: ({ opId }) => opId,
-        stamp: ({ stamp }) => stamp,
+        ...properties('memberId', 'opId', 'stamp'),
       },
       operations.some(({ opId }) => replaced.has(opId))
         ? ['arrival', ...Object.keys(JUDGED)]
         : undefined,
     );
+    return Promise.all([answers, this.history.add(applied, receivedAt)]);
   }
 }

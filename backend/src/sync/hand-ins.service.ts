@@ -34,7 +34,7 @@ async function waiting(
     memberId,
     opId,
     stamp,
-    changes: JSON.parse(changes) as Change[],
+    changes: JSON.parse(changes ?? '[]') as Change[],
   }));
 }
 
@@ -54,16 +54,16 @@ export class HandInsService {
       const stamped = accept
         ? chosen.map((each) => ({ ...each, stamp: Date.parse(each.stamp), again: true }))
         : [];
-      const entry = await judge(book, { memberId, vouchedFor: true }, stamped);
-      const applied = entry.operations.filter(({ outcome }) => outcome === 'applied');
-      if (applied.length > 0) await book.write({ ...entry, operations: applied });
+      const isApplied = ({ outcome }: OperationResult) => outcome === 'applied';
+      const verdicts = await judge(book, { memberId, vouchedFor: true }, stamped, isApplied);
+      const applied = verdicts.filter(isApplied);
 
       const decided = { memberId, opId: Any((accept ? applied : chosen).map(({ opId }) => opId)) };
       await book.manager.update(OperationEntity, decided, {
         handedIn: false,
         decidedBy: caller.memberId,
       });
-      return entry.operations.map(resultOf);
+      return verdicts.map(resultOf);
     });
   }
 }

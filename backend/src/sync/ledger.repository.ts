@@ -2,12 +2,14 @@ import { byId, type Snapshot, type Viewer } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
 import { ApiError } from '../core/errors.ts';
 import { MarkEntity, type LedgerEntity } from '../database/entities/sync.ts';
+import { HistoryRepository } from './history.repository.ts';
 import type { RecordsRepository } from './records.repository.ts';
 
 /** One organisation's records and history, as one transaction sees them. */
 export class LedgerRepository implements Snapshot<string> {
   readonly orgId: string;
   readonly now: number;
+  readonly history: HistoryRepository;
   head: number;
   mark: string;
 
@@ -18,6 +20,7 @@ export class LedgerRepository implements Snapshot<string> {
   ) {
     this.orgId = ledger.orgId;
     this.now = Math.max(Date.now(), ledger.clock.getTime());
+    this.history = new HistoryRepository(manager, this.orgId);
     this.head = Number(ledger.head);
     this.mark = ledger.mark;
   }

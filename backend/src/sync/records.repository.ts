@@ -9,11 +9,9 @@ import {
   type Table,
 } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
-import { bulkInsert } from '../database/bulk-insert.ts';
+import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import type { RecordTable, RecordTables } from './record-tables.ts';
 import { SEPARATOR } from './record-text.ts';
-
-const BESIDE_FIELDS = ['stamps', 'updatedAt', 'updatedBy', 'deleted'] as const;
 
 /** One organisation's records, of every kind. */
 export class RecordsRepository implements RecordSource {
@@ -78,22 +76,23 @@ export class RecordsRepository implements RecordSource {
     return this.tables.scan(this.manager, this.orgId, after, upTo);
   }
 
-  /** Stores records under the numbers that follow `head`. Gives the last number used. */
-  async store({ records, replaced }: Entry, head: number): Promise<number> {
-    for (const [table, rows] of groupBy(records, ({ table }) => table)) {
+  store({ records, replaced }: Entry, nextNumber: () => number) {
+    const inserts = [...groupBy(records, ({ table }) => table)].map(([table, rows]) => {
       const { entity, fields } = this.tables.of[table];
-      const changing: Record<string, (record: StoredRecord) => unknown> = { seq: () => ++head };
+      const changing: Record<string, (record: StoredRecord) => unknown> = {
+        seq: nextNumber,
+        ...properties('stamps', 'updatedAt', 'updatedBy', 'deleted'),
+      };
       for (const name of fields) changing[name] = (record) => record.fields[name];
-      for (const name of BESIDE_FIELDS) changing[name] = (record) => record[name];
-      await bulkInsert(
+      return bulkInsert(
         this.manager,
-        entity,
+        entity.target,
         rows,
         { ...changing, orgId: () => this.orgId, id: ({ id }) => id },
         rows.some(({ id }) => replaced.has(id)) ? Object.keys(changing) : undefined,
       );
-    }
-    return head;
+    });
+    return Promise.all(inserts);
   }
 
   /** Gives these members' personal records the numbers that follow `head`, and the last one used. */

@@ -38,11 +38,13 @@ const inCentury = (value: string) => value >= '1900' && value < '2200';
 /** A calendar date, `YYYY-MM-DD`, which never passes through a time zone. */
 export const date = z.iso.date(blankOr('Enter a valid date.')).refine(inCentury, 'Check the year.');
 
+const IN_UTC = /^.{19}\.\d{3}Z$/;
+
 /** A moment in time. Any offset is accepted; it is kept in UTC, so instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, ...blankOr('Enter a valid date and time.') })
   .refine(inCentury, 'Check the year.')
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => (IN_UTC.test(value) ? value : new Date(value).toISOString()));
 
 export const number = (min: number, max: number) =>
   z

@@ -15,13 +15,17 @@ export interface Upload {
   sizeBytes: number;
 }
 
-export interface LoggedOperation extends OperationResult {
+interface Judged<Outcome extends OperationResult['outcome'], Kept> extends OperationResult {
   memberId: string;
-  /** Its effects once it is applied; while it is held, its changes as they were sent. */
-  changes: Effect[] | Change[];
+  outcome: Outcome;
+  changes: Kept[];
   /** It was held because its sender is deactivated, and waits for a fleet manager. */
   handedIn: boolean;
 }
+
+export type AppliedOperation = Judged<'applied', Effect>;
+/** One that is held keeps its changes as they were sent. */
+export type LoggedOperation = AppliedOperation | Judged<'held', Change>;
 
 export const resultOf = ({
   opId,
@@ -32,7 +36,7 @@ export const resultOf = ({
 }: LoggedOperation): OperationResult =>
   reason ? { opId, outcome, reason, problems, stamp } : { opId, outcome, stamp };
 
-/** What one transaction writes. */
+/** What some operations write. */
 export interface Entry {
   records: StoredRecord[];
   operations: LoggedOperation[];
@@ -62,8 +66,11 @@ export interface Book extends History {
   engagedElsewhere(memberIds: string[]): Promise<string[]>;
   lastStamp(memberId: string, deviceId: string): Promise<number>;
   keepLastStamp(memberId: string, deviceId: string, stamp: number): Promise<void>;
-  /** Gives each record the organisation's next number, logs the operations and moves `mark`. */
-  write(entry: Entry): Promise<void>;
+  /**
+   * Gives each record the organisation's next number, logs the operations and, if there was any
+   * entry, moves `mark`. It may ask for the next entry while it is still storing the last.
+   */
+  write(entries: AsyncIterable<Entry> | Entry[]): Promise<void>;
 }
 
 /** Stops a whole push or pull, where a `Refusal` holds one operation. */

@@ -10,6 +10,9 @@ import { stampOf } from './stamp.ts';
 import { flatten, type Change, type PushReply, type PushRequest } from './wire.ts';
 import { recordLoader, type Workspace } from './workspace.ts';
 
+/** So many are judged at a time, while those before them are being stored. */
+const OPERATIONS_PER_ENTRY = 256;
+
 export interface StampedOperation {
   opId: string;
   changes: Change[];
@@ -31,43 +34,70 @@ function entryOf(workspace: Workspace, operations: LoggedOperation[], again: str
   return { records: writes.map(({ after }) => after), operations, replaced, joiners };
 }
 
-/** Applies or holds each of a member's operations in turn, and says what there is to write. */
+/** What the guards need to know that is not among the organisation's records. */
+async function factsFor(book: Book, changes: Change[]) {
+  const fileKeys = changes
+    .filter(({ fields }) => fields.fileKey)
+    .flatMap(({ fields }) => field.label.safeParse(fields.fileKey).data ?? []);
+  const returning = changes
+    .filter(({ fields }) => fields.active)
+    .flatMap(({ id }) => field.id.safeParse(id).data ?? []);
+  const uploaded = fileKeys.length > 0 ? await book.uploads(fileKeys) : [];
+  return {
+    now: new Date(book.now).toISOString(),
+    uploads: new Map(uploaded.map((upload) => [upload.fileKey, upload])),
+    engagedElsewhere: returning.length > 0 ? await book.engagedElsewhere(returning) : [],
+  };
+}
+
+/** Applies or holds each of a member's operations in turn, and logs those whose verdict `isNews`. */
 export async function judge(
   book: Book,
   { memberId, vouchedFor }: { memberId: string; vouchedFor?: boolean },
   operations: readonly StampedOperation[],
-): Promise<Entry> {
+  isNews: (verdict: LoggedOperation) => boolean,
+): Promise<LoggedOperation[]> {
   const all = operations.flatMap(({ changes }) => changes);
-  const fileKeys = all
-    .filter(({ fields }) => fields.fileKey)
-    .flatMap(({ fields }) => field.label.safeParse(fields.fileKey).data ?? []);
-  const uploaded = fileKeys.length > 0 ? await book.uploads(fileKeys) : [];
-  const uploads = new Map(uploaded.map((upload) => [upload.fileKey, upload]));
-  const returning = all
-    .filter(({ fields }) => fields.active)
-    .flatMap(({ id }) => field.id.safeParse(id).data ?? []);
-  const engagedElsewhere = returning.length > 0 ? await book.engagedElsewhere(returning) : [];
-
+  const { now, uploads, engagedElsewhere } = await factsFor(book, all);
   const withRecords = recordLoader(book);
   await withRecords((workspace) => {
     workspace.get('members', memberId);
     for (const change of all) lookAhead(change, workspace);
   });
-  return withRecords((workspace) => {
-    const now = new Date(book.now).toISOString();
-    const logged = operations.map(({ opId, changes, stamp: time }): LoggedOperation => {
-      const stamp = new Date(time).toISOString();
-      const given = { memberId, vouchedFor, time, stamp, now, uploads, engagedElsewhere };
-      const handedIn = !workspace.get('members', memberId)?.fields.active;
-      const done = applyOperation(opId, changes, given, workspace);
-      if (!(done instanceof Refusal))
-        return { opId, stamp, memberId, outcome: 'applied', changes: done, handedIn: false };
-      const { reason, problems } = done;
-      return { opId, stamp, memberId, outcome: 'held', reason, problems, changes, handedIn };
-    });
-    const again = operations.filter(({ again }) => again).map(({ opId }) => opId);
-    return entryOf(workspace, logged, again);
-  });
+
+  function verdictOn(
+    { opId, changes, stamp: time }: StampedOperation,
+    workspace: Workspace,
+  ): LoggedOperation {
+    const stamp = new Date(time).toISOString();
+    const given = { memberId, vouchedFor, time, stamp, now, uploads, engagedElsewhere };
+    const handedIn = !workspace.get('members', memberId)?.fields.active;
+    const done = applyOperation(opId, changes, given, workspace);
+    if (!(done instanceof Refusal))
+      return { opId, stamp, memberId, outcome: 'applied', changes: done, handedIn: false };
+    const { reason, problems } = done;
+    return { opId, stamp, memberId, outcome: 'held', reason, problems, changes, handedIn };
+  }
+
+  const verdicts: LoggedOperation[] = [];
+  async function* entries() {
+    for (let start = 0; start < operations.length; start += OPERATIONS_PER_ENTRY) {
+      const some = operations.slice(start, start + OPERATIONS_PER_ENTRY);
+      const again = some.filter(({ again }) => again).map(({ opId }) => opId);
+      const entry = await withRecords((workspace) =>
+        entryOf(
+          workspace,
+          some.map((each) => verdictOn(each, workspace)),
+          again,
+        ),
+      );
+      verdicts.push(...entry.operations);
+      const news = entry.operations.filter(isNews);
+      if (news.length > 0) yield { ...entry, operations: news };
+    }
+  }
+  await book.write(entries());
+  return verdicts;
 }
 
 /** Answers a push. An operation that is already known gets its first answer again. */
@@ -94,14 +124,9 @@ export async function receivePush(
     return { opId, changes: its, stamp, again: !!earlier };
   });
 
-  const entry = await judge(book, { memberId }, open);
-  const news = entry.operations.filter(
-    (each) => each.reason !== 'missing' || !results.has(each.opId),
-  );
-  if (news.length > 0) {
-    await book.write({ ...entry, operations: news });
-    if (deviceId) await book.keepLastStamp(memberId, deviceId, previous);
-  }
+  const isNews = ({ opId, reason }: LoggedOperation) => reason !== 'missing' || !results.has(opId);
+  const news = (await judge(book, { memberId }, open, isNews)).filter(isNews);
+  if (deviceId && news.length > 0) await book.keepLastStamp(memberId, deviceId, previous);
   for (const each of news) results.set(each.opId, resultOf(each));
   return { results: [...sent.keys()].flatMap((opId) => results.get(opId) ?? []), mark: book.mark };
 }
@@ -119,5 +144,5 @@ export async function enterEdits(book: Book, memberId: string, opId: string, edi
       { opId, outcome: 'applied', stamp, memberId, changes, handedIn: false },
     ]);
   });
-  await book.write(entry);
+  await book.write([entry]);
 }

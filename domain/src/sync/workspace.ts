@@ -94,6 +94,7 @@ export class Workspace {
 /**
  * Lets pure rules read any record without declaring it first. `run` is tried on what is loaded;
  * whatever else it asked for is then fetched in bulk and it is tried again, until it lacks nothing.
+ * Later runs see what it wrote.
  */
 export function recordLoader(book: Pick<Book, 'fetch'>) {
   const loaded = noRecords();
@@ -109,14 +110,18 @@ export function recordLoader(book: Pick<Book, 'fetch'>) {
 
   return async <Result>(run: (workspace: Workspace) => Result): Promise<Result> => {
     for (;;) {
-      const result = run(new Workspace(loaded, need));
-      if (wanted.size === 0) return result;
+      const workspace = new Workspace(loaded, need);
+      const result = run(workspace);
+      if (wanted.size === 0) {
+        for (const { after } of workspace.writes()) loaded.of(after.table).set(after.id, after);
+        return result;
+      }
 
-      for (const [table, fields] of wanted) {
-        for (const [name, values] of fields) {
-          const found = await book.fetch(table, name, [...values]);
-          for (const record of found) loaded.of(table).set(record.id, record);
-        }
+      const fetches = [...wanted].flatMap(([table, fields]) =>
+        [...fields].map(([name, values]) => book.fetch(table, name, [...values])),
+      );
+      for (const record of (await Promise.all(fetches)).flat()) {
+        if (!loaded.of(record.table).has(record.id)) loaded.of(record.table).set(record.id, record);
       }
       wanted.clear();
     }

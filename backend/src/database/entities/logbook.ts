@@ -18,7 +18,7 @@ export class TripEntity extends SyncedEntity implements Trip {
 
 @Entity('log_entries')
 @Index(['orgId', 'tripId'])
-@Index(['orgId', 'amendsId'])
+@Index(['orgId', 'amendsId'], { where: '"amendsId" IS NOT NULL' })
 export class LogEntryEntity extends SyncedEntity implements LogEntry {
   @Column('uuid') tripId!: string;
   @Column('uuid') vesselId!: string;

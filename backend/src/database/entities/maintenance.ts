@@ -38,7 +38,7 @@ export class MaintenanceCompletionEntity
 }
 
 @Entity('engine_hours_readings')
-@Index(['orgId', 'logEntryId'])
+@Index(['orgId', 'logEntryId'], { where: '"logEntryId" IS NOT NULL' })
 @Index(['orgId', 'vesselId', 'engine', 'hours'])
 export class EngineHoursReadingEntity
   extends SyncedEntity

@@ -19,11 +19,9 @@ export class MarkEntity {
   @PrimaryColumn('text') mark!: string;
 }
 
-/** The duplicate check, the change history and the held list at once. */
+/** Every operation's answer, for when it is sent again, and the content of those that are held. */
 @Entity('operations')
 @Index(['orgId', 'arrival'], { where: '"handedIn"' })
-@Index(['orgId', 'vesselId', 'stamp'])
-@Index(['recordIds'], { type: 'gin' })
 export class OperationEntity {
   @PrimaryColumn('uuid') memberId!: string;
   @PrimaryColumn('text') opId!: string;
@@ -35,13 +33,27 @@ export class OperationEntity {
   @Column('text', { nullable: true }) reason!: HoldReason | null;
   /** JSON kept as text, like `changes`: `jsonb` refuses a NUL, and held work may contain one. */
   @Column('text', { nullable: true }) problems!: string | null;
-  @Column('text') changes!: string;
-  /** The records that it changed, and the vessel they lie on, for their history. */
-  @Column('uuid', { array: true }) recordIds!: string[];
-  @Column('uuid', { nullable: true }) vesselId!: string | null;
+  @Column('text', { nullable: true }) changes!: string | null;
   @Column('boolean') handedIn!: boolean;
   /** The fleet manager who accepted or declined it, if it was handed in. */
   @Column('uuid', { nullable: true }) decidedBy!: string | null;
+}
+
+/** What a run of operations did, that one member made on one vessel and that arrived together. */
+@Entity('history')
+@Index(['orgId', 'vesselId', 'stamp'])
+@Index(['recordIds'], { type: 'gin' })
+export class HistoryEntity {
+  @PrimaryColumn('bigint') @Generated('increment') arrival!: string;
+  @Column('uuid') orgId!: string;
+  @Column('uuid') memberId!: string;
+  @Column('uuid', { nullable: true }) vesselId!: string | null;
+  /** The latest among them. */
+  @InstantColumn() stamp!: string;
+  @InstantColumn() receivedAt!: string;
+  @Column('uuid', { array: true }) recordIds!: string[];
+  /** A JSON list of `{ at, effects }`, one for each operation. */
+  @Column('text') entries!: string;
 }
 
 @Entity('contacts')

@@ -9,3 +9,5 @@ export * from './1799346000000-registers.ts';
 export * from './1799347000000-risk.ts';
 export * from './1799347500000-imports.ts';
 export * from './1799348000000-reminders.ts';
+export * from './1799360000000-history.ts';
+export * from './1799360500000-sparse-indexes.ts';

@@ -9,7 +9,6 @@ import {
   type Member,
   type PullReply,
   type Table,
-  type WireRecord,
 } from '@sternlight/domain';
 import type { Database, Statement } from '../database';
 import { drop, lift, RESTACK } from '../layers';
@@ -35,10 +34,6 @@ const PERSONAL = `viewer = ?1 AND kind IN (${PERSONAL_TABLES.map((table) => `'${
 const SCOPE = `json_array(
   kind, confirmed ->> 'vesselId', confirmed ->> 'memberId', confirmed ->> 'parentTable')`;
 type Scope = [Table, string | null, string | null, string | null];
-
-/** Half as costly as building an object with thousands of keys, only to write it out. */
-const byIdAsJson = (records: WireRecord[]) =>
-  `{${records.map((each) => `${JSON.stringify(each.id)}:${JSON.stringify(flatten(each))}`).join()}}`;
 
 /** Stores what one member pulls. */
 export class Inbox {
@@ -82,12 +77,13 @@ export class Inbox {
         ],
       },
       ...[...tables].map(([table, records]) => ({
+        // Without the `OFFSET`, SQLite would write out each record's text once for every use of it.
         sql: `INSERT INTO records (viewer, kind, id, confirmed, epoch)
-              SELECT ?1, ?2, key, value, (SELECT epoch FROM viewers WHERE slot = ?1)
-              FROM json_each(?3) WHERE true
+              SELECT ?1, ?2, value ->> 'id', value, (SELECT epoch FROM viewers WHERE slot = ?1)
+              FROM (SELECT value FROM json_each(?3) LIMIT -1 OFFSET 0) WHERE true
               ON CONFLICT DO UPDATE SET confirmed = excluded.confirmed, epoch = excluded.epoch,
                 stale = local IS NOT NULL OR confirmed IS NULL`,
-        params: [this.viewer, table, byIdAsJson(records)],
+        params: [this.viewer, table, JSON.stringify(records.map(flatten))],
       })),
       ...RESTACK,
       {

@@ -1,0 +1,87 @@
+import {
+  ascending,
+  type AppliedOperation,
+  type HistoryEntry,
+  type HistoryRequest,
+} from '@sternlight/domain';
+import { ArrayOverlap, type EntityManager } from 'typeorm';
+import { bulkInsert, properties } from '../database/bulk-insert.ts';
+import { HistoryEntity } from '../database/entities/sync.ts';
+
+/** A row and its indexes for each operation would be a quarter of all the work of a large push. */
+const OPERATIONS_PER_ROW = 32;
+const ROWS_PER_READ = 25;
+/** How many rows are looked through for entries that the caller may read. */
+const LOOK_BACK = 500;
+
+interface Run {
+  memberId: string;
+  vesselId: string | null | undefined;
+  stamp: string;
+  recordIds: string[];
+  entries: Pick<HistoryEntry, 'at' | 'effects'>[];
+}
+
+function runsOf(operations: AppliedOperation[]): Run[] {
+  const runs: Run[] = [];
+  for (const { memberId, stamp, changes: effects } of operations) {
+    const vesselId = effects
+      .map(({ table, id, scope }) => (table === 'vessels' ? id : scope.vesselId))
+      .find(Boolean);
+    let run = runs.at(-1);
+    if (
+      run?.memberId !== memberId ||
+      run.vesselId !== vesselId ||
+      run.entries.length === OPERATIONS_PER_ROW
+    )
+      runs.push((run = { memberId, vesselId, stamp, recordIds: [], entries: [] }));
+    if (stamp > run.stamp) run.stamp = stamp;
+    for (const { id } of effects) run.recordIds.push(id);
+    run.entries.push({ at: stamp, effects });
+  }
+  return runs;
+}
+
+const entriesIn = ({ memberId, receivedAt, entries }: HistoryEntity): HistoryEntry[] =>
+  (JSON.parse(entries) as Run['entries'])
+    .map((each) => ({ memberId, receivedAt, ...each }))
+    .reverse();
+
+/** What one organisation's applied operations did. */
+export class HistoryRepository {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly orgId: string,
+  ) {}
+
+  add(operations: AppliedOperation[], receivedAt: string): Promise<void> {
+    return bulkInsert(this.manager, HistoryEntity, runsOf(operations), {
+      orgId: () => this.orgId,
+      receivedAt: () => receivedAt,
+      ...properties('memberId', 'vesselId', 'stamp', 'recordIds', 'entries'),
+    });
+  }
+
+  /** The latest entries that `sift` lets through, newest first. */
+  async latest(
+    { ids, vesselId, limit }: HistoryRequest,
+    sift: (entries: HistoryEntry[]) => HistoryEntry[],
+  ): Promise<HistoryEntry[]> {
+    const { orgId } = this;
+    const found: HistoryEntry[] = [];
+    for (let skip = 0; skip < LOOK_BACK; skip += ROWS_PER_READ) {
+      const rows = await this.manager.find(HistoryEntity, {
+        where: ids ? { orgId, recordIds: ArrayOverlap(ids) } : { orgId, vesselId },
+        order: { stamp: 'DESC', arrival: 'DESC' },
+        skip,
+        take: ROWS_PER_READ,
+      });
+      found.push(...sift(rows.flatMap(entriesIn)));
+      found.sort((a, b) => ascending(b.at, a.at) || ascending(b.receivedAt, a.receivedAt));
+      // No unread row holds an entry later than the stamp of the last one read.
+      const [lastRow, lastWanted] = [rows[ROWS_PER_READ - 1], found[limit - 1]];
+      if (!lastRow || (lastWanted && lastWanted.at >= lastRow.stamp)) break;
+    }
+    return found.slice(0, limit);
+  }
+}
