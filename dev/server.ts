@@ -1,12 +1,16 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const MAIN = join(import.meta.dirname, '../backend/dist/main.js');
+
+/** Those that the command's first line gives. */
+const nodeOptions = async () =>
+  /^#!.* node (.*)/.exec(await readFile(MAIN, 'utf8'))?.[1]?.split(' ') ?? [];
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -47,7 +51,10 @@ export async function launchServer(settings: Record<string, string | undefined> 
   const healthy = async () => (await fetch(`${url}/health`).catch(() => undefined))?.ok;
 
   async function start() {
-    child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+    child = spawn(process.execPath, [...(await nodeOptions()), MAIN], {
+      env,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
     while (!(await healthy())) {
       if (!running()) throw new Error('The server stopped while it was starting.');
       await sleep(100);

@@ -6,7 +6,7 @@ import { LoggerModule } from 'nestjs-pino';
 import { DataSource } from 'typeorm';
 import { ErrorFilter } from './error.filter.ts';
 import { HealthController } from './health.controller.ts';
-import { loggingOptions } from './logging.ts';
+import { loggerOptions } from './logging.ts';
 import { SETTINGS, type Settings } from './settings.ts';
 import { SigningSecret } from './signing-secret.ts';
 import { Site } from './site.ts';
@@ -21,7 +21,7 @@ export class CoreModule {
       module: CoreModule,
       global: true,
       imports: [
-        LoggerModule.forRoot(loggingOptions(settings)),
+        LoggerModule.forRoot(loggerOptions(settings)),
         ScheduleModule.forRoot(),
         TerminusModule,
       ],

@@ -8,6 +8,7 @@ import { json, Router, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { checkJsonShape } from '../limits/json-shape.ts';
 import { ApiError } from './errors.ts';
+import { logRequests } from './logging.ts';
 import type { Settings } from './settings.ts';
 import { webFiles } from './web-app.ts';
 
@@ -80,7 +81,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   }
   app.use(compression());
   app.use(Router().get(OUTSIDE_SYNC, webFiles(settings.WEB_DIR)));
-  app.use(uncached, cookieParser());
+  app.use(logRequests(settings), uncached, cookieParser());
   app.use('/sync/push', jsonBodies(SYNC_LIMITS.bytes));
   app.use(jsonBodies(USUAL_BODY_BYTES));
   describeApi(app);

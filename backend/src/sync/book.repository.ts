@@ -13,7 +13,7 @@ import {
 import { Any, Raw } from 'typeorm';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
-import { DeviceEntity, OperationEntity, UploadEntity } from '../database/entities/sync.ts';
+import { OperationEntity, UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 
 /** The log's columns that depend on how an operation was judged. */
@@ -34,28 +34,17 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   async results(memberId: string, opIds: string[]): Promise<OperationResult[]> {
-    const known = await this.manager.find(OperationEntity, {
-      select: {
-        memberId: true,
-        opId: true,
-        outcome: true,
-        reason: true,
-        problems: true,
-        stamp: true,
-      },
-      // Told how many there are, the planner would sooner read the whole log than use its index.
-      where: {
-        memberId,
-        opId: Raw((opId) => `${opId} = ANY(ARRAY(SELECT unnest(CAST(:opIds AS text[]))))`, {
-          opIds,
-        }),
-      },
-    });
+    // Told how many there are, the planner would sooner read the whole log than use its index.
+    const known = await this.manager.query<(Omit<OperationEntity, 'stamp'> & { stamp: Date })[]>(
+      `SELECT "opId", outcome, reason, problems, stamp FROM operations
+       WHERE "memberId" = $1 AND "opId" = ANY(ARRAY(SELECT json_array_elements_text($2)))`,
+      [memberId, JSON.stringify(opIds)],
+    );
     return known.map(({ opId, outcome, reason, problems, stamp }) => ({
       opId,
       outcome,
       ...(reason && problems && { reason, problems: JSON.parse(problems) as Problem[] }),
-      stamp,
+      stamp: stamp.toISOString(),
     }));
   }
 
@@ -73,13 +62,19 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   async lastStamp(memberId: string, deviceId: string) {
-    const device = await this.manager.findOneBy(DeviceEntity, { memberId, deviceId });
+    const [device] = await this.manager.query<DeviceEntity[]>(
+      'SELECT * FROM devices WHERE "memberId" = $1 AND "deviceId" = $2',
+      [memberId, deviceId],
+    );
     return device?.lastStamp.getTime() ?? 0;
   }
 
   async keepLastStamp(memberId: string, deviceId: string, stamp: number) {
-    const device = { memberId, deviceId, lastStamp: new Date(stamp) };
-    await this.manager.upsert(DeviceEntity, device, ['memberId', 'deviceId']);
+    await this.manager.query(
+      `INSERT INTO devices ("memberId", "deviceId", "lastStamp") VALUES ($1, $2, $3)
+       ON CONFLICT ("memberId", "deviceId") DO UPDATE SET "lastStamp" = $3`,
+      [memberId, deviceId, new Date(stamp)],
+    );
   }
 
   async write(entries: AsyncIterable<Entry> | Entry[]): Promise<void> {

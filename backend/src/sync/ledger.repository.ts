@@ -1,11 +1,14 @@
 import { byId, type Snapshot, type Viewer } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
 import { ApiError } from '../core/errors.ts';
-import { MarkEntity, type LedgerEntity } from '../database/entities/sync.ts';
+import type { LedgerEntity } from '../database/entities/sync.ts';
 import { HistoryRepository } from './history.repository.ts';
 import type { RecordsRepository } from './records.repository.ts';
 
-/** One organisation's records and history, as one transaction sees them. */
+/**
+ * One organisation's records and history, as one transaction sees them. What every push or pull
+ * asks is plain SQL, since building a query takes TypeORM longer than the database takes to run it.
+ */
 export class LedgerRepository implements Snapshot<string> {
   readonly orgId: string;
   readonly now: number;
@@ -25,8 +28,12 @@ export class LedgerRepository implements Snapshot<string> {
     this.mark = ledger.mark;
   }
 
-  knowsMark(mark: string) {
-    return this.manager.existsBy(MarkEntity, { orgId: this.orgId, mark });
+  async knowsMark(mark: string) {
+    const found = await this.manager.query<unknown[]>(
+      'SELECT FROM marks WHERE "orgId" = $1 AND mark = $2',
+      [this.orgId, mark],
+    );
+    return found.length > 0;
   }
 
   async member(id: string) {

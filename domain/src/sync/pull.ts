@@ -27,6 +27,17 @@ const PAGE_SIZE = 4000;
 /** How many pages' worth to look through for a member who may read few of them. */
 const SCANS_PER_PAGE = 8;
 
+/** Each member's latest. Every write has every waiting device of its organisation ask again. */
+const digests = new Map<string, { reach: string; digest: string }>();
+
+function digestOf(member: Person): string {
+  const [reach, known] = [reachOf(member), digests.get(member.id)];
+  if (known?.reach === reach) return known.digest;
+  const digest = uuidFrom(reach, member.id).slice(-12);
+  digests.set(member.id, { reach, digest });
+  return digest;
+}
+
 /** The next page of records that a member may read. A cursor is `<number>.<digest of their reach>`. */
 export async function readPage<Payload>(
   snapshot: Snapshot<Payload>,
@@ -40,7 +51,7 @@ export async function readPage<Payload>(
   if (!me?.active) throw new SyncStopped('deactivated');
 
   const { head } = snapshot;
-  const reach = uuidFrom(reachOf(me), me.id).slice(-12);
+  const reach = digestOf(me);
   const [, number, digest] = /^(\d+)\.(\w+)$/.exec(since) ?? [];
   const resumes = digest === reach && Number(number) <= head;
   let position = resumes ? Number(number) : 0;

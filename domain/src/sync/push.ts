@@ -108,10 +108,13 @@ export async function receivePush(
 ): Promise<PushReply> {
   await checkMark(book, mark);
   const sent = groupBy(changes, (each) => each.opId ?? uuidFrom(JSON.stringify(each), memberId));
-  const known = await book.results(memberId, [...sent.keys()]);
+  const [known, lastStamp] = await Promise.all([
+    book.results(memberId, [...sent.keys()]),
+    deviceId ? book.lastStamp(memberId, deviceId) : 0,
+  ]);
   const results = new Map(known.map((result) => [result.opId, result]));
 
-  let previous = deviceId ? await book.lastStamp(memberId, deviceId) : 0;
+  let previous = lastStamp;
   const open = [...sent].flatMap(([opId, its]) => {
     const earlier = results.get(opId);
     if (earlier && earlier.reason !== 'missing') return [];

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { byId } from '@sternlight/domain';
+import DataLoader from 'dataloader';
 import { subDays } from 'date-fns/subDays';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { SessionEntity } from '../../database/entities/accounts.ts';
@@ -12,19 +14,27 @@ const idleLimit = () => subDays(new Date(), SESSION_IDLE_DAYS);
 @Injectable()
 export class SessionsRepository extends Repository {
   private readonly rows = this.manager.getRepository(SessionEntity);
+  /** Every request looks a session up, so those that arrive together share one plain query. */
+  private readonly live = new DataLoader(
+    async (ids: readonly string[]) => {
+      const found = byId(
+        await this.manager.query<SessionEntity[]>(
+          'SELECT * FROM sessions WHERE id = ANY($1) AND "lastUsedAt" > $2',
+          [ids, idleLimit()],
+        ),
+      );
+      return ids.map((id) => found.get(id));
+    },
+    { cache: false, batchScheduleFn: (load) => setImmediate(load) },
+  );
 
   add(owner: Pick<SessionEntity, 'accountId' | 'orgId' | 'memberId' | 'deviceName'>) {
     const now = new Date();
     return this.rows.save({ ...owner, generation: 0, createdAt: now, lastUsedAt: now });
   }
 
-  /** Every request asks this, so it is spared the query builder. */
-  async findLive(id: string) {
-    const [session] = await this.manager.query<SessionEntity[]>(
-      'SELECT * FROM sessions WHERE id = $1 AND "lastUsedAt" > $2',
-      [id, idleLimit()],
-    );
-    return session;
+  findLive(id: string) {
+    return this.live.load(id);
   }
 
   listLive(accountId: string) {
