@@ -23,6 +23,10 @@ function sourceOf(column: Column, values: unknown[], bind: (value: unknown) => s
     return `string_to_table(${bind(Buffer.from(lines))}, E'\\n', 'null')::${type}`;
   }
   if (values.every((value) => value === values[0])) return `${bind(values[0])}::${type}`;
+  if (type === 'timestamptz') {
+    const times = values.map((value) => value && Date.parse(value as string));
+    return `'epoch'::timestamptz + unnest(${bind(arrayText(times))}::bigint[]) * interval '1 ms'`;
+  }
   return `unnest(${bind(arrayText(values))}::${column.isArray ? 'text' : type}[])::${type}`;
 }
 

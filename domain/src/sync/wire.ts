@@ -18,10 +18,13 @@ const token = field.text(100).min(1);
 /** Any year passes, since this may come from a device whose clock is far out. */
 const clockReading = z.iso.datetime({ offset: true });
 
-const nestsWithin = (value: unknown, levels: number): boolean =>
-  typeof value !== 'object' ||
-  value === null ||
-  (levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1)));
+function nestsWithin(value: object, levels: number): boolean {
+  if (levels === 0) return false;
+  for (const inner of (Array.isArray(value) ? value : Object.values(value)) as unknown[]) {
+    if (inner && typeof inner === 'object' && !nestsWithin(inner, levels - 1)) return false;
+  }
+  return true;
+}
 
 /** Only the envelope is checked here: a change with bad content is held, and the rest go on. */
 const change = z.object({

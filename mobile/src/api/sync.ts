@@ -1,9 +1,11 @@
-import type { PullReply, PullRequest, PushReply, PushRequest } from '@sternlight/domain';
+import type { Change, PullReply, PullRequest, PushReply, PushRequest } from '@sternlight/domain';
 import type { AxiosInstance } from 'axios';
 import { gzipBody } from './gzip';
 
 export interface SyncTransport {
   compressesPushes?: boolean;
+  /** Starts to encode the changes of a push whose turn has not yet come. */
+  prepare?(changes: Change[]): void;
   push(request: PushRequest, signal?: AbortSignal): Promise<PushReply>;
   pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
 }
@@ -15,17 +17,30 @@ const WAIT_GRACE_MS = 20_000;
 const GZIP_FROM = 1024;
 const GZIPPED_JSON = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 
-export const syncTransport = (api: AxiosInstance, gzip = gzipBody): SyncTransport => ({
-  compressesPushes: !!gzip,
-  async push(request, signal) {
-    const text = JSON.stringify(request);
-    const [body, headers] =
-      gzip && text.length > GZIP_FROM ? [await gzip(text), GZIPPED_JSON] : [request];
-    const timeout = TRANSFER_TIMEOUT_MS;
-    return (await api.post<PushReply>('/sync/push', body, { headers, signal, timeout })).data;
-  },
-  async pull(params, signal) {
-    const timeout = params.wait ? params.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;
-    return (await api.get<PullReply>('/sync/pull', { params, signal, timeout })).data;
-  },
-});
+export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTransport {
+  const begun = new WeakMap<Change[], ReturnType<NonNullable<typeof gzip>>>();
+  function prepare(changes: Change[]) {
+    if (!gzip || begun.has(changes)) return;
+    const head = `{"changes":${JSON.stringify(changes)}`;
+    if (head.length > GZIP_FROM) begun.set(changes, gzip(head));
+  }
+
+  return {
+    compressesPushes: !!gzip,
+    prepare,
+    async push(request, signal) {
+      const { changes, ...envelope } = request;
+      prepare(changes);
+      const end = begun.get(changes);
+      begun.delete(changes);
+      const tail = JSON.stringify({ changes: 0, ...envelope }).slice('{"changes":0'.length);
+      const [body, headers] = end ? [await end(tail), GZIPPED_JSON] : [request];
+      const timeout = TRANSFER_TIMEOUT_MS;
+      return (await api.post<PushReply>('/sync/push', body, { headers, signal, timeout })).data;
+    },
+    async pull(params, signal) {
+      const timeout = params.wait ? params.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;
+      return (await api.get<PullReply>('/sync/pull', { params, signal, timeout })).data;
+    },
+  };
+}

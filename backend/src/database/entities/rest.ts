@@ -8,7 +8,6 @@ abstract class BerthEntity extends SyncedEntity {
 }
 
 @Entity('rest_days')
-@Index(['orgId', 'date'])
 @Index(['orgId', 'memberId', 'date'])
 @Index(['orgId', 'approvalId'])
 export class RestDayEntity extends BerthEntity implements RecordOf<'restDays'> {

@@ -10,4 +10,4 @@ export * from './1799347000000-risk.ts';
 export * from './1799347500000-imports.ts';
 export * from './1799348000000-reminders.ts';
 export * from './1799360000000-history.ts';
-export * from './1799360500000-sparse-indexes.ts';
+export * from './1799360500000-leaner-indexes.ts';

@@ -1,4 +1,5 @@
 import { kindOf, SYNC_LIMITS, type Edit } from '@sternlight/domain';
+import { parse as bytesOf, v7 as timeOrdered } from 'uuid';
 import { failedWith } from '../../api/errors';
 import type { SyncTransport } from '../../api/sync';
 import type { Replica } from '../../database/replica';
@@ -44,10 +45,18 @@ export class SyncClient {
     const operations = actions
       .map((edits) => this.prepared(edits))
       .filter((edits) => edits.some(({ foreseen }) => !foreseen))
-      .map((edits) => ({ opId: this.device.newId(), edits }));
+      .map((edits) => ({ opId: this.newOpId(), edits }));
     if (operations.length === 0) return;
     await this.replica.outbox.add(operations, this.device.now().toISOString());
     this.ends.onChange(operations.flatMap(({ edits }) => edits));
+  }
+
+  /** Ids in the order of time lie together in an index, and compress better than random ones. */
+  private newOpId(): string {
+    return timeOrdered({
+      msecs: this.device.now().getTime(),
+      random: bytesOf(this.device.newId()),
+    });
   }
 
   private prepared(edits: readonly Edit[]): Edit[] {

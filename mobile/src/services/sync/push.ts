@@ -6,7 +6,7 @@ import type { Ends } from './ends';
 /** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
 const BATCH_CHARACTERS = 250_000;
 /** Gzip shrinks everyday changes about eight times. This leaves room for less regular ones. */
-const LEAST_COMPRESSION = 3;
+const LEAST_COMPRESSION = 4;
 
 const changesOf = (
   { opId, edits, madeAt, seenAt, stamp }: Operation,
@@ -23,54 +23,63 @@ const changesOf = (
       ...edit,
     }));
 
+interface Batch {
+  operations: Operation[];
+  changes: Change[];
+}
+
 /**
  * Gives nothing when the server refuses the batch as a whole, so that a smaller one is tried.
  * One operation that is refused alone is held, or it would block the queue for ever.
  */
 async function send(
-  { replica, transport, now }: Ends,
-  batch: Operation[],
+  { transport, now }: Ends,
+  { operations, changes }: Batch,
   { deviceId, mark }: Required<Pick<PushRequest, 'deviceId' | 'mark'>>,
   signal?: AbortSignal,
 ): Promise<PushReply | undefined> {
-  const changes = batch.flatMap((operation) => changesOf(operation, replica.memberId));
   const sentAt = now().toISOString();
   try {
     const request = { changes, deviceId, sentAt, mark: mark || undefined };
     const reply: Partial<PushReply> = await transport.push(request, signal);
-    if (batch.some(({ opId }, index) => reply.results?.[index]?.opId !== opId)) throw unreachable();
+    if (operations.some(({ opId }, index) => reply.results?.[index]?.opId !== opId))
+      throw unreachable();
     return reply as PushReply;
   } catch (error) {
     if (!failedWith(error, 'invalid', 'too_large')) throw error;
-    if (batch.length > 1) return undefined;
+    if (operations.length > 1) return undefined;
     const problems = [{ field: '', message: error.message }];
     const held = { outcome: 'held', reason: 'invalid', problems, stamp: sentAt } as const;
-    return { results: batch.map(({ opId }) => ({ opId, ...held })), mark };
+    return { results: operations.map(({ opId }) => ({ opId, ...held })), mark };
   }
 }
 
 /** Sends the queue, in its order and a batch at a time, until it is empty. */
 export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void> {
-  const { inbox, outbox } = ends.replica;
+  const { inbox, outbox, memberId } = ends.replica;
   let characters = BATCH_CHARACTERS * (ends.transport.compressesPushes ? LEAST_COMPRESSION : 1);
 
-  async function batchAfter(sent: Operation[]) {
+  async function batchAfter(sent?: Batch): Promise<Batch | undefined> {
     let room = SYNC_LIMITS.changes;
-    const oldest = await outbox.next(characters, sent.at(-1));
-    return oldest.filter(({ edits }) => (room -= edits.length) >= 0);
+    const oldest = await outbox.next(characters, sent?.operations.at(-1));
+    const operations = oldest.filter(({ edits }) => (room -= edits.length) >= 0);
+    if (operations.length === 0) return undefined;
+    const changes = operations.flatMap((operation) => changesOf(operation, memberId));
+    ends.transport.prepare?.(changes);
+    return { operations, changes };
   }
-  async function settle(batch: Operation[], { results, mark }: PushReply) {
+  async function settle({ operations }: Batch, { results, mark }: PushReply) {
     await outbox.settle(results, mark);
-    const held = batch.filter((_, index) => results[index]?.outcome === 'held');
+    const held = operations.filter((_, index) => results[index]?.outcome === 'held');
     ends.onChange(held.flatMap(({ edits }) => edits));
   }
 
-  for (let batch = await batchAfter([]); batch.length > 0; batch = await batchAfter([])) {
+  for (let batch = await batchAfter(); batch; batch = await batchAfter()) {
     const position = await inbox.position();
     let settled = Promise.resolve();
-    while (batch.length > 0) {
-      // While the server has this batch, the answer to the last is stored and the next is read.
-      const sent = batch;
+    while (batch) {
+      // While the server has this batch, the answer to the last is stored and the next is made.
+      const sent: Batch = batch;
       const following = settled.then(() => batchAfter(sent));
       const sending = send(ends, sent, position, signal);
       await Promise.allSettled([following, sending]);
