@@ -6,7 +6,10 @@ const source = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 /** Suites that `npm test` leaves out, since each starts programs of its own. `--mode` picks one. */
 const SUITES = {
   postgres: {
-    include: ['test/{postgres,contract}/*.test.ts', 'test/api/core-{start,schema}.test.ts'],
+    include: [
+      'test/{postgres,contract,upgrade}/*.test.ts',
+      'test/api/{core-start,core-schema,history,sync-failure}.test.ts',
+    ],
     globalSetup: 'test/postgres/setup.ts',
   },
   faults: { include: ['test/faults/*.test.ts'] },

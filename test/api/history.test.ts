@@ -103,3 +103,23 @@ test('an import of hundreds of records is one small line of activity', async () 
   expect(latest).toMatchObject([{ more: 299, effects: [{ id: rows[0].id, create: true }] }]);
   expect(JSON.stringify(latest).length).toBeLessThan(500);
 });
+
+test('long stretches of work that arrive late take their places among the rest by their time', async () => {
+  const { manager, master, vesselId } = await crewedVessel(server);
+  const atMinute = (minute) => new Date(Date.UTC(2026, 0, 1, 0, minute)).toISOString();
+  const addAt = (minute) =>
+    change('maintenanceTasks', { ...task('Oil'), vesselId }, { updatedAt: atMinute(minute) });
+  const sparse = Array.from({ length: 100 }, (_, turn) => turn * 10);
+  const dense = Array.from({ length: 40 }, (_, turn) => 901 + turn * 2);
+  for (const minute of dense) await push(manager, addAt(minute));
+  const late = sparse.map(addAt);
+  await push(master, ...late);
+
+  const listed = await succeeded(master.get(`/history?vesselId=${vesselId}&limit=61`));
+
+  const newestFirst = [...sparse, ...dense].sort((a, b) => b - a).map(atMinute);
+  expect(listed.slice(1).map(({ at }) => at)).toEqual(newestFirst.slice(0, 60));
+  expect(await historyOf(master, [late[50].id])).toMatchObject([
+    { at: atMinute(500), memberId: master.member.id, effects: [{ id: late[50].id }] },
+  ]);
+});

@@ -80,7 +80,9 @@ export class SimulatedDevice {
     const credentials = credentialsOf(memberId, open, vault, () =>
       assert(!session.stands(), 'a network fault signed someone out'),
     );
-    return startClient(memberId, syncTransport(memberApi(open, credentials)), {
+    // Batches of an operation or two, so that faults fall between them as well.
+    const transport = { ...syncTransport(memberApi(open, credentials)), batchCharacters: 300 };
+    return startClient(memberId, transport, {
       database: { read: mortal(this.database.read), write: mortal(this.database.write) },
       now: () => new Date(world.now + this.clockError),
       newId: world.dice.newId,

@@ -85,6 +85,24 @@ test('of three queued entries with an invalid one between, two sync and the othe
   ]);
 });
 
+test('a queue of many batches keeps its order, though an answer is lost partway', async () => {
+  const task = await syncedTask();
+  const retitle = (_, turn) => [editing('maintenanceTasks', task, { title: `Title ${turn}` })];
+  await phone.saveEach([...Array.from({ length: 6500 }, retitle), [newTask('Last')]]);
+  const stopListening = phone.changed.listen(() => {
+    server.failNext('lost_reply');
+    stopListening();
+  });
+
+  await expect(phone.push()).rejects.toThrow('cannot be reached');
+  const { waiting } = await phone.replica.outbox.counts();
+  await phone.sync();
+
+  expect([4501, 2501]).toContain(waiting);
+  expect(titles(await onServer())).toEqual(['Last', 'Title 6499']);
+  expect(await phone.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
 test('work held for a missing record is sent again when that record arrives', async () => {
   const task = newTask('Oil');
   const completion = { taskId: task.id, vesselId: fleet.vesselId, doneAt: '2026-03-01' };

@@ -12,7 +12,7 @@ import { rowsIn } from '../support/folders.ts';
 import { idsOf } from '../support/stock.ts';
 import { outcome } from '../support/scenes.ts';
 import { startTestServer } from '../support/server.ts';
-import { deviceOf, pull, seenBy } from '../support/sync.ts';
+import { change, deviceOf, pull, push, seenBy } from '../support/sync.ts';
 
 let server;
 const logIn = (role) =>
@@ -57,6 +57,20 @@ test('its people sign in, its records are valid today, and its files download', 
     expect(kindOf(table).schema.safeParse(fields).error, table).toBeUndefined();
     if (fields.fileKey) expect(await outcome(manager.get(`/files/${fields.fileKey}`))).toBe('200');
   }
+});
+
+test('its history reads as it was made, and a stored operation gets its first answer again', async () => {
+  const master = await logIn('master');
+  const { opId, stamp, changes, recordIds } = (await rowsIn(STORED_SERVER)).operations
+    .map((row) => JSON.parse(row))
+    .find(({ memberId, changes }) => memberId === master.member.id && changes.includes('"trips"'));
+
+  expect((await master.get(`/history?ids=${recordIds}`)).body).toContainEqual(
+    expect.objectContaining({ at: new Date(stamp).toISOString(), effects: JSON.parse(changes) }),
+  );
+  expect(await push(master, change('trips', {}, { opId }))).toEqual([
+    { opId, outcome: 'applied', stamp: new Date(stamp).toISOString() },
+  ]);
 });
 
 test('the stored device keeps every value of every row through the migrations', async () => {

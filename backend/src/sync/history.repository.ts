@@ -9,7 +9,7 @@ import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { HistoryEntity } from '../database/entities/sync.ts';
 
 /** A row and its indexes for each operation would be a quarter of all the work of a large push. */
-const OPERATIONS_PER_ROW = 32;
+const RECORDS_PER_ROW = 32;
 const ROWS_PER_READ = 25;
 /** How many rows are looked through for entries that the caller may read. */
 const LOOK_BACK = 500;
@@ -32,7 +32,7 @@ function runsOf(operations: AppliedOperation[]): Run[] {
     if (
       run?.memberId !== memberId ||
       run.vesselId !== vesselId ||
-      run.entries.length === OPERATIONS_PER_ROW
+      run.recordIds.length + effects.length > RECORDS_PER_ROW
     )
       runs.push((run = { memberId, vesselId, stamp, recordIds: [], entries: [] }));
     if (stamp > run.stamp) run.stamp = stamp;

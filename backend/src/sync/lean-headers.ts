@@ -12,9 +12,11 @@ const FOR_PAGES = [
   'X-Permitted-Cross-Domain-Policies',
   'X-XSS-Protection',
 ];
+const FOR_OTHER_SITES = ['Access-Control-Allow-Credentials', 'Access-Control-Expose-Headers'];
 
 /** They would be half of each reply to an idle device, on a link that is paid for by the byte. */
-export const leanHeaders: RequestHandler = (_, response, next) => {
+export const leanHeaders: RequestHandler = (request, response, next) => {
   for (const name of FOR_PAGES) response.removeHeader(name);
+  if (!request.headers.origin) for (const name of FOR_OTHER_SITES) response.removeHeader(name);
   next();
 };

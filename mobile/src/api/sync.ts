@@ -3,7 +3,8 @@ import type { AxiosInstance } from 'axios';
 import { gzipBody } from './gzip';
 
 export interface SyncTransport {
-  compressesPushes?: boolean;
+  /** About how much JSON one push should carry. */
+  batchCharacters: number;
   /** Starts to encode the changes of a push whose turn has not yet come. */
   prepare?(changes: Change[]): void;
   push(request: PushRequest, signal?: AbortSignal): Promise<PushReply>;
@@ -13,6 +14,10 @@ export interface SyncTransport {
 /** Long enough for a full page or batch over a 32 kbit/s satellite link. */
 const TRANSFER_TIMEOUT_MS = 180_000;
 const WAIT_GRACE_MS = 20_000;
+/** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
+const BATCH_BYTES = 250_000;
+/** Gzip shrinks everyday changes about ten times. This leaves room for less regular ones. */
+const LEAST_COMPRESSION = 4;
 /** Below this many characters, gzip saves too little to be worth it. */
 const GZIP_FROM = 1024;
 const GZIPPED_JSON = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
@@ -26,7 +31,7 @@ export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTranspor
   }
 
   return {
-    compressesPushes: !!gzip,
+    batchCharacters: BATCH_BYTES * (gzip ? LEAST_COMPRESSION : 1),
     prepare,
     async push(request, signal) {
       const { changes, ...envelope } = request;

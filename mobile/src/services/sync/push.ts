@@ -3,11 +3,6 @@ import { failedWith, unreachable } from '../../api/errors';
 import type { Operation } from '../../database/repositories/outbox';
 import type { Ends } from './ends';
 
-/** Small enough to cross a poor link before it drops, and to pass a proxy's usual 1 MB limit. */
-const BATCH_CHARACTERS = 250_000;
-/** Gzip shrinks everyday changes about eight times. This leaves room for less regular ones. */
-const LEAST_COMPRESSION = 4;
-
 const changesOf = (
   { opId, edits, madeAt, seenAt, stamp }: Operation,
   updatedBy: string,
@@ -57,7 +52,7 @@ async function send(
 /** Sends the queue, in its order and a batch at a time, until it is empty. */
 export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void> {
   const { inbox, outbox, memberId } = ends.replica;
-  let characters = BATCH_CHARACTERS * (ends.transport.compressesPushes ? LEAST_COMPRESSION : 1);
+  let characters = ends.transport.batchCharacters;
 
   async function batchAfter(sent?: Batch): Promise<Batch | undefined> {
     let room = SYNC_LIMITS.changes;

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { kindOf } from '@sternlight/domain';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { succeeded } from '../support/client.ts';
+import { CATAMARAN, change, pull, push, put, seenBy } from '../support/sync.ts';
+import { onEachServer } from './servers.ts';
+
+/** Whatever means something in an SQL array, in JSON or between the values of a row. */
+const AWKWARD = [...'"\\{},\'?$\n\t \x1d\x1e⚓é', '🚤', 'NULL', 'null', '\\N', '$&'];
+const text = fc.array(fc.constantFrom(...AWKWARD), { maxLength: 4 }).map((parts) => parts.join(''));
+const label = text.filter((each) => each.trim());
+const instant = fc
+  .integer({ min: Date.parse('1900-01-01'), max: Date.parse('2026-01-01') })
+  .map((time) => new Date(time).toISOString());
+const degrees = fc.double({ min: 1e-9, max: 90, noNaN: true });
+
+onEachServer((fleet) => {
+  const tasks = (count, vesselId = fleet.vesselId) =>
+    Array.from({ length: count }, () =>
+      change(
+        'maintenanceTasks',
+        { vesselId, title: 'Oil', intervalDays: 30 },
+        { opId: randomUUID() },
+      ),
+    );
+
+  test('records that are pushed together come back value for value', async () => {
+    const { manager, vesselId } = fleet;
+    const tripId = await put(manager, 'trips', { vesselId, startedAt: '1900-01-01T00:00:00Z' });
+    const entry = fc
+      .record({
+        at: instant,
+        notes: text,
+        weather: text,
+        course: fc.option(degrees),
+        seaState: fc.option(fc.nat(9)),
+      })
+      .map((fields) =>
+        change('logEntries', {
+          ...fields,
+          tripId,
+          vesselId,
+          phase: 'transit',
+          authorId: manager.member.id,
+        }),
+      );
+    const vessel = fc
+      .record({ name: label, engines: fc.array(label, { maxLength: 1 }), governingLaw: text })
+      .map((fields) => change('vessels', { ...CATAMARAN, ...fields }));
+    let { cursor } = await pull(manager);
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.oneof(entry, vessel), { minLength: 1, maxLength: 8 }),
+        async (changes) => {
+          await push(manager, ...changes);
+          const page = await pull(manager, cursor);
+          cursor = page.cursor;
+          for (const { id, table, fields } of changes) {
+            expect(page.records.find((each) => each.id === id)?.fields).toEqual(
+              kindOf(table).schema.parse(fields),
+            );
+          }
+        },
+      ),
+      { seed: 1, numRuns: 40, endOnFailure: true },
+    );
+  });
+
+  test('late in a long push, operations build on its early ones, and sending it again changes nothing', async () => {
+    const [first, ...others] = tasks(900);
+    const [last] = tasks(1);
+    const retitle = ({ id }) =>
+      change('maintenanceTasks', { title: 'Filter' }, { id, opId: randomUUID() });
+    const changes = [first, retitle(last), ...others, retitle(first), last];
+
+    const results = await push(fleet.engineer, ...changes);
+    const again = await push(fleet.engineer, ...changes);
+
+    expect(results.filter(({ reason }) => reason)).toMatchObject([
+      { opId: changes[1].opId, reason: 'missing' },
+    ]);
+    expect(again[1].outcome).toBe('applied');
+    expect(again.toSpliced(1, 1)).toEqual(results.toSpliced(1, 1));
+    const stored = await seenBy(fleet.engineer, 'maintenanceTasks');
+    expect(stored).toHaveLength(901);
+    expect(stored.filter(({ title }) => title === 'Filter').map(({ id }) => id)).toEqual([
+      first.id,
+      last.id,
+    ]);
+  });
+
+  test('what changes between two pages counts for the second, although it was read ahead', async () => {
+    const manager = await fleet.server.signUp();
+    const vesselId = await put(manager, 'vessels', CATAMARAN);
+    const hand = await fleet.server.join(manager, { vesselIds: [vesselId] });
+    for (const size of [2000, 2000, 100]) await push(manager, ...tasks(size, vesselId));
+    async function secondPageAfter(meanwhile) {
+      const { cursor, mark } = await succeeded(hand.get('/sync/pull'));
+      // Reads take turns, so by the end of this one the page has been read ahead.
+      await manager.get('/sync/pull');
+      await meanwhile();
+      return (await hand.get(`/sync/pull?since=${cursor}&mark=${mark}`)).body;
+    }
+    const amend = (fields) => () => put(manager, 'members', fields, { id: hand.member.id });
+
+    const undisturbed = await secondPageAfter(() => undefined);
+    const added = await secondPageAfter(() => push(manager, ...tasks(1, vesselId)));
+    const moved = await secondPageAfter(amend({ vesselIds: [] }));
+    await amend({ vesselIds: [vesselId] })();
+    const dismissed = await secondPageAfter(amend({ active: false }));
+
+    expect(undisturbed.records.length).toBeGreaterThan(100);
+    expect(added.records).toHaveLength(undisturbed.records.length + 1);
+    expect(moved.reset).toBe(true);
+    expect(moved.records.filter(({ fields }) => fields.vesselId)).toEqual([]);
+    expect(dismissed).toMatchObject({ error: { code: 'deactivated' } });
+  });
+});
