@@ -8,6 +8,7 @@ import {
   type Book,
   type Edit,
   type Entry,
+  type Horizon,
   type LoggedOperation,
   type PullReply,
   type PullRequest,
@@ -38,6 +39,14 @@ const emptyState = () => ({
   lastStamps: new Map<string, number>(),
   uploads: new Map<string, Upload>(),
 });
+
+const within =
+  (horizon: Horizon | undefined) =>
+  ({ fields: { vesselId, memberId } }: StoredRecord) =>
+    !horizon ||
+    !(vesselId ?? memberId) ||
+    horizon.vesselIds.some((id) => id === vesselId) ||
+    horizon.memberIds.some((id) => id === memberId);
 
 /** One organisation's server in memory: the real push and pull, over maps. */
 export class MemoryLedger implements Book, Snapshot<WireRecord> {
@@ -138,8 +147,10 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return byId(await this.source.find('members'));
   }
 
-  scan(after: number, upTo: number) {
-    const inRange = this.all().filter(({ seq }) => seq > after && seq <= upTo);
+  scan(after: number, upTo: number, horizon: () => Horizon | undefined) {
+    const inRange = this.all()
+      .filter(({ seq }) => seq > after && seq <= upTo)
+      .filter(within(horizon()));
     return Promise.resolve(
       inRange.map(({ seq, stamps, ...payload }) => ({ ...payload.fields, ...payload, payload })),
     );

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { creating, editing, removing } from '@sternlight/domain';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { openDeviceDatabase } from '../../dev/device.ts';
+import { connectAs, openDeviceDatabase, startClient } from '../../dev/device.ts';
+import { ApiError } from '../../mobile/src/api/errors.ts';
 import { SyncLoop } from '../../mobile/src/services/sync/loop.ts';
 import { crewedVessel, deviceOf, put, seenBy, startQuickServer } from '../support/sync.ts';
 
@@ -101,6 +102,25 @@ test('a queue of many batches keeps its order, though an answer is lost partway'
   expect([4501, 2501]).toContain(waiting);
   expect(titles(await onServer())).toEqual(['Last', 'Title 6499']);
   expect(await phone.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
+test('behind a proxy that takes only small requests, batches shrink, and what cannot pass is held', async () => {
+  const { id } = fleet.engineer.member;
+  const { transport } = connectAs(server.url, id, fleet.engineer);
+  const push = (request) =>
+    request.changes.length > 3
+      ? Promise.reject(new ApiError('too_large', 'Too large.'))
+      : transport.push(request);
+  const tablet = await startClient(id, { ...transport, push });
+  const small = [...'ABCDEFGH'].map((title) => [newTask(title)]);
+  await tablet.saveEach(small.toSpliced(5, 0, [...'WXYZ'].map(newTask)));
+
+  await tablet.sync();
+
+  expect(titles(await onServer()).join('')).toBe('ABCDEFGH');
+  expect(await tablet.replica.outbox.held()).toMatchObject([
+    { problems: [{ message: 'Too large.' }] },
+  ]);
 });
 
 test('work held for a missing record is sent again when that record arrives', async () => {

@@ -1,4 +1,4 @@
-import { byId, type Snapshot, type Viewer } from '@sternlight/domain';
+import { byId, type Horizon, type Snapshot, type Viewer } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
 import { ApiError } from '../core/errors.ts';
 import type { LedgerEntity } from '../database/entities/sync.ts';
@@ -56,7 +56,7 @@ export class LedgerRepository implements Snapshot<string> {
     return { me, members };
   }
 
-  scan(after: number, upTo: number) {
-    return this.records.scan(after, upTo);
+  scan(after: number, upTo: number, horizon: () => Horizon | undefined) {
+    return this.records.scan(after, upTo, horizon());
   }
 }

@@ -43,6 +43,7 @@ export class PagesService {
     if (!page.more || this.ahead.size >= AHEAD.pages || this.news.closed) return;
     const request = following(page);
     const place = placeOf(memberId, request);
+    if (this.ahead.has(place)) return;
     const next = this.snapshots.read(orgId, (snapshot) => readPage(snapshot, memberId, request));
     // A failure is met again, and answered, when the device asks.
     this.ahead.set(

@@ -2,6 +2,7 @@ import {
   flatten,
   groupBy,
   type Entry,
+  type Horizon,
   type Query,
   type RecordOf,
   type RecordSource,
@@ -72,8 +73,8 @@ export class RecordsRepository implements RecordSource {
     );
   }
 
-  scan(after: number, upTo: number) {
-    return this.tables.scan(this.manager, this.orgId, after, upTo);
+  scan(after: number, upTo: number, horizon?: Horizon) {
+    return this.tables.scan(this.manager, this.orgId, after, upTo, horizon);
   }
 
   store({ records, replaced }: Entry, nextNumber: () => number) {

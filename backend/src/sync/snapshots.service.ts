@@ -20,11 +20,14 @@ function remembered<Args extends unknown[], Answer>(ask: (...args: Args) => Answ
 function shared(snapshot: Snapshot<string>): Snapshot<string> {
   const { head, mark, now } = snapshot;
   const membersById = remembered(() => snapshot.membersById());
+  const scan = remembered((after: number, upTo: number) =>
+    snapshot.scan(after, upTo, () => undefined),
+  );
   return {
     ...{ head, mark, now, membersById },
     member: async (id) => (await membersById()).get(id),
     knowsMark: remembered((given) => snapshot.knowsMark(given)),
-    scan: remembered((after, upTo) => snapshot.scan(after, upTo)),
+    scan: (after, upTo) => scan(after, upTo),
   };
 }
 

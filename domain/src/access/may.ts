@@ -55,6 +55,23 @@ export function may(
 export const reachOf = ({ role, vesselIds }: Person): string =>
   isAshore(role) ? role : [role, ...[...vesselIds].sort()].join();
 
+/** Of the records that have a vessel or an owner, a seafarer may read only some of these ones'. */
+export interface Horizon {
+  vesselIds: readonly string[];
+  memberIds: readonly string[];
+}
+
+/** Lets storage pass over most of a large fleet's records. It grants nothing: `may` still decides. */
+export const horizonOf = (viewer: Viewer, everyone: Iterable<string>): Horizon | undefined =>
+  isAshore(viewer.me.role)
+    ? undefined
+    : {
+        vesselIds: viewer.me.vesselIds,
+        memberIds: [...everyone].filter((memberId) =>
+          may(viewer, 'read', 'restDays', { memberId }),
+        ),
+      };
+
 /** A vessel's crew: the active members assigned to it, whatever their role. */
 export const crewOf = <P extends Person>(vesselId: string, members: readonly P[]): P[] =>
   members.filter((member) => member.active && member.vesselIds.includes(vesselId));

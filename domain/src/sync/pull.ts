@@ -1,5 +1,5 @@
 import { v5 as uuidFrom } from 'uuid';
-import { may, reachOf, type Target } from '../access/may.ts';
+import { horizonOf, may, reachOf, type Horizon, type Target } from '../access/may.ts';
 import type { Person } from '../access/policies.ts';
 import type { Table } from '../records/registry.ts';
 import { checkMark, SyncStopped, type History } from './book.ts';
@@ -17,8 +17,12 @@ export interface Snapshot<Payload> extends History {
   head: number;
   member(id: string): Promise<Person | undefined>;
   membersById(): Promise<ReadonlyMap<string, Person>>;
-  /** The records numbered above `after` and up to `upTo`, in order. */
-  scan(after: number, upTo: number): Promise<Numbered<Payload>[]>;
+  /** The records numbered above `after` and up to `upTo`, in order. It may omit any beyond the horizon. */
+  scan(
+    after: number,
+    upTo: number,
+    horizon: () => Horizon | undefined,
+  ): Promise<Numbered<Payload>[]>;
 }
 
 export type Page<Payload> = Omit<PullReply, 'records'> & { records: Payload[] };
@@ -61,10 +65,11 @@ export async function readPage<Payload>(
     me,
     members: position < head ? await snapshot.membersById() : new Map<string, Person>(),
   };
+  const horizon = () => horizonOf(viewer, viewer.members.keys());
   const end = Math.min(head, position + size * SCANS_PER_PAGE);
   while (position < end && records.length < size / 2) {
     const upTo = Math.min(end, position + size);
-    for (const row of await snapshot.scan(position, upTo)) {
+    for (const row of await snapshot.scan(position, upTo, horizon)) {
       if (may(viewer, 'read', row.table, row)) records.push(row.payload);
     }
     position = upTo;
