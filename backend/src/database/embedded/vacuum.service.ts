@@ -15,7 +15,15 @@ export class VacuumService {
   @Cron(CronExpression.EVERY_30_MINUTES, { name: 'vacuum', waitForCompletion: true })
   async run(): Promise<void> {
     const free = await freeBytes(this.settings.DATA_DIR);
-    if (free >= RESERVE.largeWrites) await this.database.query('VACUUM (ANALYZE)');
+    if (free >= RESERVE.largeWrites) await this.vacuum();
     if (free >= RESERVE.smallWrites) await this.database.query('CHECKPOINT');
+  }
+
+  /** A table at a time, so that requests get the one connection in between. */
+  private async vacuum(): Promise<void> {
+    const tables = await this.database.query<{ name: string }[]>(
+      `SELECT oid::regclass AS name FROM pg_class WHERE relkind = 'r'`,
+    );
+    for (const { name } of tables) await this.database.query(`VACUUM (ANALYZE) ${name}`);
   }
 }
