@@ -33,17 +33,15 @@ export class PagesService {
     const page = await this.snapshots.read(orgId, async (snapshot) =>
       early?.mark === snapshot.mark ? early : readPage(snapshot, memberId, request),
     );
-    if (!page.more)
-      caughtUp.set(placeOf(memberId, following(page)), { ...page, records: [], reset: false });
+    if (page.more) this.readAhead(orgId, memberId, following(page));
+    else caughtUp.set(placeOf(memberId, following(page)), { ...page, records: [], reset: false });
     return page;
   }
 
-  /** Reads the page after this one while the device is busy storing it. */
-  readAhead({ orgId, memberId }: Caller, page: Page<string>): void {
-    if (!page.more || this.ahead.size >= AHEAD.pages || this.news.closed) return;
-    const request = following(page);
+  /** Reads a page while the one before it is sent and stored. */
+  private readAhead(orgId: string, memberId: string, request: PullRequest): void {
     const place = placeOf(memberId, request);
-    if (this.ahead.has(place)) return;
+    if (this.ahead.has(place) || this.ahead.size >= AHEAD.pages || this.news.closed) return;
     const next = this.snapshots.read(orgId, (snapshot) => readPage(snapshot, memberId, request));
     // A failure is met again, and answered, when the device asks.
     this.ahead.set(

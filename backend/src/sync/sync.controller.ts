@@ -3,15 +3,11 @@ import { ApiOperation } from '@nestjs/swagger';
 import { pullRequest, pushRequest, type PullRequest, type PushRequest } from '@sternlight/domain';
 import type { Response } from 'express';
 import { Caller } from '../core/caller.ts';
-import { PagesService } from './pages.service.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')
 export class SyncController {
-  constructor(
-    private readonly sync: SyncService,
-    private readonly pages: PagesService,
-  ) {}
+  constructor(private readonly sync: SyncService) {}
 
   @Post('push')
   @HttpCode(200)
@@ -30,10 +26,8 @@ export class SyncController {
   ) {
     const hangUp = new AbortController();
     response.on('close', () => response.writableEnded || hangUp.abort());
-    const page = await this.sync.pull(caller, request, hangUp.signal);
-    response.once('finish', () => this.pages.readAhead(caller, page));
-    const { records, ...rest } = page;
+    const { records, ...page } = await this.sync.pull(caller, request, hangUp.signal);
     // The database has already written each record as JSON.
-    return `{"records":[${records.join()}],${JSON.stringify(rest).slice(1)}`;
+    return `{"records":[${records.join()}],${JSON.stringify(page).slice(1)}`;
   }
 }
