@@ -8,7 +8,7 @@ const SUITES = {
   postgres: {
     include: [
       'test/{postgres,contract,upgrade}/*.test.ts',
-      'test/api/{core-start,core-schema,history,sync-failure}.test.ts',
+      'test/api/{core-start,core-schema,history,sync}.test.ts',
     ],
     globalSetup: 'test/postgres/setup.ts',
   },

@@ -40,6 +40,7 @@ export * from './sync/edits.ts';
 export * from './sync/handIn.ts';
 export * from './sync/history.ts';
 export * from './sync/judge.ts';
+export * from './sync/packed.ts';
 export * from './sync/pull.ts';
 export * from './sync/push.ts';
 export * from './sync/wire.ts';

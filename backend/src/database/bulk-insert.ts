@@ -1,6 +1,6 @@
 import type { EntityManager, EntityMetadata, EntityTarget } from 'typeorm';
 
-export type Column = EntityMetadata['columns'][number];
+type Column = EntityMetadata['columns'][number];
 
 const quoted = (text: string) =>
   `"${text.includes('"') || text.includes('\\') ? text.replace(/["\\]/g, '\\$&') : text}"`;

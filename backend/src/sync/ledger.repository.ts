@@ -4,12 +4,13 @@ import { ApiError } from '../core/errors.ts';
 import type { LedgerEntity } from '../database/entities/sync.ts';
 import { HistoryRepository } from './history.repository.ts';
 import type { RecordsRepository } from './records.repository.ts';
+import type { RecordText } from './scan.ts';
 
 /**
  * One organisation's records and history, as one transaction sees them. What every push or pull
  * asks is plain SQL, since building a query takes TypeORM longer than the database takes to run it.
  */
-export class LedgerRepository implements Snapshot<string> {
+export class LedgerRepository implements Snapshot<RecordText> {
   readonly orgId: string;
   readonly now: number;
   readonly history: HistoryRepository;

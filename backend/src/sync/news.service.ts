@@ -7,6 +7,7 @@ import { Client } from 'pg';
 import type { EntityManager } from 'typeorm';
 import { InjectSettings, type Settings } from '../core/settings.ts';
 import { LINK_OPTIONS, RUNNING_SERVER } from '../database/database.ts';
+import type { RecordText } from './scan.ts';
 
 const CHANNEL = 'sternlight_news';
 const RECONNECT_MS = 1000;
@@ -16,7 +17,7 @@ const RECONNECT_MS = 1000;
 export class NewsService implements OnModuleInit, OnModuleDestroy {
   private readonly organisations = new EventEmitter().setMaxListeners(0);
   private readonly stopping = new AbortController();
-  private readonly kept = new Map<string, Map<string, Page<string>>>();
+  private readonly kept = new Map<string, Map<string, Page<RecordText>>>();
   private readonly process: string = randomUUID();
   private listening?: Promise<void>;
 
@@ -44,8 +45,8 @@ export class NewsService implements OnModuleInit, OnModuleDestroy {
   }
 
   /** A place for answers that hold until the next write. Ask for it before reading them. */
-  keptUntilNews(orgId: string): Map<string, Page<string>> {
-    const answers = this.kept.get(orgId) ?? new Map<string, Page<string>>();
+  keptUntilNews(orgId: string): Map<string, Page<RecordText>> {
+    const answers = this.kept.get(orgId) ?? new Map<string, Page<RecordText>>();
     this.kept.set(orgId, answers);
     return answers;
   }

@@ -2,18 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { readPage, type Page, type PullRequest } from '@sternlight/domain';
 import type { Caller } from '../core/caller.ts';
 import { NewsService } from './news.service.ts';
+import type { RecordText } from './scan.ts';
 import { SnapshotsService } from './snapshots.service.ts';
 
 /** How many pages that nobody has asked for yet are kept, and for how long. */
 const AHEAD = { pages: 4, ms: 5000 };
 
 const placeOf = (memberId: string, { since, mark }: PullRequest) => [memberId, since, mark].join();
-const following = ({ cursor, mark }: Page<string>): PullRequest => ({ since: cursor, mark });
+const following = ({ cursor, mark }: Page<RecordText>): PullRequest => ({ since: cursor, mark });
 
 /** Reads the pages of pulls, or knows them already. */
 @Injectable()
 export class PagesService {
-  private readonly ahead = new Map<string, Promise<Page<string> | undefined>>();
+  private readonly ahead = new Map<string, Promise<Page<RecordText> | undefined>>();
 
   constructor(
     private readonly snapshots: SnapshotsService,

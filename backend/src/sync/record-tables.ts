@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { kindOf, TABLES, type Table } from '@sternlight/domain';
 import { DataSource, type EntityMetadata } from 'typeorm';
-import { recordText } from './record-text.ts';
 import { scanOver } from './scan.ts';
 
-const META = ['id', 'updatedAt', 'updatedBy', 'deleted'];
+const isoText = (column: string) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The SQL that is particular to one record kind. Its table always goes by the alias `t`. */
 export class RecordTable {
   readonly name: string;
   readonly fields: string[];
-  readonly text: ReturnType<typeof recordText>;
+  /** The JSON text of a `PackedRecord`. PostgreSQL's JSON builders take twice as long over it. */
+  readonly packed: string;
 
   constructor(
     readonly table: Table,
@@ -18,8 +19,9 @@ export class RecordTable {
   ) {
     this.name = `"${entity.tableName}"`;
     this.fields = Object.keys(kindOf(table).schema.shape);
-    const columns = (fields: string[]) => fields.map((field) => this.describe(field));
-    this.text = recordText(table, columns(META), columns(this.fields));
+    const lead = `concat_ws('","', '["${table}', t.id, ${isoText('t."updatedAt"')}, t."updatedBy"::text || '"')`;
+    const values = ['deleted', ...this.fields].map((field) => this.json(field));
+    this.packed = `concat_ws(',', ${lead}, ${values.join()}) || ']'`;
   }
 
   /** Throws for a name that the entity lacks, so nothing else ever reaches the SQL. */
@@ -29,6 +31,16 @@ export class RecordTable {
 
   typeOf(field: string): string {
     return String(this.describe(field).type);
+  }
+
+  private json(field: string): string {
+    const { type, isArray, isNullable } = this.describe(field);
+    let value = this.column(field);
+    if (isArray || type === 'text') value = `to_json(${value})`;
+    else if (type === 'boolean') value = `${value}::text`;
+    else if (type === 'uuid' || type === 'date') value = `('"' || ${value}::text || '"')`;
+    else if (type === 'timestamptz') value = `('"' || ${isoText(value)} || '"')`;
+    return isNullable ? `coalesce(${value}::text, 'null')` : value;
   }
 
   private describe(field: string) {

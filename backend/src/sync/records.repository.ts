@@ -1,8 +1,10 @@
 import {
   flatten,
   groupBy,
+  unpackRecord,
   type Entry,
   type Horizon,
+  type PackedRecord,
   type Query,
   type RecordOf,
   type RecordSource,
@@ -12,7 +14,6 @@ import {
 import type { EntityManager } from 'typeorm';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import type { RecordTable, RecordTables } from './record-tables.ts';
-import { SEPARATOR } from './record-text.ts';
 
 /** One organisation's records, of every kind. */
 export class RecordsRepository implements RecordSource {
@@ -112,13 +113,13 @@ export class RecordsRepository implements RecordSource {
     return head;
   }
 
-  private async select({ text }: RecordTable, source: string, params: unknown[]) {
-    const rows = await this.manager.query<{ line: string; stamps: StoredRecord['stamps'] }[]>(
-      `SELECT ${text.sql} AS line, t.stamps FROM ${source}`,
+  private async select({ table, fields, packed }: RecordTable, source: string, params: unknown[]) {
+    const rows = await this.manager.query<{ text: string; stamps: StoredRecord['stamps'] }[]>(
+      `SELECT ${packed} AS text, t.stamps FROM ${source}`,
       params,
     );
-    return rows.map(({ line, stamps }) =>
-      Object.assign(JSON.parse(text.json(line.split(SEPARATOR))) as StoredRecord, { stamps }),
+    return rows.map(({ text, stamps }): StoredRecord =>
+      Object.assign(unpackRecord(JSON.parse(text) as PackedRecord, fields), { table, stamps }),
     );
   }
 }

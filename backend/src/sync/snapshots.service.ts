@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { Snapshot } from '@sternlight/domain';
 import { LedgerService } from './ledger.service.ts';
+import type { RecordText } from './scan.ts';
 
 interface Reader {
-  read(snapshot: Snapshot<string>): Promise<void>;
+  read(snapshot: Snapshot<RecordText>): Promise<void>;
   fail(error: unknown): void;
 }
 
@@ -17,7 +18,7 @@ function remembered<Args extends unknown[], Answer>(ask: (...args: Args) => Answ
 }
 
 /** The same snapshot, asking the database each question once. */
-function shared(snapshot: Snapshot<string>): Snapshot<string> {
+function shared(snapshot: Snapshot<RecordText>): Snapshot<RecordText> {
   const { head, mark, now } = snapshot;
   const membersById = remembered(() => snapshot.membersById());
   const scan = remembered((after: number, upTo: number) =>
@@ -40,7 +41,7 @@ export class SnapshotsService {
 
   read<Result>(
     orgId: string,
-    work: (snapshot: Snapshot<string>) => Promise<Result>,
+    work: (snapshot: Snapshot<RecordText>) => Promise<Result>,
   ): Promise<Result> {
     return new Promise((resolve, fail) => {
       const reader: Reader = { read: (snapshot) => work(snapshot).then(resolve, fail), fail };

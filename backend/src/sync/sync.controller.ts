@@ -1,13 +1,24 @@
 import { Body, Controller, Get, Header, HttpCode, Post, Query, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { pullRequest, pushRequest, type PullRequest, type PushRequest } from '@sternlight/domain';
+import {
+  pullRequest,
+  pushRequest,
+  unpackReply,
+  type PackedReply,
+  type PullRequest,
+  type PushRequest,
+} from '@sternlight/domain';
 import type { Response } from 'express';
 import { Caller } from '../core/caller.ts';
+import { RecordTables } from './record-tables.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')
 export class SyncController {
-  constructor(private readonly sync: SyncService) {}
+  constructor(
+    private readonly sync: SyncService,
+    private readonly tables: RecordTables,
+  ) {}
 
   @Post('push')
   @HttpCode(200)
@@ -27,7 +38,11 @@ export class SyncController {
     const hangUp = new AbortController();
     response.on('close', () => response.writableEnded || hangUp.abort());
     const { records, ...page } = await this.sync.pull(caller, request, hangUp.signal);
-    // The database has already written each record as JSON.
-    return `{"records":[${records.join()}],${JSON.stringify(page).slice(1)}`;
+    const names: PackedReply['names'] = {};
+    for (const { table } of records) names[table] = this.tables.of[table].fields;
+    // The database has already written each row as JSON.
+    const rows = records.map(({ text }) => text).join();
+    const packed = `{"rows":[${rows}],${JSON.stringify({ names, ...page }).slice(1)}`;
+    return request.packed ? packed : unpackReply(JSON.parse(packed) as PackedReply);
   }
 }

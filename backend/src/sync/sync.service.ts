@@ -13,6 +13,7 @@ import { ContactsService } from './contacts.service.ts';
 import { LedgerService } from './ledger.service.ts';
 import { NewsService } from './news.service.ts';
 import { PagesService } from './pages.service.ts';
+import type { RecordText } from './scan.ts';
 
 function inCatalogue(error: unknown): never {
   throw error instanceof SyncStopped ? new ApiError(error.code) : error;
@@ -34,7 +35,7 @@ export class SyncService {
   }
 
   /** With `wait`, answers as soon as there is something this member may read. No connection is held meanwhile. */
-  async pull(caller: Caller, request: PullRequest, hungUp: AbortSignal): Promise<Page<string>> {
+  async pull(caller: Caller, request: PullRequest, hungUp: AbortSignal): Promise<Page<RecordText>> {
     await this.contacts.note(caller.memberId);
     let patient = !!request.wait;
     let wake: () => void = () => undefined;

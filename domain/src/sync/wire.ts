@@ -57,6 +57,8 @@ export const pullRequest = z.object({
   since: z.string().max(200).optional(),
   wait: z.coerce.number().min(0).max(SYNC_LIMITS.wait).optional(),
   mark: field.text(100).optional(),
+  /** Asks for a `PackedReply`. */
+  packed: z.literal('1').optional(),
 });
 
 export type Change = z.output<typeof change>;

@@ -1,4 +1,12 @@
-import type { Change, PullReply, PullRequest, PushReply, PushRequest } from '@sternlight/domain';
+import {
+  unpackReply,
+  type Change,
+  type PackedReply,
+  type PullReply,
+  type PullRequest,
+  type PushReply,
+  type PushRequest,
+} from '@sternlight/domain';
 import type { AxiosInstance } from 'axios';
 import { gzipBody } from './gzip';
 
@@ -43,9 +51,16 @@ export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTranspor
       const timeout = TRANSFER_TIMEOUT_MS;
       return (await api.post<PushReply>('/sync/push', body, { headers, signal, timeout })).data;
     },
-    async pull(params, signal) {
-      const timeout = params.wait ? params.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;
-      return (await api.get<PullReply>('/sync/pull', { params, signal, timeout })).data;
+    async pull(request, signal) {
+      const timeout = request.wait ? request.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;
+      const params: PullRequest = { ...request, packed: '1' };
+      const { data } = await api.get<PullReply & Partial<PackedReply>>('/sync/pull', {
+        params,
+        signal,
+        timeout,
+      });
+      // A server is free to answer in plain records.
+      return Array.isArray(data.rows) ? unpackReply(data as PackedReply) : data;
     },
   };
 }

@@ -1,12 +1,39 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { unpackReply } from '@sternlight/domain';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { outcome } from '../support/scenes.ts';
 import { startTestServer } from '../support/server.ts';
 import { idsOf, stocking } from '../support/stock.ts';
 import { CATAMARAN, put, seenBy } from '../support/sync.ts';
 
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ LOG_LEVEL: 'silent' });
+});
+afterAll(() => server.close());
+
+test('a packed page names each table’s fields once, and says all that a plain one does', async () => {
+  const marta = await server.signUp();
+  const vesselId = await put(marta, 'vessels', CATAMARAN);
+  await marta.post('/sync/push', { changes: stocking(vesselId, 3) });
+
+  const plain = (await marta.get('/sync/pull')).body;
+  const packed = (await marta.get('/sync/pull?packed=1')).body;
+
+  expect(Object.keys(packed.names)).toEqual(['organisations', 'members', 'vessels', 'safetyItems']);
+  expect(packed.names.vessels.slice(0, 2)).toEqual(['name', 'imo']);
+  expect(packed.rows.find(([, id]) => id === vesselId).slice(0, 7)).toEqual([
+    'vessels',
+    vesselId,
+    expect.any(String),
+    marta.member.id,
+    false,
+    'Halcyon',
+    null,
+  ]);
+  expect(unpackReply(packed)).toEqual({ ...plain, serverTime: packed.serverTime });
+});
+
 test('a statement that fails amid a long push undoes all of it, and its cause is the answer', async () => {
-  const server = await startTestServer({ LOG_LEVEL: 'silent' });
-  onTestFinished(server.close);
   const marta = await server.signUp();
   const vesselId = await put(marta, 'vessels', CATAMARAN);
   const changes = Array.from({ length: 900 }, () => stocking(vesselId, 1)).flat();
