@@ -37,15 +37,15 @@ export const properties = <Name extends string>(...names: Name[]) =>
   );
 
 /**
- * Inserts rows with one statement, sent a column at a time: PostgreSQL reads that twice as
- * fast as a JSON object for each row. `columns` says how to get each value, and an object is stored
- * as JSON. With `replace`, a row whose key is taken overwrites those columns, at a quarter more time.
+ * Inserts rows with one statement, sent a column at a time: PostgreSQL reads that twice as fast as
+ * a JSON object for each row. `columns` says how to get each value, and an object is stored as JSON.
+ * With `replace`, which is slower, a row whose key is taken overwrites those columns.
  */
 export async function bulkInsert<Row>(
   manager: EntityManager,
   target: EntityTarget<object>,
   rows: readonly Row[],
-  columns: Record<string, (row: Row, place: number) => unknown>,
+  columns: Record<string, (row: Row) => unknown>,
   replace?: readonly string[],
 ): Promise<void> {
   if (rows.length === 0) return;
@@ -55,7 +55,7 @@ export async function bulkInsert<Row>(
   const given = entity.columns.flatMap((column) => {
     const valueOf = columns[column.propertyName];
     if (!valueOf) return [];
-    const values = rows.map((row, place) => valueOf(row, place) ?? null);
+    const values = rows.map((row) => valueOf(row) ?? null);
     return { name: `"${column.databaseName}"`, source: sourceOf(column, values, bind) };
   });
   const key = entity.primaryColumns.map(({ databaseName }) => `"${databaseName}"`);

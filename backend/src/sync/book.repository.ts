@@ -10,7 +10,7 @@ import {
   type Problem,
   type Table,
 } from '@sternlight/domain';
-import { Any, Raw } from 'typeorm';
+import { Any } from 'typeorm';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
 import { OperationEntity, UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
