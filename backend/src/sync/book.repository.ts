@@ -22,6 +22,11 @@ const JUDGED = {
   changes: ({ outcome, changes }: LoggedOperation) => (outcome === 'held' ? changes : null),
 };
 
+/** Once a statement has failed, all that follow it in the transaction fail too, and say nothing. */
+function throwFirstFailure(outcomes: PromiseSettledResult<void>[]): void {
+  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+}
+
 /** A ledger that is locked, and so may be written. */
 export class BookRepository extends LedgerRepository implements Book {
   /** Writes what the server itself decides, such as a new member, in the name of `memberId`. */
@@ -79,22 +84,20 @@ export class BookRepository extends LedgerRepository implements Book {
 
   async write(entries: AsyncIterable<Entry> | Entry[]): Promise<void> {
     const joiners: string[] = [];
-    let stored: Promise<unknown> | undefined;
+    const inserts: Promise<PromiseSettledResult<void>[]>[] = [];
     try {
       for await (const entry of entries) {
         joiners.push(...entry.joiners);
-        stored = Promise.all([
-          stored,
-          this.records.store(entry, () => ++this.head),
-          this.log(entry),
-        ]);
+        inserts.push(
+          Promise.allSettled([...this.records.store(entry, () => ++this.head), ...this.log(entry)]),
+        );
         // Lets its statements leave, so that the database works while the next entry is made.
-        await Promise.race([stored, setImmediate()]);
+        await setImmediate();
       }
     } finally {
-      await stored;
+      throwFirstFailure((await Promise.all(inserts)).flat());
     }
-    if (!stored) return;
+    if (inserts.length === 0) return;
 
     this.head = await this.records.renumber(joiners, this.head);
     this.mark = randomBytes(9).toString('base64url');
@@ -106,7 +109,7 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   /** An operation that is judged again, having been held, takes a new place in the log. */
-  private log({ operations, replaced }: Entry) {
+  private log({ operations, replaced }: Entry): Promise<void>[] {
     const receivedAt = new Date(this.now).toISOString();
     const applied = operations.filter((each) => each.outcome === 'applied');
     const answers = bulkInsert(
@@ -123,6 +126,6 @@ export class BookRepository extends LedgerRepository implements Book {
         ? ['arrival', ...Object.keys(JUDGED)]
         : undefined,
     );
-    return Promise.all([answers, this.history.add(applied, receivedAt)]);
+    return [answers, this.history.add(applied, receivedAt)];
   }
 }

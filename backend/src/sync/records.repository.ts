@@ -78,8 +78,9 @@ export class RecordsRepository implements RecordSource {
     return this.tables.scan(this.manager, this.orgId, after, upTo, horizon);
   }
 
-  store({ records, replaced }: Entry, nextNumber: () => number) {
-    const inserts = [...groupBy(records, ({ table }) => table)].map(([table, rows]) => {
+  /** Sends a statement for each kind, and gives them in that order. */
+  store({ records, replaced }: Entry, nextNumber: () => number): Promise<void>[] {
+    return [...groupBy(records, ({ table }) => table)].map(([table, rows]) => {
       const { entity, fields } = this.tables.of[table];
       const changing: Record<string, (record: StoredRecord) => unknown> = {
         seq: nextNumber,
@@ -94,7 +95,6 @@ export class RecordsRepository implements RecordSource {
         rows.some(({ id }) => replaced.has(id)) ? Object.keys(changing) : undefined,
       );
     });
-    return Promise.all(inserts);
   }
 
   /** Gives these members' personal records the numbers that follow `head`, and the last one used. */
