@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { outcome } from '../support/scenes.ts';
 import { startTestServer } from '../support/server.ts';
 import { idsOf, stocking } from '../support/stock.ts';
-import { CATAMARAN, put, seenBy } from '../support/sync.ts';
+import { CATAMARAN, push, put, seenBy } from '../support/sync.ts';
 
 let server;
 beforeAll(async () => {
@@ -48,4 +48,27 @@ test('a statement that fails amid a long push undoes all of it, and its cause is
   await server.database.query('DROP FUNCTION no_room CASCADE');
   expect(await outcome(marta.post('/sync/push', { changes }))).toBe('200');
   expect(idsOf(await seenBy(marta, 'safetyItems'))).toEqual(idsOf(changes));
+});
+
+test('the push of an organisation that the statistics do not know reads only the rows it names', async () => {
+  async function stocked(count) {
+    const manager = await server.signUp();
+    const vesselId = await put(manager, 'vessels', CATAMARAN);
+    const stock = () => push(manager, ...stocking(vesselId, count));
+    await stock();
+    return stock;
+  }
+  await stocked(2000);
+  await server.database.query('ANALYZE');
+  const stockAgain = await stocked(200);
+  const lookups = [];
+  server.database.subscribers.push({
+    beforeQuery: (sent) => void (/wanted.*"safety_items"/s.test(sent.query) && lookups.push(sent)),
+  });
+
+  await stockAgain();
+
+  const [{ query, parameters }] = lookups;
+  const plan = await server.database.query(`EXPLAIN ANALYZE ${query}`, parameters);
+  expect(JSON.stringify(plan)).not.toContain('Rows Removed');
 });

@@ -60,15 +60,19 @@ export class RecordsRepository implements RecordSource {
   }
 
   /**
-   * The records, tombstones too, whose `field` is one of `values`. `OFFSET 0` keeps it to one index
-   * lookup for each: given `= ANY`, a planner without statistics reads the organisation's every row.
+   * The records, tombstones too, whose `field` is one of `values`, by one index lookup for each.
+   * Where its statistics know little of the organisation, the planner would sooner read its every
+   * row for each value. So it is not told which one that is, and is asked for the index's order.
    */
   matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
     const kind = this.tables.of[table];
+    const column = kind.column(field);
     return this.select(
       kind,
       `unnest($2::${kind.typeOf(field)}[]) wanted, LATERAL (
-         SELECT * FROM ${kind.name} t WHERE t."orgId" = $1 AND ${kind.column(field)} = wanted OFFSET 0
+         SELECT * FROM ${kind.name} t
+         WHERE t."orgId" = (SELECT $1::uuid) AND ${column} BETWEEN wanted AND wanted
+         ORDER BY ${column} OFFSET 0
        ) t`,
       [this.orgId, values],
     );
