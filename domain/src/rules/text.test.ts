@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { searchable } from './text.ts';
+import { alphabetically, searchable } from './text.ts';
 
 const TITLES = [
   'Étagère',
@@ -23,4 +23,9 @@ test.each([
   ['', TITLES],
 ])('searching "%s" finds %j', (query, expected) => {
   expect(find(query)).toEqual(expected);
+});
+
+test('names are ordered whatever their case and accents, and numbers in them by value', () => {
+  const names = ['EPIRB', 'Étagère', 'extinguisher', 'Liferaft 2', 'Liferaft 10'];
+  expect([...names].reverse().sort(alphabetically)).toEqual(names);
 });

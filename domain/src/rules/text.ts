@@ -19,9 +19,12 @@ export const fold = (text: string): string =>
     .toLowerCase()
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter);
 
-const collator = new Intl.Collator();
+const collator = new Intl.Collator(undefined, { numeric: true });
 
-/** Orders names. On a phone, `localeCompare` would set up a collator for every comparison. */
+/**
+ * Orders names, with "Liferaft 2" before "Liferaft 10". On a phone, `localeCompare` would set up a
+ * collator for every comparison.
+ */
 export const alphabetically = (a: string, b: string): number => collator.compare(a, b);
 
 /** Prepares items for search as you type. An item matches when it holds every word of the query. */

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { alphabetically } from '@sternlight/domain';
 import { isValidElement, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
@@ -23,8 +24,6 @@ export interface Column<Item> {
 
 type Direction = 'ascending' | 'descending';
 
-const collator = new Intl.Collator('en', { numeric: true });
-
 function sorted<Item>(items: readonly Item[], column: Column<Item>, direction: Direction) {
   const { sortBy, compare } = column;
   const sign = direction === 'ascending' ? 1 : -1;
@@ -34,7 +33,7 @@ function sorted<Item>(items: readonly Item[], column: Column<Item>, direction: D
     .sort(({ key: a }, { key: b }) => {
       if (a === null || b === null) return Number(a === null) - Number(b === null);
       if (typeof a === 'number' && typeof b === 'number') return sign * (a - b);
-      return sign * collator.compare(String(a), String(b));
+      return sign * alphabetically(String(a), String(b));
     })
     .map(({ item }) => item);
 }

@@ -1,4 +1,4 @@
-import { tally, type Area, type AreaFinding, type Vessel } from '@sternlight/domain';
+import { alphabetically, tally, type Area, type AreaFinding, type Vessel } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { useFindings } from '../../hooks/useFindings';
 import { useRecords } from '../../hooks/useRecords';
@@ -23,7 +23,7 @@ export function useFleet(): Standing[] | undefined {
   return useMemo(() => {
     if (!vessels || contacts === undefined || (vessels.length === 0 && !complete)) return undefined;
     return [...vessels]
-      .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
+      .sort((a, b) => alphabetically(a.name, b.name))
       .map((vessel): Standing => {
         if (vessel.archived) return { vessel };
         const aboard = findings?.filter(({ vesselIds }) => vesselIds.includes(vessel.id));

@@ -1,4 +1,4 @@
-import { formatDate, type RecordMeta, type Verdict } from '@sternlight/domain';
+import { alphabetically, formatDate, type RecordMeta, type Verdict } from '@sternlight/domain';
 import { i18n } from '../../../i18n';
 import type { inspectionPack } from '../../../i18n/en';
 import type { Block, Cell, Piece, Report, Row, Section } from '../../../services/reports';
@@ -23,7 +23,7 @@ export const asOf = ({ today }: Binder) => t('asOf', { date: day(today) });
 export const byText =
   <Item>(textOf: (item: Item) => string) =>
   (a: Item, b: Item) =>
-    textOf(a).localeCompare(textOf(b), undefined, { numeric: true });
+    alphabetically(textOf(a), textOf(b));
 
 /** A cell with small print under its first line. */
 export const noted = (first: Piece, ...notes: (string | false | null | undefined)[]): Cell => ({
