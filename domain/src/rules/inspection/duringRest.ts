@@ -1,10 +1,11 @@
 import { groupBy } from '../collections.ts';
+import type { HeldDrill } from '../drills/schedule.ts';
 import { writtenPhase, type LogEntry } from '../logbook/entries.ts';
-import { adjoining, plusHours } from '../maintenance/readings.ts';
-import { CELLS_PER_HOUR } from '../rest/cells.ts';
+import { CELLS_PER_DAY } from '../rest/cells.ts';
 import { isRestRecord, type RestBook } from '../rest/days.ts';
+import { midnightOf } from '../rest/line.ts';
 import type { Concern, Evidence } from './concern.ts';
-import { onGrid, type GridPlace } from './grid.ts';
+import { cellAt, cellBefore, dateOfCell, onLine, shipDate } from './grid.ts';
 
 const CONTRADICTION = { group: 'contradictions', level: 'red' } as const;
 
@@ -12,19 +13,19 @@ const CONTRADICTION = { group: 'contradictions', level: 'red' } as const;
 function restingIn({ rows }: RestBook, today: string) {
   const records = groupBy(
     rows.filter((row) => isRestRecord(row, today)),
-    ({ date }) => date,
+    ({ date }) => midnightOf(date),
   );
-  return ({ date, cell }: GridPlace) =>
-    !!records.get(date)?.every(({ restCells }) => restCells?.[cell]);
+  return (cell: number) => {
+    const inDay = cell % CELLS_PER_DAY;
+    return !!records.get(cell - inDay)?.every(({ restCells }) => restCells?.[inDay]);
+  };
 }
 
-/** An instant in each half-hour that a stretch of time touches. */
-function instantsIn(start: string, minutes: number): string[] {
-  const steps = Math.ceil((minutes / 60) * CELLS_PER_HOUR);
-  return [
-    ...Array.from({ length: steps }, (_, step) => plusHours(start, step / CELLS_PER_HOUR)),
-    adjoining(plusHours(start, minutes / 60), -1),
-  ];
+/** Each half-hour that a drill touches. */
+function cellsOf({ record: { at, utcOffset, durationMin } }: HeldDrill): number[] {
+  const first = cellAt(onLine(at, utcOffset));
+  const last = cellBefore(onLine(at, utcOffset, durationMin));
+  return Array.from({ length: last - first + 1 }, (_, step) => first + step);
 }
 
 /** A correction carries the time of the entry that it amends, when its author may have slept. */
@@ -42,20 +43,18 @@ export function workDuringRest({ books, drills, logs, span, today }: Evidence): 
     const wasResting = restingIn(book, today);
 
     const attended = drills.flatMap((drill): Concern | [] => {
-      const { at, utcOffset, durationMin, attendeeIds } = drill.record;
-      if (!attendeeIds.includes(member.id)) return [];
-      const clash = instantsIn(at, durationMin)
-        .map((instant) => onGrid(instant, utcOffset))
-        .find(wasResting);
-      if (!clash) return [];
-      return { ...CONTRADICTION, code: 'drillDuringRest', member, drill, date: clash.date };
+      if (!drill.record.attendeeIds.includes(member.id)) return [];
+      const clash = cellsOf(drill).find(wasResting);
+      if (clash === undefined) return [];
+      return { ...CONTRADICTION, code: 'drillDuringRest', member, drill, date: dateOfCell(clash) };
     });
 
     // An entry at the very minute that a watch ends is the last of that watch.
-    const clashing = (written.get(member.id) ?? []).filter(({ at, utcOffset }) =>
-      [adjoining(at, -1), at].every((instant) => wasResting(onGrid(instant, utcOffset))),
-    );
-    const logged = [...groupBy(clashing, ({ at, utcOffset }) => onGrid(at, utcOffset).date)]
+    const clashing = (written.get(member.id) ?? []).filter(({ at, utcOffset }) => {
+      const place = onLine(at, utcOffset);
+      return wasResting(cellBefore(place)) && wasResting(cellAt(place));
+    });
+    const logged = [...groupBy(clashing, ({ at, utcOffset }) => shipDate(at, utcOffset))]
       .filter(([date]) => date >= span.from)
       .map(([date, entries]): Concern => {
         return { ...CONTRADICTION, code: 'logDuringRest', member, entries, date };

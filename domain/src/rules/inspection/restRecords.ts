@@ -2,10 +2,10 @@ import { plusDays, type CalendarDate } from '../calendar.ts';
 import { groupBy } from '../collections.ts';
 import { datesIn, monthOf, spanOfMonth } from '../rest/dates.ts';
 import { isRestRecord } from '../rest/days.ts';
-import { restMonthOf, standingSignature } from '../rest/month.ts';
+import { signOffOf, standingSignature } from '../rest/month.ts';
 import type { MemberRestBook } from '../rest/read.ts';
 import type { Concern, Evidence } from './concern.ts';
-import { onGrid } from './grid.ts';
+import { shipDate } from './grid.ts';
 
 /** The days that place a person aboard, earliest first: their rest, drills and log entries. */
 async function tracesOf({ memberId, vesselId, rows }: MemberRestBook, evidence: Evidence) {
@@ -21,7 +21,7 @@ async function tracesOf({ memberId, vesselId, rows }: MemberRestBook, evidence: 
     ...drills.filter(({ record }) => record.attendeeIds.includes(memberId)),
     ...logs
       .flatMap(({ entries }) => entries.filter(({ authorId }) => authorId === memberId))
-      .map(({ at, utcOffset }) => onGrid(at, utcOffset)),
+      .map(({ at, utcOffset }) => ({ date: shipDate(at, utcOffset) })),
   ]
     .map(({ date }) => date)
     .sort();
@@ -40,13 +40,16 @@ export async function unrecordedAtSea(evidence: Evidence): Promise<Concern[]> {
 
   async function gapsIn(book: MemberRestBook): Promise<Concern | []> {
     const { member, rows } = book;
+    const recorded = new Set(
+      rows.filter((row) => isRestRecord(row, today)).map(({ date }) => date),
+    );
+    const unrecorded = daysAtSea.filter(({ date }) => !recorded.has(date));
+    if (unrecorded.length === 0) return [];
+
     const traces = await tracesOf(book, evidence);
     const joined = traces[0] ?? span.from;
     const left = crew.some(({ id }) => id === member.id) ? today : (traces.at(-1) ?? '');
-    const recorded = new Set(rows.flatMap((row) => (isRestRecord(row, today) ? row.date : [])));
-    const [first, ...others] = daysAtSea.filter(
-      ({ date, to }) => to >= joined && date <= left && !recorded.has(date),
-    );
+    const [first, ...others] = unrecorded.filter(({ date, to }) => to >= joined && date <= left);
     if (!first) return [];
     const later = new Set(others.flatMap(({ date }) => (date === first.date ? [] : date)));
     const dates: [CalendarDate, ...CalendarDate[]] = [first.date, ...later];
@@ -63,14 +66,17 @@ export const unsignedMonths = ({ books, span, today }: Evidence): Concern[] =>
       const isOfMonth = (signed: { month: string }) => signed.month === month;
       const approvals = book.approvals.filter(isOfMonth);
       const signatures = book.signatures.filter(isOfMonth);
-      const sheet = restMonthOf(
+      const sheet = signOffOf(
         { ...book, rows, approvals, signatures, span: spanOfMonth(month) },
         today,
       );
       const [first, second] = (['seafarer', 'master'] as const).filter(
         (signer) => !standingSignature(sheet[signer]),
       );
-      if (!first || sheet.recorded.length === 0) return [];
+      const anyRecord = rows.some(
+        (row) => row.vesselId === book.vesselId && isRestRecord(row, today),
+      );
+      if (!first || !anyRecord) return [];
       const about = { member: book.member, month, by: second ? 'both' : first } as const;
       return { group: 'rest', level: 'amber', code: 'monthUnsigned', ...about };
     }),

@@ -4,7 +4,7 @@ import { ascending, byId } from '../collections.ts';
 import { readTripLogs, tripTimes, type TripLog } from '../logbook/trip.ts';
 import { anywhereOn } from '../maintenance/readings.ts';
 import type { DateSpan } from '../rest/dates.ts';
-import { onGrid } from './grid.ts';
+import { shipDate } from './grid.ts';
 
 /** A trip's log, with the days it began and ended on by the ship's clock. */
 export type DatedTrip = TripLog & DateSpan;
@@ -27,8 +27,8 @@ export async function readTripsDuring(
 
   return (await readTripLogs(source, vessel, trips)).flatMap((log) => {
     const { start, end } = tripTimes(log, latest);
-    const from = onGrid(start, log.trip.utcOffset).date;
-    const to = onGrid(end, log.entries.at(-1)?.utcOffset ?? log.trip.utcOffset).date;
+    const from = shipDate(start, log.trip.utcOffset);
+    const to = shipDate(end, log.entries.at(-1)?.utcOffset ?? log.trip.utcOffset);
     return from <= span.to && to >= span.from ? { ...log, from, to } : [];
   });
 }

@@ -60,7 +60,7 @@ export const fieldsOfChange = (
   ...(change.restCells !== undefined && { planned: change.restCells !== null && date > today }),
 });
 
-const byDate = <Day extends { date: CalendarDate }>(days: readonly Day[]) =>
+export const byDate = <Day extends { date: CalendarDate }>(days: readonly Day[]) =>
   new Map(days.map((day) => [day.date, day]));
 
 /** Each date of a book as it stands, or as it would with `drafts` saved. */
@@ -75,9 +75,10 @@ export function restDaysOf(book: RestBook, today: CalendarDate, drafts?: RestDra
   });
 
   const line = [...here.values(), ...away];
+  const anyPlan = line.some((day) => day.restCells && !isRecord(day));
   const verdicts = {
     recorded: byDate(assessRest(line.filter(isRecord), book)),
-    planned: byDate(assessRest(line, book)),
+    planned: anyPlan ? byDate(assessRest(line, book)) : undefined,
     unrecorded: undefined,
   };
   const recordedAway = byDate(away.filter(isRecord));

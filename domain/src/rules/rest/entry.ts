@@ -41,20 +41,31 @@ export function packEntry(entry: RestEntry): PackedEntry {
   };
 }
 
-export function unpackEntry({ cells, leave = false, comment = '' }: PackedEntry): RestEntry {
-  const bits = cells && parseInt(cells, 16).toString(2).padStart(CELLS_PER_DAY, '0');
-  return { restCells: bits ? Array.from(bits, (bit) => bit === '1') : null, leave, comment };
+/** Digit by digit: an inspection unpacks thousands, and spelling a number in binary is slow. */
+function unpackCells(cells: string): boolean[] {
+  const restCells: boolean[] = [];
+  for (const digit of cells) {
+    const bits = parseInt(digit, 16);
+    restCells.push(!!(bits & 8), !!(bits & 4), !!(bits & 2), !!(bits & 1));
+  }
+  return restCells;
 }
+
+export function unpackEntry({ cells, leave = false, comment = '' }: PackedEntry): RestEntry {
+  return { restCells: cells ? unpackCells(cells) : null, leave, comment };
+}
+
+const sameCells = (a: RestEntry['restCells'], b: RestEntry['restCells']) =>
+  a && b ? a.length === b.length && a.every((rest, cell) => rest === b[cell]) : !a && !b;
+
+const sameHours = (a: RestEntry, b: RestEntry) =>
+  sameCells(a.restCells, b.restCells) && isLeave(a) === isLeave(b);
 
 /** The parts in which `after` differs: the hours as a whole, the comment, or both. */
-export function restChanges(before: RestEntry, after: RestEntry): Partial<RestEntry> {
-  const [was, now] = [packEntry(before), packEntry(after)];
-  const sameHours = was.cells === now.cells && was.leave === now.leave;
-  return {
-    ...(!sameHours && { restCells: after.restCells, leave: isLeave(after) }),
-    ...(was.comment !== now.comment && { comment: after.comment }),
-  };
-}
+export const restChanges = (before: RestEntry, after: RestEntry): Partial<RestEntry> => ({
+  ...(!sameHours(before, after) && { restCells: after.restCells, leave: isLeave(after) }),
+  ...(before.comment !== after.comment && { comment: after.comment }),
+});
 
 export const sameEntry = (a: RestEntry, b: RestEntry): boolean =>
-  Object.keys(restChanges(a, b)).length === 0;
+  sameHours(a, b) && a.comment === b.comment;

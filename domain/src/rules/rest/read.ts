@@ -35,14 +35,14 @@ export async function readAmendments(
 
 /** The vessel's crew, and whoever has left it but recorded a day aboard within the span. */
 async function peopleOf(source: RecordSource, vesselId: string, span: DateSpan) {
-  const [members, days] = await Promise.all([
-    source.find('members'),
-    source.find('restDays', { where: { vesselId }, range: { field: 'date', ...span } }),
-  ]);
-  const ids = new Set([
-    ...crewOf(vesselId, members).map(({ id }) => id),
-    ...days.filter((day) => day.restCells && !day.planned).map(({ memberId }) => memberId),
-  ]);
+  const members = await source.find('members');
+  const ids = new Set(crewOf(vesselId, members).map(({ id }) => id));
+  const others = members.flatMap(({ id }) => (ids.has(id) ? [] : id));
+  const days = await source.find('restDays', {
+    where: { vesselId, memberId: others },
+    range: { field: 'date', ...span },
+  });
+  for (const day of days) if (day.restCells && !day.planned) ids.add(day.memberId);
   return members
     .filter(({ id }) => ids.has(id))
     .sort((a, b) => alphabetically(a.displayName, b.displayName));
