@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme';
 import { Text } from './Text';
@@ -8,7 +9,7 @@ function initialsOf(name: string): string {
 }
 
 /** A person's initials in a circle. Screen readers skip it, so show the name beside it. */
-export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({ name, size = 44 }: { name: string; size?: number }) {
   const { colors } = useTheme();
   return (
     <View
@@ -32,4 +33,4 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
       </Text>
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text } from 'react-native';
-import { inkColor, useTheme, type Ink } from '../theme';
+import { memo } from 'react';
+import { Text } from 'react-native';
+import { makeVariants, useInk, type Ink } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,15 +14,17 @@ interface Props {
 }
 
 /** A picture beside words. Screen readers skip it, so the words must say it all. */
-export function Icon({ name, size = 20, tone = 'default', color }: Props) {
-  const theme = useTheme();
-  const look = { fontSize: size, color: color ?? inkColor(theme, tone) };
+export const Icon = memo(function Icon({ name, size = 20, tone = 'default', color }: Props) {
+  const style = [useGlyph(size), useInk(tone), !!color && { color }];
   // The font is loaded at launch, so the hundreds on a month's page need not each check for it.
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={[styles.glyph, look]}>
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });
+const useGlyph = makeVariants((fontSize: number) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+}));

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { useTheme, type Tone } from '../theme';
+import { makeVariants, useTint, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -9,20 +10,18 @@ interface Props {
 }
 
 /** An icon on a tinted, rounded square. */
-export function IconSquare({ icon, tone = 'accent', size = 44 }: Props) {
-  const { tones } = useTheme();
+export const IconSquare = memo(function IconSquare({ icon, tone = 'accent', size = 44 }: Props) {
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.28,
-        backgroundColor: tones[tone].tint,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[useSquare(size), useTint(tone)]}>
       <Icon name={icon} size={size / 2} tone={tone} />
     </View>
   );
-}
+});
+
+const useSquare = makeVariants((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size * 0.28,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));

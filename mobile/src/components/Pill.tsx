@@ -1,7 +1,8 @@
 import type { Level, Reason, Verdict } from '@sternlight/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
-import { makeStyles, useTheme, type Tone } from '../theme';
+import { makeStyles, useTint, type Tone } from '../theme';
 import { describeReason } from '../utils/describeReason';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout/Stack';
@@ -22,12 +23,12 @@ interface Props {
 }
 
 /** A word on a tint: a role, a category, a stage. */
-export function Pill({ label, tone = 'neutral', icon, large }: Props) {
-  const { tones } = useTheme();
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon, large }: Props) {
+  const tint = useTint(tone);
   const styles = useStyles();
   return (
     <View style={styles.holder}>
-      <View style={[styles.pill, large && styles.large, { backgroundColor: tones[tone].tint }]}>
+      <View style={[styles.pill, large && styles.large, tint]}>
         {icon && <Icon name={icon} size={large ? 18 : 14} tone={tone} />}
         <Text variant={large ? 'label' : 'badge'} tone={tone} style={styles.label}>
           {label}
@@ -35,7 +36,7 @@ export function Pill({ label, tone = 'neutral', icon, large }: Props) {
       </View>
     </View>
   );
-}
+});
 
 /** Red, amber or green as an icon, a word and a colour. */
 export function LevelPill(props: { level: Level; label?: string; large?: boolean }) {

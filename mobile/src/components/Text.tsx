@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { inkColor, makeStyles, useTheme, type Ink, type TextVariant } from '../theme';
+import { makeStyles, useInk, type Ink, type TextVariant } from '../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -8,15 +9,18 @@ interface Props extends TextProps {
 }
 
 /** All of the app's text, in one of the theme's faces and inks. */
-export function Text({ variant = 'body', tone = 'default', centered, style, ...props }: Props) {
-  const color = inkColor(useTheme(), tone);
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'default',
+  centered,
+  style,
+  ...props
+}: Props) {
+  const ink = useInk(tone);
   const styles = useStyles();
   return (
-    <NativeText
-      {...props}
-      style={[styles[variant], { color }, centered && styles.centered, style]}
-    />
+    <NativeText {...props} style={[styles[variant], ink, centered && styles.centered, style]} />
   );
-}
+});
 
 const useStyles = makeStyles(({ type }) => ({ ...type, centered: { textAlign: 'center' } }));

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '../theme';
+import { makeStyles, useTint, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +20,7 @@ export interface TrailEntry {
 /** One entry, for a long history that a virtualised list draws row by row. */
 export function TrailRow(props: Omit<TrailEntry, 'id'> & { last?: boolean }) {
   const { title, caption, icon = 'ellipse', tone = 'accent', body, onPress, last } = props;
-  const { tones } = useTheme();
+  const tint = useTint(tone);
   const styles = useStyles();
   const words = (
     <View style={styles.words}>
@@ -35,7 +35,7 @@ export function TrailRow(props: Omit<TrailEntry, 'id'> & { last?: boolean }) {
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
-        <View style={[styles.node, { backgroundColor: tones[tone].tint }]}>
+        <View style={[styles.node, tint]}>
           <Icon name={icon} size={icon === 'ellipse' ? 10 : 16} tone={tone} />
         </View>
         {!last && <View style={styles.line} />}
@@ -56,7 +56,7 @@ export function TrailRow(props: Omit<TrailEntry, 'id'> & { last?: boolean }) {
 }
 
 /** A timeline: events down a line, in the order given. */
-export function Trail({ entries }: { entries: readonly TrailEntry[] }) {
+export const Trail = memo(function Trail({ entries }: { entries: readonly TrailEntry[] }) {
   return (
     <View>
       {entries.map(({ id, ...entry }, index) => (
@@ -64,7 +64,7 @@ export function Trail({ entries }: { entries: readonly TrailEntry[] }) {
       ))}
     </View>
   );
-}
+});
 
 const NODE = 32;
 

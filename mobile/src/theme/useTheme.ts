@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
-import { lightTheme, type Theme } from './themes';
+import { StyleSheet, type TextStyle } from 'react-native';
+import type { Tone } from './colors';
+import { inkColor, lightTheme, type Ink, type Theme } from './themes';
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -20,3 +21,30 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return stylesFor(useTheme());
   };
 }
+
+/**
+ * `makeStyles` for a style that follows a prop with a handful of values, such as a tone or a size. A
+ * browser gets a class for each, where an inline style would be worked out again for every element.
+ */
+export function makeVariants<Key extends string | number>(
+  build: (key: Key, theme: Theme) => TextStyle,
+): (key: Key) => TextStyle {
+  const built = new Map<Theme, Map<Key, TextStyle>>();
+  const variantFor = (theme: Theme, key: Key) => {
+    const variants = built.get(theme) ?? new Map<Key, TextStyle>();
+    const style = variants.get(key) ?? StyleSheet.create({ style: build(key, theme) }).style;
+    built.set(theme, variants.set(key, style));
+    return style;
+  };
+  return function useVariant(key) {
+    return variantFor(useTheme(), key);
+  };
+}
+
+/** The style that gives text or an icon one of the theme's inks. */
+export const useInk = makeVariants((ink: Ink, theme) => ({ color: inkColor(theme, ink) }));
+
+/** The style that lays a tone's tint behind something. */
+export const useTint = makeVariants((tone: Tone, { tones }) => ({
+  backgroundColor: tones[tone].tint,
+}));

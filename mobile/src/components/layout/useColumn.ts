@@ -1,19 +1,16 @@
-import { useMemo } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 
 /** The centred column that a screen's header, content and footer all keep to. */
-export function useColumn(narrow = false): ViewStyle {
-  const { space } = useTheme();
+export function useColumn(narrow = false): StyleProp<ViewStyle> {
   const { wide } = useLayout();
-  return useMemo(
-    () => ({
-      width: '100%',
-      maxWidth: narrow ? 760 : 1240,
-      alignSelf: 'center',
-      paddingHorizontal: wide ? space.xxxl : space.lg,
-    }),
-    [narrow, wide, space],
-  );
+  const styles = useStyles();
+  return [styles.column, narrow && styles.narrow, wide && styles.wide];
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  column: { width: '100%', maxWidth: 1240, alignSelf: 'center', paddingHorizontal: space.lg },
+  narrow: { maxWidth: 760 },
+  wide: { paddingHorizontal: space.xxxl },
+}));
