@@ -25,9 +25,6 @@
       #root {
         display: flex;
       }
-      div:has(> [data-row]) {
-        reading-flow: source-order;
-      }
       .cover {
         position: fixed;
         inset: 0;

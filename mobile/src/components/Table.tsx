@@ -1,12 +1,15 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { alphabetically } from '@sternlight/domain';
-import { isValidElement, useMemo, useState, type ReactNode } from 'react';
+import { isValidElement, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
+import type { VirtualListProps } from './list/props';
+import { VirtualList } from './list/VirtualList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const ROW_HEIGHT = 56;
 
 type SortKey = string | number | null;
 
@@ -38,14 +41,8 @@ function sorted<Item>(items: readonly Item[], column: Column<Item>, direction: D
     .map(({ item }) => item);
 }
 
-interface Props<Item> extends Omit<
-  FlashListProps<Item>,
-  'data' | 'renderItem' | 'ListHeaderComponent'
-> {
-  items: readonly Item[];
+interface Props<Item> extends Omit<VirtualListProps<Item>, 'row' | 'rowHeight'> {
   columns: readonly Column<Item>[];
-  /** Scrolls with the table, above it. */
-  header?: ReactNode;
   onOpen?: (item: Item) => void;
 }
 
@@ -91,37 +88,40 @@ export function Table<Item>({ items, columns, header, onOpen, ...list }: Props<I
     );
   });
 
-  const renderRow = ({ item, index }: { item: Item; index: number }) => {
-    const style = [styles.row, index === rows.length - 1 && styles.last];
-    const cells = columns.map(({ title, cell, flex = 1 }, place) => {
-      const content = cell(item);
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const style = [styles.row, index === rows.length - 1 && styles.last];
+      const cells = columns.map(({ title, cell, flex = 1 }, place) => {
+        const content = cell(item);
+        return (
+          <View key={title} style={{ flex }}>
+            {isValidElement(content) ? (
+              content
+            ) : (
+              <Text variant={place === 0 ? 'label' : 'body'} numberOfLines={2} style={styles.cell}>
+                {content}
+              </Text>
+            )}
+          </View>
+        );
+      });
+      if (!onOpen) return <View style={style}>{cells}</View>;
       return (
-        <View key={title} style={{ flex }}>
-          {isValidElement(content) ? (
-            content
-          ) : (
-            <Text variant={place === 0 ? 'label' : 'body'} numberOfLines={2} style={styles.cell}>
-              {content}
-            </Text>
-          )}
-        </View>
+        <Touchable onPress={() => onOpen(item)} style={style}>
+          {cells}
+        </Touchable>
       );
-    });
-    if (!onOpen) return <View style={style}>{cells}</View>;
-    return (
-      <Touchable onPress={() => onOpen(item)} style={style}>
-        {cells}
-      </Touchable>
-    );
-  };
+    },
+    [columns, rows.length, onOpen, styles],
+  );
 
   return (
-    <FlashList
-      maintainVisibleContentPosition={{ disabled: true }}
+    <VirtualList
       {...list}
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={
+      items={rows}
+      row={renderRow}
+      rowHeight={ROW_HEIGHT}
+      header={
         <>
           {header}
           {rows.length > 0 && <View style={[styles.row, styles.head]}>{headings}</View>}
@@ -142,7 +142,7 @@ const useStyles = makeStyles(({ colors, space, radius, type, target }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
-    minHeight: 56,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderWidth: 1,

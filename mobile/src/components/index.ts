@@ -47,6 +47,7 @@ export { TextField } from './form/TextField';
 export { useDiscardGuard } from './form/useDiscardGuard';
 export { useField, type FieldProps } from './form/useField';
 
+export { BelowTheFold } from './layout/BelowTheFold';
 export { Columns } from './layout/Columns';
 export { DetailScreen } from './layout/DetailScreen';
 export { FormGate } from './layout/FormGate';

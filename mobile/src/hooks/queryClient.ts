@@ -1,6 +1,7 @@
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
-import { afterDrawing } from '../utils/afterDrawing';
+import { afterDrawing, pause } from '../utils/afterDrawing';
 import { navigationRef } from '../utils/navigationRef';
+import { PATIENCE_MS, tellTogether } from './answersTogether';
 
 /** Queries read the device's own database, so they need no network and go stale only by a write. */
 export const queryClient = new QueryClient({
@@ -10,13 +11,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-const untold: (() => void)[] = [];
-
-// Answers that arrive within one frame draw their screen once, and not once each.
-notifyManager.setScheduler((tell) => {
-  untold.push(tell);
-  if (untold.length === 1) requestAnimationFrame(() => untold.splice(0).forEach((each) => each()));
-});
+notifyManager.setScheduler(tellTogether);
 
 /** The tables that each query has read. */
 export const tablesRead = new WeakMap<Query, Set<string>>();
@@ -28,13 +23,36 @@ async function readAgain(queries: readonly Query[]): Promise<void> {
   queryClient.removeQueries({ predicate, type: 'inactive' });
 }
 
+const askedBy =
+  (screen: string | undefined) =>
+  ({ observers }: Query) =>
+    observers.some(({ options }) => !!screen && options.meta?.screen === screen);
+
+/** The screen beneath a form that is saving. */
+let nextInFront: string | undefined;
+
+/** Runs a form's saving, at the end of which the form gives way to `screen`. */
+export async function givingWayTo(screen: string | undefined, saving: () => unknown) {
+  nextInFront = screen;
+  try {
+    return await saving();
+  } finally {
+    nextInFront = undefined;
+  }
+}
+
+/** Gives the screen beneath a saved form a moment to read again, so that it returns up to date. */
+export async function readAhead(): Promise<void> {
+  if (!nextInFront) return;
+  const queries = queryClient.getQueryCache().findAll({ predicate: askedBy(nextInFront) });
+  await Promise.race([readAgain(queries), pause(PATIENCE_MS)]);
+}
+
 async function readFrontFirst(queries: readonly Query[]): Promise<void> {
-  // By then a form that has just saved has given way to the screen behind it.
-  await new Promise((resolve) => setTimeout(resolve));
-  const front = navigationRef.isReady() && navigationRef.getCurrentRoute()?.key;
-  const isInFront = ({ observers }: Query) =>
-    observers.some(({ options }) => options.meta?.screen === front);
-  await readAgain(queries.filter(isInFront));
+  // By then a screen whose record was just deleted has given way to the one behind it.
+  await pause(0);
+  const front = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.key : undefined;
+  await readAgain(queries.filter(askedBy(nextInFront ?? front)));
   await afterDrawing();
   await readAgain(queries);
 }

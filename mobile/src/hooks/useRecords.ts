@@ -9,7 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { use } from 'react';
 import { currentSession } from '../store/session';
-import { tablesRead } from './queryClient';
+import { amongAnswers } from './answersTogether';
+import { readAhead, tablesRead } from './queryClient';
 
 export interface LocalSource extends RecordSource {
   /** Names something else that the answer depends on, as `session.announce` names it. */
@@ -25,19 +26,20 @@ export const localQuery = <Answer>(
     queryKey,
     throwOnError: true,
     queryFn({ client, signal }) {
-      const { replica } = currentSession();
+      const { reads } = currentSession();
       const tables = new Set<string>();
       const query = client.getQueryCache().get(hashKey(queryKey));
       if (query) tablesRead.set(query, tables);
-      return ask({
+      const answer = ask({
         dependOn: (table) => tables.add(table),
         find(table, question) {
           tables.add(table);
           return signal.aborted
             ? Promise.reject(new Error('Asked again.'))
-            : replica.find(table, question);
+            : reads.find(table, question);
         },
       });
+      return amongAnswers(answer);
     },
   });
 
@@ -79,4 +81,5 @@ export function useRecord<T extends Table>(
 }
 
 /** Saves what a person did as one operation, on this device first. */
-export const save = (...edits: Edit[]): Promise<void> => currentSession().save(edits);
+export const save = (...edits: Edit[]): Promise<void> =>
+  currentSession().save(edits).then(readAhead);

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from '../i18n';
 import { useNavigationTheme } from '../theme';
 import type { RootParams } from '../types/routes';
 import { navigationRef } from '../utils/navigationRef';
@@ -21,10 +20,7 @@ interface Props {
 }
 
 export function AppNavigator({ signedIn, atHome, onReady }: Props) {
-  const { t } = useTranslation('navigation');
   const theme = useNavigationTheme();
-  const pageTitle = (options?: { title?: string }) =>
-    options?.title ? t('pageTitle', { title: options.title }) : t('appName');
 
   return (
     <NavigationContainer
@@ -35,7 +31,8 @@ export function AppNavigator({ signedIn, atHome, onReady }: Props) {
         atHome ? { routes: [{ name: signedIn ? 'SignedIn' : 'SignedOut' }] } : undefined
       }
       onReady={onReady}
-      documentTitle={{ formatter: pageTitle }}
+      // Each screen names the page itself, with `usePageTitle`.
+      documentTitle={{ enabled: false }}
     >
       <Root.Navigator
         screenOptions={{ headerShown: false, animation: 'fade' }}

@@ -1,6 +1,4 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components';
 import { useAlertsBadge } from '../features/alerts/useAlerts';
 import { useReminderTaps } from '../features/alerts/useReminderTaps';
@@ -15,9 +13,6 @@ import { Sidebar } from './Sidebar';
 import { tabs } from './tabs';
 import { usePreloadedScreens } from './usePreloadedScreens';
 import { useTabBarOptions } from './useTabBarOptions';
-
-// Off by default on the web, where the Tab key would then wander into the tabs that are hidden.
-if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

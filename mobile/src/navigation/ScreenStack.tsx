@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { ScreenBoundary } from '../components';
 import type { Route } from './defineRoutes';
+import { Scene, SCENE_OPTIONS } from './Scene';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,9 +15,12 @@ export const ScreenStack = memo(function ScreenStack({ home, routes }: Props) {
   return (
     <Stack.Navigator
       initialRouteName={home}
-      // From iOS 26 a swipe anywhere goes back, which would take a drag across the rest grid.
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={{ headerShown: false, ...SCENE_OPTIONS }}
+      screenLayout={({ children }) => (
+        <Scene>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </Scene>
+      )}
     >
       {routes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />

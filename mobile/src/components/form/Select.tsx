@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { searchable } from '@sternlight/domain';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,8 +5,8 @@ import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { Blank } from '../Blank';
 import { Icon } from '../Icon';
+import { VirtualList } from '../list/VirtualList';
 import type { ChooserProps, Option, OptionValue } from '../option';
-import { ListCell } from '../ListCell';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -15,23 +14,23 @@ import { Touchable } from '../Touchable';
 import { OptionRow } from './OptionRow';
 
 const textOf = ({ label, caption = '' }: Option<unknown>) => `${label} ${caption}`;
+const keyOf = ({ value }: Option<unknown>) => String(value);
 
 function OptionSearch<Value extends OptionValue | null>(props: ChooserProps<Value>) {
   const { options, value, onChange } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const find = useMemo(() => searchable(options, textOf), [options]);
+  const found = useMemo(() => find(query), [find, query]);
   return (
     <>
       <SearchBox value={query} onChange={setQuery} />
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={find(query)}
-        keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<Blank icon="search" tone="neutral" title={t('search.noMatch')} />}
-        renderItem={({ item }) => (
+      <VirtualList
+        items={found}
+        keyOf={keyOf}
+        rowHeight={56}
+        empty={<Blank icon="search" tone="neutral" title={t('search.noMatch')} />}
+        row={({ item }) => (
           <OptionRow
             role="radio"
             label={item.label}

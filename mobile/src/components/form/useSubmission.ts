@@ -1,6 +1,7 @@
 import type { Problem } from '@sternlight/domain';
-import { use, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { use, useCallback, useMemo, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { useSteady } from '../../hooks/useSteady';
 import { i18n, translateSentence } from '../../i18n';
 import { describeError } from '../../utils/format';
 import { listErrors, problemsIn } from './problems';
@@ -61,11 +62,10 @@ export function useSubmission<Values extends FieldValues, Output>(
 
   const failures = new Set([...refusal, ...unshown(listErrors(errors))]);
   // Every field is drawn again when the scope changes, so it stays the same.
-  const latestSubmit = useRef(submit);
-  useLayoutEffect(() => void (latestSubmit.current = submit));
+  const steadySubmit = useSteady(submit);
   const scope = useMemo(
-    (): Scope => ({ submit: () => latestSubmit.current(), enlist, reveal }),
-    [enlist, reveal],
+    (): Scope => ({ submit: steadySubmit, enlist, reveal }),
+    [steadySubmit, enlist, reveal],
   );
 
   return {

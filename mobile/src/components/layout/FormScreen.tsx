@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View, type ScrollView } from 'react-native';
+import { givingWayTo } from '../../hooks/queryClient';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
@@ -21,6 +23,7 @@ type Props<Values extends FieldValues, Output> = FormProps<Values, Output> &
 export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { form, onSubmit, submitLabel, children, ...screen } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { wide } = useLayout();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
@@ -33,7 +36,9 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     );
   }, []);
 
-  const { scope, busy, failure, ...submission } = useSubmission(form, onSubmit, reveal);
+  const submit = (values: Output) =>
+    givingWayTo(navigation.getState()?.routes.at(-2)?.key, () => onSubmit(values));
+  const { scope, busy, failure, ...submission } = useSubmission(form, submit, reveal);
   useDiscardGuard(submission.dirty, submission.isSaving);
 
   const footer = (

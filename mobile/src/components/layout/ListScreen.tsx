@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSteady } from '../../hooks/useSteady';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import type { Action, Maybe } from '../action';
 import { Blank, LoadFailure, type BlankProps } from '../Blank';
-import { ListCell } from '../ListCell';
+import { VirtualList } from '../list/VirtualList';
 import { RecordCard, type RecordCardProps } from '../RecordCard';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
@@ -17,10 +17,8 @@ import { useDownloading } from './useDownloading';
 import { useNarrowing, type Narrowing } from './useNarrowing';
 import { useRefresh } from './useRefresh';
 import { useRoomy } from './useRoomy';
-import { WhileInFront } from './WhileInFront';
 
-/** How far beyond the window rows are drawn. In a browser, the list's default is twice this. */
-const DRAW_DISTANCE = 250;
+const CARD_HEIGHT = { usual: 140, tall: 240 };
 
 interface Props<Item>
   extends Omit<ScreenProps, 'scroll' | 'scrollRef' | 'children'>, Narrowing<Item> {
@@ -28,8 +26,13 @@ interface Props<Item>
   items: readonly Item[] | undefined;
   error?: unknown;
   keyOf: (item: Item) => string;
-  /** What an item's `RecordCard` shows, or an element to draw in its place. */
+  /**
+   * What an item's `RecordCard` shows, or an element to draw in its place. While it stays the same
+   * function, only the rows whose item has changed are drawn again.
+   */
   card: (item: Item) => RecordCardProps | ReactElement;
+  /** Says that a phone has room for only two or three of the cards. */
+  tall?: boolean;
   /** Given these, a tablet or desk shows a table in place of the cards. */
   columns?: readonly Column<Item>[];
   /** Puts a heading over each run of cards for which it gives the same text. */
@@ -46,7 +49,9 @@ interface Props<Item>
 
 /** A virtualised list with its search, filters, and loading, failed, empty and no-match states. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { error, keyOf, card, columns, groupOf, onOpen, header, empty, onRefresh } = props;
+  const { error, keyOf, card, columns, groupOf, header, empty, onRefresh } = props;
+  const open = useSteady(props.onOpen);
+  const onOpen = props.onOpen && open;
   const { t } = useTranslation();
   const roomy = useRoomy();
   const items = useDownloading() && props.items?.length === 0 ? undefined : props.items;
@@ -106,14 +111,12 @@ export function ListScreen<Item>(props: Props<Item>) {
   // A list that failed to refresh may show a wrong status, so the failure takes its place.
   const rows = error ? [] : shown;
   const list = {
-    keyExtractor: keyOf,
+    items: rows,
+    keyOf,
+    header: top,
+    empty: nothing(),
     refreshControl,
-    drawDistance: DRAW_DISTANCE,
-    CellRendererComponent: ListCell,
-    ListEmptyComponent: nothing(),
     contentContainerStyle: [column, styles.content],
-    keyboardShouldPersistTaps: 'handled' as const,
-    maintainVisibleContentPosition: { disabled: true },
   };
 
   return (
@@ -122,13 +125,15 @@ export function ListScreen<Item>(props: Props<Item>) {
       scroll={false}
       actions={[...(isEmpty ? [] : [add, props.addMany]), ...(props.actions ?? [])]}
     >
-      <WhileInFront>
-        {roomy && columns ? (
-          <Table {...list} items={rows} columns={columns} header={top} onOpen={onOpen} />
-        ) : (
-          <FlashList {...list} data={rows} renderItem={renderCard} ListHeaderComponent={top} />
-        )}
-      </WhileInFront>
+      {roomy && columns ? (
+        <Table {...list} columns={columns} onOpen={onOpen} />
+      ) : (
+        <VirtualList
+          {...list}
+          row={renderCard}
+          rowHeight={CARD_HEIGHT[props.tall ? 'tall' : 'usual']}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, useLayoutEffect, type ReactNode, type RefObject } from 'react';
+import { use, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, Platform, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
@@ -10,6 +10,7 @@ import { InButtonRow } from '../Button';
 import { Scroller } from './Scroller';
 import { TitleBar, type ScreenAction } from './TitleBar';
 import { useColumn } from './useColumn';
+import { usePageTitle } from './usePageTitle';
 import { useRefresh } from './useRefresh';
 
 export interface ScreenProps {
@@ -46,7 +47,7 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
   const refreshControl = useRefresh(onRefresh);
   const styles = useStyles();
 
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
 
   // On a desk, the foot of the window can be a long way from the last field.
   const footerFollows = wide && !!footer;

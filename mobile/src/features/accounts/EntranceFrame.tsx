@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Scroller, Stack, Text } from '../../components';
 import { FootWaves, LogoTile, Wordmark, YachtHero } from '../../components/brand';
+import { usePageTitle } from '../../components/layout/usePageTitle';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
@@ -28,7 +29,7 @@ export function EntranceFrame({ title, lead, hero, children }: FrameProps) {
   const styles = useStyles();
   const pictured = !wide && hero !== undefined;
 
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
 
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (

@@ -1,6 +1,7 @@
 import type { DrillRecord, DrillSignature } from '@sternlight/domain';
 import type { ReactNode } from 'react';
 import { Avatar, Card, LevelPill, Pill, Row, Section, Stack, Text } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { SignatureView } from '../signature';
@@ -36,9 +37,10 @@ interface Props {
 export function Attendance({ record, signatures }: Props) {
   const { t } = useTranslation('drills');
   const attendees = useViewer().members.filter(({ id }) => record.attendeeIds.includes(id));
+  const shown = useInStages(attendees, 4);
   return (
     <Section title={t('record.attendees')}>
-      {attendees.map((member) => {
+      {shown.map((member) => {
         const signature = signatures.find(({ memberId }) => memberId === member.id);
         return (
           <Card key={member.id}>

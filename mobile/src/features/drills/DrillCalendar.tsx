@@ -1,8 +1,8 @@
 import {
   drillEvents,
   formatDate,
-  plusDays,
-  plusMonths,
+  monthOf,
+  spanOfMonth,
   type CalendarDate,
   type DrillEvent,
   type ScheduledDrill,
@@ -29,10 +29,9 @@ export function DrillCalendar({ vesselId, schedule }: Props) {
   const { t } = useTranslation('drills');
   const today = useToday();
   const [{ month, day }, show] = useState<{ month: string; day?: CalendarDate }>({
-    month: today.slice(0, 7),
+    month: monthOf(today),
   });
-  const from = `${month}-01`;
-  const span = { from, to: plusDays(plusMonths(from, 1), -1), today };
+  const span = { ...spanOfMonth(month), today };
   const held = useHeldDrills(vesselId, span.from, span.to);
   const events = drillEvents(schedule, held ?? [], span);
 
@@ -55,7 +54,7 @@ export function DrillCalendar({ vesselId, schedule }: Props) {
         />
       </Card>
       <Section
-        title={day ? formatDate(day) : t('agenda.month', { month: formatDate(from, 'MMMM') })}
+        title={day ? formatDate(day) : t('agenda.month', { month: formatDate(span.from, 'MMMM') })}
         action={!!day && { label: t('agenda.wholeMonth'), onPress: () => show({ month }) }}
       >
         <MenuGroup>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate, type AreaFinding } from '@sternlight/domain';
+import { memo } from 'react';
 import { Pill, RecordCard, VerdictPill } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
 import { describeReason } from '../../utils/describeReason';
@@ -30,7 +31,7 @@ interface Props {
 }
 
 /** One thing that is due and why. It opens where it can be put right. */
-export function FindingRow({ finding, place }: Props) {
+export const FindingRow = memo(function FindingRow({ finding, place }: Props) {
   const navigation = useNavigation();
   const { nameOf } = useViewer();
   const view = areaViews[finding.area];
@@ -44,4 +45,4 @@ export function FindingRow({ finding, place }: Props) {
       onPress={() => view.openItem(navigation, finding)}
     />
   );
-}
+});

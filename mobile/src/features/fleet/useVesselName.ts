@@ -1,3 +1,3 @@
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 
-export const useVesselName = (vesselId: string | undefined) => useRecord('vessels', vesselId)?.name;
+export const useVesselName = (vesselId: string | undefined) => useVessel(vesselId)?.name;

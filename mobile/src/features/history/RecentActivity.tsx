@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Button, Card, Section, Skeleton, Text, Trail, type TrailEntry } from '../../components';
 import { useMinute } from '../../hooks/useToday';
 import { useViewer } from '../../hooks/useViewer';
@@ -22,18 +22,23 @@ export function RecentActivity({ vesselId }: { vesselId: string }) {
   const [limit, setLimit] = useState(AT_FIRST);
   const { answer, offline, error } = useHistory({ vesselId, limit }, FRESH_MS);
 
-  const rows = answer?.entries.flatMap(({ effects, memberId, at, more }, place) =>
-    effects.map((effect): TrailEntry => {
-      const { what, title, subjectAboard } = answer.describe(effect);
-      const subject = subjectAboard === nameOf(memberId) ? title : subjectAboard;
-      return {
-        ...lookOf(effect),
-        id: `${place}/${effect.id}`,
-        title: inOneLine(what, more ? t('activity.several', { count: more + 1 }) : subject),
-        caption: inOneLine(nameOf(memberId), formatAgo(at, now)),
-        onPress: () => navigation.navigate('History', { table: effect.table, recordId: effect.id }),
-      };
-    }),
+  const rows = useMemo(
+    () =>
+      answer?.entries.flatMap(({ effects, memberId, at, more }, place) =>
+        effects.map((effect): TrailEntry => {
+          const { what, title, subjectAboard } = answer.describe(effect);
+          const subject = subjectAboard === nameOf(memberId) ? title : subjectAboard;
+          return {
+            ...lookOf(effect),
+            id: `${place}/${effect.id}`,
+            title: inOneLine(what, more ? t('activity.several', { count: more + 1 }) : subject),
+            caption: inOneLine(nameOf(memberId), formatAgo(at, now)),
+            onPress: () =>
+              navigation.navigate('History', { table: effect.table, recordId: effect.id }),
+          };
+        }),
+      ),
+    [answer, nameOf, now, navigation, t],
   );
   const trouble = offline ? t('activity.offline') : error && describeError(error);
   const remark = trouble ?? (rows?.length === 0 && t('activity.empty'));

@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Concern } from '@sternlight/domain/inspection';
+import { memo } from 'react';
 import { LevelPill, RecordCard } from '../../components';
 import { FindingRow } from '../fleet/FindingRow';
 import { describeConcern } from './describeConcern';
 
 /** One thing that an inspector would find. It opens where it can be put right. */
-export function ConcernRow({ concern, vesselId }: { concern: Concern; vesselId: string }) {
+export const ConcernRow = memo(function ConcernRow({
+  concern,
+  vesselId,
+}: {
+  concern: Concern;
+  vesselId: string;
+}) {
   const navigation = useNavigation();
   if (concern.code === 'finding') {
     const finding = { ...concern.finding, vesselIds: [vesselId] };
@@ -20,4 +27,4 @@ export function ConcernRow({ concern, vesselId }: { concern: Concern; vesselId: 
       onPress={() => fix(navigation, vesselId)}
     />
   );
-}
+});

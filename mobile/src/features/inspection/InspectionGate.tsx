@@ -1,7 +1,7 @@
 import type { Vessel } from '@sternlight/domain';
 import type { ReactNode } from 'react';
 import { Blank, NoRecord, Screen } from '../../components';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useTranslation } from '../../i18n';
 import { useMayInspect } from './access';
 
@@ -14,7 +14,7 @@ interface Props {
 /** Anyone can open a screen by its URL, and crew would be shown half a picture as the whole. */
 export function InspectionGate({ title, vesselId, children }: Props) {
   const { t } = useTranslation('inspection');
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const allowed = useMayInspect(vesselId);
   if (vessel && allowed) return children(vessel);
   return (

@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { EntryThread, LogEntry, Vessel } from '@sternlight/domain';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Icon, Row, Stack, Text, TrailRow, type IconName } from '../../components';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
@@ -19,12 +22,16 @@ interface Props extends EntryThread {
   vessel: Vessel;
   nameOf: NameOf;
   last: boolean;
-  onPress: () => void;
 }
 
+/** Threads are made afresh for each new entry, mostly of the records that were in them before. */
+const isUnchanged = ({ addenda: before, ...was }: Props, { addenda: after, ...now }: Props) =>
+  shallow(was, now) && shallow(before, after);
+
 /** One entry on a trip's timeline, with its addenda. */
-export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
+export const EntryRow = memo(function EntryRow({ entry, addenda, vessel, nameOf, last }: Props) {
   const { t } = useTranslation('logbook');
+  const navigation = useNavigation();
   const styles = useStyles();
   const says = describeEntry(vessel, entry);
   const figures: Figure[] = [
@@ -58,7 +65,8 @@ export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
   );
   return (
     <TrailRow
-      {...row}
+      last={last}
+      onPress={() => navigation.navigate('LogEntry', { entryId: entry.id })}
       icon={PHASE_ICONS[entry.phase]}
       tone={entry.phase === 'transit' ? 'neutral' : 'accent'}
       title={says.time}
@@ -66,7 +74,7 @@ export function EntryRow({ entry, addenda, vessel, nameOf, ...row }: Props) {
       body={body}
     />
   );
-}
+}, isUnchanged);
 
 const useStyles = makeStyles(({ space }) => ({
   words: { flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { formatDate, voidingCompletion, type MaintenanceCompletion } from '@sternlight/domain';
+import { memo } from 'react';
 import { Button, confirm, notify, Row, Stack, Text, TrailRow } from '../../components';
 import { save } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** One time that a job was done, on a task's timeline. */
-export function CompletionRow({ completion, last }: Props) {
+export const CompletionRow = memo(function CompletionRow({ completion, last }: Props) {
   const { id, doneAt, hours, notes, authorId, deleted, updatedBy, updatedAt } = completion;
   const { t } = useTranslation('maintenance');
   const { can, nameOf } = useViewer();
@@ -63,4 +64,4 @@ export function CompletionRow({ completion, last }: Props) {
       )}
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { voidingReading, type EngineHoursReading } from '@sternlight/domain';
+import { memo } from 'react';
 import { Button, Card, confirm, notify, Pill, Row, Stack, Text } from '../../components';
 import { save } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
@@ -6,7 +7,7 @@ import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { formatDateTime, formatHours } from '../../utils/format';
 
-export function ReadingRow({ reading }: { reading: EngineHoursReading }) {
+export const ReadingRow = memo(function ReadingRow({ reading }: { reading: EngineHoursReading }) {
   const { at, authorId, completionId, logEntryId, deleted, updatedBy, updatedAt } = reading;
   const { t } = useTranslation('maintenance');
   const { can, nameOf } = useViewer();
@@ -56,7 +57,7 @@ export function ReadingRow({ reading }: { reading: EngineHoursReading }) {
       )}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   card: {

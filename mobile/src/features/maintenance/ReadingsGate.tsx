@@ -1,8 +1,8 @@
 import type { Vessel } from '@sternlight/domain';
 import type { ReactNode } from 'react';
 import { Blank, FormGate, Screen } from '../../components';
-import { useRecord } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 
@@ -34,7 +34,7 @@ export function ReadingsGate({ title, vesselId, children }: Props) {
   return (
     <FormGate
       title={title}
-      record={useRecord('vessels', vesselId)}
+      record={useVessel(vesselId)}
       allowed={() => can('create', 'engineHoursReadings', { vesselId })}
     >
       {(vessel) => (vessel.engines.length > 0 ? children(vessel) : none)}

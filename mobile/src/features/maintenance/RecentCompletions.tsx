@@ -7,11 +7,17 @@ import { useCompletions } from './queries';
 
 const MOST_SHOWN = 5;
 
+export const useRecentCompletions = (taskId: string) => useCompletions(taskId, MOST_SHOWN + 1);
+
+interface Props {
+  taskId: string;
+  found: ReturnType<typeof useRecentCompletions>;
+}
+
 /** The last few times a job was done, leading to all of them. */
-export function RecentCompletions({ taskId }: { taskId: string }) {
+export function RecentCompletions({ taskId, found }: Props) {
   const { t } = useTranslation('maintenance');
   const navigation = useStackNavigation();
-  const found = useCompletions(taskId, MOST_SHOWN + 1);
   if (!found) return null;
 
   const shown = found.slice(0, MOST_SHOWN);

@@ -15,7 +15,7 @@ export function MemberRecords({ member: { id: memberId, vesselIds } }: { member:
     limit: 1,
   });
   const servedOn = [...vesselIds, ...(lastDay ?? []).map(({ vesselId }) => vesselId)];
-  const vessels = useRecords('vessels', { where: { id: [...new Set(servedOn)] } });
+  const vessels = useRecords('vessels')?.filter(({ id }) => servedOn.includes(id));
   return (
     <MenuGroup title={t('records')}>
       <MenuRow

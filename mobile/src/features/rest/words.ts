@@ -15,7 +15,7 @@ import { inOneLine } from '../../utils/inOneLine';
 
 const t = i18n.getFixedT(null, 'rest');
 
-const LOOKS = {
+export const DAY_LOOKS = {
   unrecorded: { tone: 'neutral', icon: 'ellipse-outline' },
   free: { tone: 'neutral', icon: 'remove' },
   elsewhere: { tone: 'neutral', icon: 'boat-outline' },
@@ -28,7 +28,7 @@ const LOOKS = {
   approved: { tone: 'green', icon: 'lock-closed' },
 } satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-export type DayStatus = keyof typeof LOOKS;
+export type DayStatus = keyof typeof DAY_LOOKS;
 
 export function statusOf(day: RestDay, today: CalendarDate): DayStatus {
   const ahead = day.date > today;
@@ -42,7 +42,10 @@ export function statusOf(day: RestDay, today: CalendarDate): DayStatus {
 }
 
 /** A status as an icon, a colour and a word. */
-export const lookOf = (status: DayStatus) => ({ ...LOOKS[status], label: t(`status.${status}`) });
+export const lookOf = (status: DayStatus) => ({
+  ...DAY_LOOKS[status],
+  label: t(`status.${status}`),
+});
 
 export const shortDate = (date: CalendarDate) => formatDate(date, 'EEE d MMM');
 

@@ -1,5 +1,4 @@
 export const navigation = {
-  appName: 'Sternlight',
   pageTitle: '{{title}} · Sternlight',
   loading: 'Loading',
   tabs: { Fleet: 'Fleet', Alerts: 'Alerts', Rest: 'Rest', Documents: 'Documents', More: 'More' },

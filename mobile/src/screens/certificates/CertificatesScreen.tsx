@@ -10,7 +10,7 @@ import { CrewMedicals } from '../../features/certificates/MedicalNotice';
 import { useCurrentCertificates } from '../../features/certificates/queries';
 import { syncNow } from '../../hooks/syncNow';
 import { useLayout } from '../../hooks/useLayout';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -23,7 +23,7 @@ function CrewCertificates({ route, navigation }: ScreenProps<'Certificates'>) {
   const { t } = useTranslation('certificates');
   const { compact } = useLayout();
   const { members } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const crew = useMemo(() => crewOf(vesselId, members), [vesselId, members]);
   const certificates = useCurrentCertificates(crew);
 

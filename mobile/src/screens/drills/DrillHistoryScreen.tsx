@@ -5,7 +5,7 @@ import { drillIcon } from '../../features/drills/look';
 import { useHeldDrills } from '../../features/drills/queries';
 import { inOneLine } from '../../utils/inOneLine';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { exportReport } from '../../services/reports/exportReport';
@@ -18,7 +18,7 @@ export function DrillHistoryScreen({ navigation, route: { params } }: ScreenProp
   const { vesselId, drillTypeId } = params;
   const { t } = useTranslation('drills');
   const { can, nameOf } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const all = useHeldDrills(vesselId);
   const newestFirst = useMemo(
     () => all?.filter(({ type }) => !drillTypeId || type.id === drillTypeId).reverse(),

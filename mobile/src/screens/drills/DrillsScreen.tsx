@@ -1,12 +1,18 @@
+import { monthOf, spanOfMonth } from '@sternlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Screen, Section, Segments, Skeleton, Stack, useRoomy } from '../../components';
 import { DrillCalendar } from '../../features/drills/DrillCalendar';
 import { DrillSchedule } from '../../features/drills/DrillSchedule';
 import { MusterWarning } from '../../features/drills/MusterWarning';
-import { useDrillStandings, type DrillStanding } from '../../features/drills/queries';
+import {
+  useDrillStandings,
+  useHeldDrills,
+  type DrillStanding,
+} from '../../features/drills/queries';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { useSyncStatus } from '../../store/sync';
@@ -55,8 +61,11 @@ function Overview({ vesselId, standings }: { vesselId: string; standings: DrillS
 export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('drills');
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const standings = useDrillStandings(vesselId);
+  // The calendar opens on this month. Asked for here, its drills come with the schedule.
+  const { from, to } = spanOfMonth(monthOf(useToday()));
+  useHeldDrills(vesselId, from, to);
   const complete = useSyncStatus((status) => status.complete);
   const inCommand = useViewer().can('create', 'drillTypes', { vesselId });
   const record = () => navigation.navigate('DrillRecordForm', { vesselId });

@@ -1,6 +1,6 @@
 import { FormGate } from '../../components';
 import { VesselForm } from '../../features/fleet/VesselForm';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -9,7 +9,7 @@ export function VesselFormScreen({ navigation, route }: ScreenProps<'VesselForm'
   const { t } = useTranslation('fleet');
   const { can } = useViewer();
   const id = route.params?.vesselId;
-  const vessel = useRecord('vessels', id);
+  const vessel = useVessel(id);
   return (
     <FormGate
       title={t(id ? 'editVessel' : 'addVessel')}

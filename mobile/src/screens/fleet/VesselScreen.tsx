@@ -1,4 +1,4 @@
-import { Columns, HistoryLink, NoRecord, Notice, Screen } from '../../components';
+import { BelowTheFold, Columns, HistoryLink, NoRecord, Notice, Screen } from '../../components';
 import { restoreVessel } from '../../features/fleet/archiving';
 import { AreaTiles } from '../../features/fleet/AreaTiles';
 import { MostUrgent } from '../../features/fleet/MostUrgent';
@@ -67,18 +67,20 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
       {!vessel.archived && <QuickActions vesselId={vesselId} />}
       <AreaTiles standing={standing} />
       <InspectionLinks vessel={vessel} />
-      <Columns
-        aside={
-          <>
-            <VesselCrew vesselId={vesselId} />
-            <VesselDetails vessel={vessel} />
-            <HistoryLink table="vessels" id={vesselId} />
-          </>
-        }
-      >
-        {urgent.length > 0 && <MostUrgent findings={urgent} />}
-        <RecentActivity vesselId={vesselId} />
-      </Columns>
+      <BelowTheFold>
+        <Columns
+          aside={
+            <>
+              <VesselCrew vesselId={vesselId} />
+              <VesselDetails vessel={vessel} />
+              <HistoryLink table="vessels" id={vesselId} />
+            </>
+          }
+        >
+          {urgent.length > 0 && <MostUrgent findings={urgent} />}
+          <RecentActivity vesselId={vesselId} />
+        </Columns>
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -24,13 +24,16 @@ function Readiness({ vessel }: { vessel: Vessel }) {
   const today = useToday();
   const doubts = useDoubts(vesselId);
 
-  const laterDay = field.optional(field.date.refine((date) => date >= today, t('untilPast')));
+  const schema = useMemo(() => {
+    const laterDay = field.date.refine((date) => date >= today, t('untilPast'));
+    return z.object({ until: field.optional(laterDay) });
+  }, [today, t]);
   const { control } = useForm({
-    resolver: zodResolver(z.object({ until: laterDay })),
+    resolver: zodResolver(schema),
     defaultValues: { until: null },
     mode: 'onTouched',
   });
-  const until = laterDay.safeParse(useWatch({ control, name: 'until' })).data ?? today;
+  const until = schema.shape.until.safeParse(useWatch({ control, name: 'until' })).data ?? today;
 
   const outlook = { vessel, today, until };
   const inspection = useDownloaded(['inspection', outlook], (source) => inspect(source, outlook));

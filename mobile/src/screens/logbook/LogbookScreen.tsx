@@ -4,7 +4,7 @@ import { useTrips } from '../../features/logbook/queries';
 import { TripFigures, TripPill } from '../../features/logbook/TripSummary';
 import { shipTime, tripDate, tripName } from '../../features/logbook/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -16,7 +16,7 @@ const pill = (trip: Trip) => <TripPill trip={trip} />;
 export function LogbookScreen({ navigation, route }: ScreenProps<'Logbook'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('logbook');
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const trips = useTrips(vesselId);
   const mayStart = useViewer().can('create', 'trips', { vesselId });
   const figures = (trip: Trip) => <TripFigures trip={trip} vessel={vessel} />;

@@ -8,6 +8,7 @@ import { tripName } from '../../features/logbook/words';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { save, useRecord } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -84,7 +85,7 @@ export function TripFormScreen({ route }: ScreenProps<'TripForm'>) {
   const { t } = useTranslation('logbook');
   const { can } = useViewer();
   const trip = useRecord('trips', tripId);
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const trips = useTrips(vesselId, RECENT_TRIPS);
   const title = t(tripId ? 'trip.edit' : 'newTrip');
   return (

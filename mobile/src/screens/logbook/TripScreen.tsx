@@ -71,14 +71,9 @@ function Timeline({ log }: { log: TripLog }) {
       }
       items={threads}
       keyOf={({ entry }) => entry.id}
+      tall
       card={(thread) => (
-        <EntryRow
-          {...thread}
-          vessel={vessel}
-          nameOf={nameOf}
-          last={thread === threads.at(-1)}
-          onPress={() => navigation.navigate('LogEntry', { entryId: thread.entry.id })}
-        />
+        <EntryRow {...thread} vessel={vessel} nameOf={nameOf} last={thread === threads.at(-1)} />
       )}
       empty={{
         icon: 'create-outline',

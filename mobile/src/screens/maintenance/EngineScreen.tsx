@@ -7,9 +7,9 @@ import { ReadingRow } from '../../features/maintenance/ReadingRow';
 import { describePace } from '../../features/maintenance/words';
 import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -101,7 +101,7 @@ export function EngineScreen({ route: { params } }: ScreenProps<'Engine'>) {
   return (
     <FormGate
       title={t('hours.title')}
-      record={useRecord('vessels', params.vesselId)}
+      record={useVessel(params.vesselId)}
       allowed={(vessel) => can('read', 'vessels', vessel)}
     >
       {(vessel) => <Readings vessel={vessel} engine={engineOf(vessel, params.engine)} />}

@@ -7,19 +7,27 @@ import { TaskPills, TaskProgress } from '../../features/maintenance/TaskStatus';
 import { describeEquipment, describeRhythm } from '../../features/maintenance/words';
 import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { inOneLine } from '../../utils/inOneLine';
 
 const textOf = (scheduled: ScheduledTask) =>
   `${scheduled.task.title} ${describeEquipment(scheduled)}`;
+
+const cardOf = (scheduled: ScheduledTask) => ({
+  title: scheduled.task.title,
+  subtitle: inOneLine(describeEquipment(scheduled), describeRhythm(scheduled.task)),
+  pill: <TaskPills scheduled={scheduled} />,
+  footer: <TaskProgress scheduled={scheduled} />,
+});
 
 export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenance'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation(['maintenance', 'common']);
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const tasks = useScheduledTasks(vesselId);
   const { importing, exporting } = useTransferActions('maintenance', { vesselId });
   const mayAdd = !!vessel && can('create', 'maintenanceTasks', { vesselId });
@@ -44,14 +52,7 @@ export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenanc
       search={{ placeholder: t('list.search'), textOf }}
       filters={filters}
       columns={taskColumns()}
-      card={(scheduled) => ({
-        title: scheduled.task.title,
-        subtitle: [describeEquipment(scheduled), describeRhythm(scheduled.task)]
-          .filter(Boolean)
-          .join(' · '),
-        pill: <TaskPills scheduled={scheduled} />,
-        footer: <TaskProgress scheduled={scheduled} />,
-      })}
+      card={cardOf}
       onOpen={({ task }) => navigation.navigate('Task', { taskId: task.id })}
       onRefresh={syncNow}
       empty={{

@@ -10,6 +10,7 @@ import {
 import { useTaskForm, type TaskValues } from '../../features/maintenance/useTaskForm';
 import { save, useRecord, useRecords } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -77,7 +78,7 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
   const { vesselId, taskId } = route.params;
   const { t } = useTranslation('maintenance');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const task = useRecord('maintenanceTasks', taskId);
   const title = t(taskId ? 'form.edit' : 'form.add');
   return (

@@ -1,13 +1,17 @@
 import { removing, taskName, type ScheduledTask } from '@sternlight/domain';
 import { Button, Card, confirm, DetailScreen, notify, Section, Text } from '../../components';
 import { useScheduledTask } from '../../features/maintenance/queries';
-import { RecentCompletions } from '../../features/maintenance/RecentCompletions';
+import {
+  RecentCompletions,
+  useRecentCompletions,
+} from '../../features/maintenance/RecentCompletions';
 import { TaskFacts } from '../../features/maintenance/TaskFacts';
 import { TaskGap } from '../../features/maintenance/TaskGap';
 import { TaskPills, TaskProgress } from '../../features/maintenance/TaskStatus';
 import { describeEquipment } from '../../features/maintenance/words';
 import { syncNow } from '../../hooks/syncNow';
-import { save, useRecord } from '../../hooks/useRecords';
+import { save } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -17,7 +21,8 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { t } = useTranslation(['maintenance', 'common']);
   const { can } = useViewer();
   const record = useScheduledTask(taskId);
-  const vessel = useRecord('vessels', record?.task.vesselId);
+  const completions = useRecentCompletions(taskId);
+  const vessel = useVessel(record?.task.vesselId);
 
   async function remove(scheduled: ScheduledTask) {
     const agreed = await confirm({
@@ -70,7 +75,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
           />
         )
       }
-      aside={() => <RecentCompletions taskId={taskId} />}
+      aside={() => <RecentCompletions taskId={taskId} found={completions} />}
     >
       {(scheduled) => (
         <>

@@ -14,7 +14,7 @@ export function RestScreen({ route: { params = {} }, navigation }: ScreenProps<'
   const { t } = useTranslation('rest');
   const { me } = useViewer();
   const complete = useSyncStatus((status) => status.complete);
-  const fleet = useRecords('vessels', { where: { archived: false } });
+  const fleet = useRecords('vessels')?.filter(({ archived }) => !archived);
   const latest = useRecords('restDays', {
     where: { memberId: me.id },
     range: { field: 'date', to: useToday() },

@@ -11,9 +11,10 @@ import { RevisionWarning } from '../../features/risk/Notices';
 import { useAssessment } from '../../features/risk/queries';
 import { STARTER_NAMES, starterDraft } from '../../features/risk/starters';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { save, useRecord } from '../../hooks/useRecords';
+import { save } from '../../hooks/useRecords';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToday } from '../../hooks/useToday';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -80,7 +81,7 @@ function AssessmentForm({ vesselId, assessment, starter }: Props) {
 export function NewRiskAssessmentScreen({ route: { params } }: ScreenProps<'NewRiskAssessment'>) {
   const { t } = useTranslation('risk');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', params.vesselId);
+  const vessel = useVessel(params.vesselId);
   return (
     <FormGate
       title={t('add')}

@@ -1,6 +1,6 @@
 import { reviewVerdict, type RiskAssessment } from '@sternlight/domain';
 import { useState, type ComponentType } from 'react';
-import { DetailScreen, VerdictPill, type ScreenAction } from '../../components';
+import { BelowTheFold, DetailScreen, VerdictPill, type ScreenAction } from '../../components';
 import type { Maybe } from '../../components/action';
 import { Changes } from '../../features/risk/Changes';
 import { CopySheet } from '../../features/risk/CopySheet';
@@ -17,8 +17,8 @@ import { useExport } from '../../features/risk/useExport';
 import { VersionList } from '../../features/risk/VersionList';
 import { stageOf } from '../../features/risk/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -36,7 +36,7 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
   const { can } = useViewer();
   const today = useToday();
   const assessment = useAssessment(assessmentId);
-  const vessel = useRecord('vessels', assessment?.vesselId);
+  const vessel = useVessel(assessment?.vesselId);
   const exporting = useExport(vessel);
   const [open, setOpen] = useState<OpenSheet>();
   const signOffActions = useSignOffActions((seen) => setOpen({ Sheet: RiskSigning, seen }));
@@ -114,10 +114,10 @@ export function RiskAssessmentScreen({ route, navigation }: ScreenProps<'RiskAss
           footer: <Particulars content={seen} />,
         })}
         aside={({ versions }) => (
-          <>
+          <BelowTheFold>
             <SignOffSteps version={shown} />
             <VersionList versions={versions} shown={shown} />
-          </>
+          </BelowTheFold>
         )}
         footer={nextSteps}
       >

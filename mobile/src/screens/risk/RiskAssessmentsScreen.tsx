@@ -19,8 +19,8 @@ import { useAssessments } from '../../features/risk/queries';
 import { StarterSheet } from '../../features/risk/StarterSheet';
 import { stageOf } from '../../features/risk/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -35,7 +35,7 @@ export function RiskAssessmentsScreen({ route, navigation }: ScreenProps<'RiskAs
   const { t } = useTranslation('risk');
   const { me, can } = useViewer();
   const today = useToday();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const assessments = useAssessments(vesselId);
   const items = useMemo(
     () => assessments && listAssessments(assessments, me, today),

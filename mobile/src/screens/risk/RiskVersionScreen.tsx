@@ -10,7 +10,7 @@ import { useExport } from '../../features/risk/useExport';
 import { VersionList } from '../../features/risk/VersionList';
 import { stageOfVersion } from '../../features/risk/words';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
 
@@ -22,7 +22,7 @@ interface Props {
 /** One frozen version, which nobody can change. */
 export function VersionDetail({ assessment, versionId }: Props) {
   const { t } = useTranslation('risk');
-  const vessel = useRecord('vessels', assessment?.vesselId);
+  const vessel = useVessel(assessment?.vesselId);
   const exporting = useExport(vessel);
   const versions = assessment?.versions ?? [];
   const found = versions.find(({ id }) => id === versionId);

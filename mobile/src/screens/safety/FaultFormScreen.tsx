@@ -4,6 +4,7 @@ import {
   safetyItemName,
   type FaultLog,
   type FieldsOf,
+  type MaintenanceTask,
   type SafetyItem,
   type Vessel,
 } from '@sternlight/domain';
@@ -11,6 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { ChoiceField, FormGate, FormScreen, notify, TextField } from '../../components';
 import { attachmentEdits, AttachmentField } from '../../features/files';
 import { save, useRecord, useRecords } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useViewer } from '../../hooks/useViewer';
@@ -21,14 +23,14 @@ interface Props {
   title: string;
   vessel: Vessel;
   register: SafetyItem[];
+  tasks: MaintenanceTask[];
   fault: FaultLog | null;
   itemId?: string;
 }
 
-function FaultForm({ title, vessel, register, fault, itemId }: Props) {
+function FaultForm({ title, vessel, register, tasks, fault, itemId }: Props) {
   const { t } = useTranslation('safety');
   const navigation = useStackNavigation();
-  const tasks = useRecords('maintenanceTasks', { where: { vesselId: vessel.id } });
   const given = register.find((item) => item.id === (fault?.itemId ?? itemId));
   const { form, id, editOf } = useRecordForm('faultLogs', fault, {
     vesselId: vessel.id,
@@ -75,7 +77,7 @@ function FaultForm({ title, vessel, register, fault, itemId }: Props) {
           name="equipment"
           label={t('fault.equipment')}
           placeholder={t('fault.equipmentPlaceholder')}
-          suggestions={tasks?.map(({ equipment }) => equipment).sort()}
+          suggestions={tasks.map(({ equipment }) => equipment).sort()}
         />
       )}
       <TextField
@@ -104,10 +106,11 @@ export function FaultFormScreen({ route }: ScreenProps<'FaultForm'>) {
   const { vesselId, faultId, itemId } = route.params;
   const { t } = useTranslation('safety');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const register = useRecords('safetyItems', { where: { vesselId } });
+  const tasks = useRecords('maintenanceTasks', { where: { vesselId } });
   const fault = useRecord('faultLogs', faultId);
-  const aboard = vessel && register && { vessel, register };
+  const aboard = vessel && register && tasks && { vessel, register, tasks };
   const title = t(faultId ? 'fault.edit' : 'fault.log');
   return (
     <FormGate

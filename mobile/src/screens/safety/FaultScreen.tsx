@@ -17,7 +17,8 @@ import { iconOf } from '../../features/safety/listing';
 import { FaultPill } from '../../features/safety/Pills';
 import { useFault } from '../../features/safety/queries';
 import { syncNow } from '../../hooks/syncNow';
-import { save, useRecord } from '../../hooks/useRecords';
+import { save } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -29,7 +30,7 @@ export function FaultScreen({ route, navigation }: ScreenProps<'Fault'>) {
   const { can } = useViewer();
   const deleteAction = useDeleteAction('faultLogs');
   const record = useFault(faultId);
-  const vessel = useRecord('vessels', record?.fault.vesselId);
+  const vessel = useVessel(record?.fault.vesselId);
   const mayEdit = !!record && can('edit', 'faultLogs', record.fault);
 
   async function reopen(fault: FaultLog) {

@@ -3,7 +3,7 @@ import { ListScreen } from '../../components';
 import { faultCard, faultColumns } from '../../features/safety/listing';
 import { useFaults } from '../../features/safety/queries';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -15,7 +15,7 @@ export function FaultsScreen({ route, navigation }: ScreenProps<'Faults'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('safety');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const having = (status: 'open' | 'closed') => ({
     label: t(`faults.${status}`),
     test: ({ fault }: JudgedFault) => fault.status === status,

@@ -17,7 +17,8 @@ import {
 } from '../../components';
 import { confirmNoExpiry, ExpiryField } from '../../features/expiry/ExpiryField';
 import { SafetyPresets } from '../../features/safety/SafetyPresets';
-import { save, useRecord, useRecords } from '../../hooks/useRecords';
+import { save, useRecords } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useToday } from '../../hooks/useToday';
@@ -108,7 +109,7 @@ export function SafetyItemFormScreen({ route }: ScreenProps<'SafetyItemForm'>) {
   const { vesselId, itemId, likeId } = route.params;
   const { t } = useTranslation('safety');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const register = useRecords('safetyItems', { where: { vesselId } });
   const item = register?.find(({ id }) => id === itemId) ?? null;
   const title = t(itemId ? 'form.edit' : 'form.add');

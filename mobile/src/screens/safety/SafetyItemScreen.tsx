@@ -10,7 +10,7 @@ import { ItemPills } from '../../features/safety/Pills';
 import { useRegisterEntry, type RegisterEntry } from '../../features/safety/queries';
 import { ServiceHistory } from '../../features/safety/ServiceHistory';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -22,7 +22,7 @@ export function SafetyItemScreen({ route, navigation }: ScreenProps<'SafetyItem'
   const { can } = useViewer();
   const deleteAction = useDeleteAction('safetyItems');
   const record = useRegisterEntry(itemId);
-  const vessel = useRecord('vessels', record?.item.vesselId);
+  const vessel = useVessel(record?.item.vesselId);
   const mayEdit = !!record && can('edit', 'safetyItems', record.item);
 
   function deletion({ item, faults: { length: count } }: RegisterEntry) {

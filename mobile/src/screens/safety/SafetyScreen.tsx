@@ -6,7 +6,7 @@ import { OpenFaultsPill } from '../../features/safety/Pills';
 import { useFaults, useRegister, type RegisterEntry } from '../../features/safety/queries';
 import { useTransferActions } from '../../features/transfer/useTransferActions';
 import { syncNow } from '../../hooks/syncNow';
-import { useRecord } from '../../hooks/useRecords';
+import { useVessel } from '../../hooks/useVessel';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -19,7 +19,7 @@ export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('safety');
   const { can } = useViewer();
-  const vessel = useRecord('vessels', vesselId);
+  const vessel = useVessel(vesselId);
   const register = useRegister({ vesselId });
   const open = useFaults({ vesselId, status: 'open' });
   const { importing, exporting } = useTransferActions('safety', { vesselId });

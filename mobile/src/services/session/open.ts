@@ -13,6 +13,7 @@ import { watchDevice } from '../sync/triggers';
 import { inOneTab, joinTabs } from '../tabs';
 import { SESSION_DEFAULTS, vaultOf } from '../tokens';
 import { companions } from './companions';
+import { SharedReads } from './sharedReads';
 import type { Identity, MemberSession } from './types';
 
 /** One tab runs the sync loop. All of them hear what it does, and may ask things of it. */
@@ -31,6 +32,7 @@ export async function openSession(
   const { member, serverUrl } = identity;
   const database = await (connection ??= connect());
   const replica = await openReplica(database, member.id, newId);
+  const reads = new SharedReads(replica);
   const server = serverAt(serverUrl);
   const credentials = credentialsOf(member.id, server, vaultOf(member.id), onEnded);
   const api = memberApi(server, credentials);
@@ -56,6 +58,7 @@ export async function openSession(
     credentials,
     database,
     replica,
+    reads,
     changed: new Signal(),
     link: new Signal(),
     ended: ending.signal,
@@ -76,6 +79,8 @@ export async function openSession(
     },
   };
 
+  // It hears first, so that no other listener can be given an answer from before the change.
+  session.changed.listen((tables) => reads.forget(tables));
   client.changed.listen(session.announce);
   session.link.listen(({ state }) => {
     if (state === 'deactivated') void session.forget();

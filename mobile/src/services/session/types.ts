@@ -1,4 +1,4 @@
-import type { Edit, SessionMember } from '@sternlight/domain';
+import type { Edit, RecordSource, SessionMember } from '@sternlight/domain';
 import type { AxiosInstance } from 'axios';
 import type { Credentials } from '../../api/client';
 import type { Database } from '../../database/database';
@@ -18,6 +18,8 @@ export interface MemberSession extends Identity {
   credentials: Credentials;
   database: Database;
   replica: Replica;
+  /** The replica as screens read it: a question is answered once until `changed` names its table. */
+  reads: RecordSource;
   /** Names tables whose rows have changed, in this tab or another. */
   changed: Signal<readonly string[]>;
   /** How the connection to the server stands, as each round of sync begins and ends. */

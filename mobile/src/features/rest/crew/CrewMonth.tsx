@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { spanOfMonth, type MemberRestBook } from '@sternlight/domain';
 import { Icon, ListScreen, MonthStepper, NoRecord, Row, Screen, Text } from '../../../components';
 import { syncNow } from '../../../hooks/syncNow';
+import { useSteady } from '../../../hooks/useSteady';
 import { useTranslation } from '../../../i18n';
 import { useExport, useMonthParam, useRestBooks } from '../useRest';
 import { VesselChoice, type VesselChoiceProps } from '../VesselChoice';
@@ -39,8 +40,9 @@ export function CrewMonth({ vesselId, onMonth, choice, ...props }: Props) {
   const month = useMonthParam(props.month);
   const shelf = useRestBooks(vesselId, spanOfMonth(month));
   const exportPdf = useExport(shelf?.vessel, month);
-  const open = ({ memberId }: MemberRestBook) =>
-    navigation.navigate('RestMonth', { vesselId, memberId, month });
+  const open = useSteady(({ memberId }: MemberRestBook) =>
+    navigation.navigate('RestMonth', { vesselId, memberId, month }),
+  );
 
   if (shelf === null) {
     return (
@@ -63,7 +65,8 @@ export function CrewMonth({ vesselId, onMonth, choice, ...props }: Props) {
       }
       items={shelf?.books}
       keyOf={({ memberId }) => memberId}
-      card={(book) => <CrewRow book={book} onPress={() => open(book)} />}
+      tall
+      card={(book) => <CrewRow book={book} onOpen={open} />}
       empty={{ icon: 'people-outline', title: t('crew.empty'), message: t('crew.emptyHint') }}
       onRefresh={syncNow}
     />

@@ -4,59 +4,23 @@ import {
   restMonthOf,
   standingSignature,
   type MemberRestBook,
-  type RestDay,
 } from '@sternlight/domain';
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
-import {
-  Avatar,
-  Card,
-  Icon,
-  LevelPill,
-  Pill,
-  Row,
-  Stack,
-  Text,
-  VerdictPill,
-} from '../../../components';
-import { useLayout } from '../../../hooks/useLayout';
+import { Avatar, Card, LevelPill, Pill, Row, Stack, Text, VerdictPill } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslation } from '../../../i18n';
-import { makeStyles, useTheme } from '../../../theme';
+import { makeStyles } from '../../../theme';
 import { inOneLine } from '../../../utils/inOneLine';
-import { lookOf, shortDate, statusOf } from '../words';
+import { lookOf, shortDate } from '../words';
+import { DaySquares } from './DaySquares';
 
-/** A month as a square a day, in the same place for everyone so that a column is a date. */
-const DaySquares = memo(function DaySquares({ days }: { days: readonly RestDay[] }) {
-  const { tones } = useTheme();
-  const { compact } = useLayout();
-  const styles = useStyles();
-  const today = useToday();
-  const width = `${Math.floor(10_000 / (compact ? 11 : days.length)) / 100}%` as const;
-  return (
-    <View style={styles.squares} aria-hidden>
-      {days.map((day, index) => {
-        const status = statusOf(day, today);
-        const { tone, icon } = lookOf(status);
-        const free = status === 'free';
-        return (
-          <View
-            key={day.date}
-            style={[styles.square, { width }, !free && { backgroundColor: tones[tone].tint }]}
-          >
-            <Text variant="badge" tone={free ? 'muted' : tone} allowFontScaling={false}>
-              {index + 1}
-            </Text>
-            {!free && <Icon name={icon} size={12} tone={tone} />}
-          </View>
-        );
-      })}
-    </View>
-  );
-});
+interface Props {
+  book: MemberRestBook;
+  onOpen: (book: MemberRestBook) => void;
+}
 
 /** One person's month among the crew's: what needs the Master, and each day's verdict. */
-export function CrewRow({ book, onPress }: { book: MemberRestBook; onPress: () => void }) {
+export const CrewRow = memo(function CrewRow({ book, onOpen }: Props) {
   const { t } = useTranslation(['rest', 'common']);
   const styles = useStyles();
   const today = useToday();
@@ -68,7 +32,7 @@ export function CrewRow({ book, onPress }: { book: MemberRestBook; onPress: () =
   const warning = breachAhead(days, today);
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => onOpen(book)}>
       <Row wrap gap="sm">
         <Row style={styles.person}>
           <Avatar name={member.displayName} size={40} />
@@ -107,17 +71,9 @@ export function CrewRow({ book, onPress }: { book: MemberRestBook; onPress: () =
       <DaySquares days={days} />
     </Card>
   );
-}
+});
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(() => ({
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   names: { gap: 0 },
-  squares: { flexDirection: 'row', flexWrap: 'wrap' },
-  square: {
-    alignItems: 'center',
-    paddingVertical: 3,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    borderColor: colors.surface,
-  },
 }));

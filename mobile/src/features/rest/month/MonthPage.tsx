@@ -11,7 +11,15 @@ import {
   type Vessel,
 } from '@sternlight/domain';
 import { useMemo, useState } from 'react';
-import { Card, Columns, Facts, MonthStepper, Notice, Screen } from '../../../components';
+import {
+  BelowTheFold,
+  Card,
+  Columns,
+  Facts,
+  MonthStepper,
+  Notice,
+  Screen,
+} from '../../../components';
 import { present, type Action } from '../../../components/action';
 import { syncNow } from '../../../hooks/syncNow';
 import { save } from '../../../hooks/useRecords';
@@ -96,10 +104,10 @@ export function MonthPage({ vessel, book, onMonth }: Props) {
     >
       <Columns
         aside={
-          <>
+          <BelowTheFold>
             <SignOff month={month} />
             <RestLog book={book} />
-          </>
+          </BelowTheFold>
         }
       >
         <MonthStepper month={monthOf(span.from)} onChange={onMonth} />

@@ -1,0 +1,112 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { ScrollView } from 'react-native';
+import { DRAWING_MS } from '../../utils/afterDrawing';
+import type { VirtualListProps } from './props';
+
+/** How far beyond the window rows are drawn: at first, and once those in it have been shown. */
+const DRAW_DISTANCE = { atFirst: 140, settled: 700 };
+
+function useDrawDistance(count: number): number {
+  const [settled, setSettled] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(count)), DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return DRAW_DISTANCE[settled === count ? 'settled' : 'atFirst'];
+}
+
+interface RowProps<Item> extends Pick<VirtualListProps<Item>, 'row'> {
+  item: Item;
+  index: number;
+}
+
+const Row = memo(function Row({ row, ...place }: RowProps<unknown>) {
+  return row(place);
+}) as <Item>(props: RowProps<Item>) => ReactElement;
+
+interface RowsProps<Item> extends Pick<
+  VirtualListProps<Item>,
+  'items' | 'keyOf' | 'row' | 'rowHeight'
+> {
+  scroller: RefObject<ScrollView | null>;
+}
+
+function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>) {
+  const body = useRef<HTMLDivElement>(null);
+  const [top, setTop] = useState<number>();
+  const drawDistance = useDrawDistance(items.length);
+
+  // New items often come with a new header, and the observer would tell of that a frame late.
+  useLayoutEffect(() => {
+    const measure = () => setTop(body.current?.offsetTop);
+    const observer = new ResizeObserver(measure);
+    const header = body.current?.previousElementSibling;
+    if (header) observer.observe(header);
+    measure();
+    return () => observer.disconnect();
+  }, [items]);
+
+  const virtualizer = useVirtualizer({
+    enabled: top !== undefined,
+    count: items.length,
+    getScrollElement: () => scroller.current?.getScrollableNode() as Element | null,
+    getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
+    estimateSize: () => rowHeight,
+    scrollMargin: top,
+    overscan: Math.ceil(drawDistance / rowHeight),
+  });
+  const drawn = virtualizer.getVirtualItems();
+  const [start, end] = [drawn[0]?.start, drawn.at(-1)?.end].map(
+    (edge = top) => (edge ?? 0) - (top ?? 0),
+  );
+
+  // The rows stand in the page's flow, and padding takes the place of those that are not drawn.
+  return (
+    <div
+      ref={body}
+      style={{
+        paddingTop: start,
+        paddingBottom: virtualizer.getTotalSize() - (end ?? 0),
+        overflowAnchor: 'none',
+      }}
+    >
+      {drawn.map(({ key, index }) => (
+        <div key={key} ref={virtualizer.measureElement} data-index={index} style={ROW}>
+          <Row row={row} item={items[index] as Item} index={index} />
+        </div>
+      ))}
+    </div>
+  );
+}
+
+const ROW = { display: 'flex', flexDirection: 'column' } as const;
+
+/**
+ * FlashList finds how many rows fit by drawing and measuring two at a time, which is slow in a
+ * browser, and its reused rows stand in the page out of order, for Tab and screen readers.
+ */
+export function VirtualList<Item>(props: VirtualListProps<Item>) {
+  const { items, keyOf, row, rowHeight, header, empty, contentContainerStyle } = props;
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentContainerStyle}
+    >
+      <div style={ROW}>{header}</div>
+      {items.length > 0 ? <Rows {...{ items, keyOf, row, rowHeight, scroller }} /> : empty}
+    </ScrollView>
+  );
+}

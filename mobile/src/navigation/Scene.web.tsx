@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+
+/** With this, the stack leaves the screens beneath in the page, for `Scene` to hide. */
+export const SCENE_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparentModal' };
+
+/** Either keeps a screen from the eye, the Tab key and the browser's search. The first is quicker. */
+const HIDDEN: object = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { visibility: 'hidden' };
+
+/**
+ * Hides a screen while another screen or tab is in front, and keeps its layout. The navigators' own
+ * `display: none` would have it laid out afresh on the way back, and would give a list's rows no
+ * height, so that the list drew every one of them in trying to fill its window.
+ */
+export function Scene({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scene: { flex: 1, backgroundColor: colors.canvas, ...({ contain: 'strict' } as object) },
+  covered: HIDDEN,
+}));
