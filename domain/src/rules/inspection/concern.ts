@@ -49,13 +49,16 @@ export interface Outlook {
   until: CalendarDate;
 }
 
-/** The records of the checked span that several checks share. */
-export interface Evidence extends Outlook {
+/** What is checked, and where its records are read. */
+export interface Scope extends Outlook {
   source: RecordSource;
   span: DateSpan;
+}
+
+/** The records of the checked span that several checks share. */
+export interface Evidence extends Scope {
   crew: Member[];
   books: MemberRestBook[];
   drills: HeldDrill[];
   logs: DatedTrip[];
-  tasks: ScheduledTask[];
 }

@@ -7,10 +7,11 @@ import {
   COMPLETION_SLACK_HOURS,
   outrunsClock,
 } from '../maintenance/readings.ts';
-import type { Concern, Evidence } from './concern.ts';
+import type { ScheduledTask } from '../maintenance/upkeep.ts';
+import type { Concern, Scope } from './concern.ts';
 
 /** Each two readings in a row between which the meter gained more hours than went by. */
-async function fastMeter(engine: Engine, { source, vessel, span }: Evidence): Promise<Concern[]> {
+async function fastMeter(engine: Engine, { source, vessel, span }: Scope): Promise<Concern[]> {
   const find = readingFinder(source, vessel.id, engine);
   const { from } = anywhereOn(span.from);
   const [{ before }, readings] = await Promise.all([
@@ -27,8 +28,12 @@ async function fastMeter(engine: Engine, { source, vessel, span }: Evidence): Pr
 }
 
 /** The tasks whose hours will have run out by the day looked ahead to, at the engine's recent pace. */
-async function hoursRunningOut(engine: Engine, evidence: Evidence): Promise<Concern[]> {
-  const { source, vessel, tasks, today, until } = evidence;
+async function hoursRunningOut(
+  engine: Engine,
+  scope: Scope,
+  tasks: ScheduledTask[],
+): Promise<Concern[]> {
+  const { source, vessel, today, until } = scope;
   const running =
     until > today && (await findRunning(readingFinder(source, vessel.id, engine), today));
   if (!running) return [];
@@ -39,10 +44,10 @@ async function hoursRunningOut(engine: Engine, evidence: Evidence): Promise<Conc
   });
 }
 
-export async function engineConcerns(evidence: Evidence): Promise<Concern[]> {
-  const checks = enginesOf(evidence.vessel).flatMap((engine) => [
-    fastMeter(engine, evidence),
-    hoursRunningOut(engine, evidence),
+export async function engineConcerns(scope: Scope, tasks: ScheduledTask[]): Promise<Concern[]> {
+  const checks = enginesOf(scope.vessel).flatMap((engine) => [
+    fastMeter(engine, scope),
+    hoursRunningOut(engine, scope, tasks),
   ]);
   return (await Promise.all(checks)).flat();
 }

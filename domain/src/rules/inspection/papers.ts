@@ -1,9 +1,10 @@
 import { currentCertificates } from '../certificates/holdings.ts';
 import { withoutValidMedical } from '../certificates/medical.ts';
 import { musterStandings } from '../drills/attendance.ts';
+import type { ScheduledTask } from '../maintenance/upkeep.ts';
 import { isRestRecord } from '../rest/days.ts';
 import { decidingVersions, readRiskAssessments } from '../risk/read.ts';
-import type { Concern, Evidence } from './concern.ts';
+import type { Concern, Evidence, Scope } from './concern.ts';
 
 /** Crew with no valid medical, or with no fire or abandon ship drill in the past month. */
 export async function crewConcerns({ source, crew, drills, today }: Evidence): Promise<Concern[]> {
@@ -32,8 +33,10 @@ export async function crewConcerns({ source, crew, drills, today }: Evidence): P
 const UNFINISHED = { group: 'unfinished', level: 'amber' } as const;
 
 /** What raises no alert and still fails an inspection: an empty register, or an edit nobody signed. */
-export async function quietGaps(evidence: Evidence): Promise<Concern[]> {
-  const { source, vessel, tasks, books, today } = evidence;
+export async function quietGaps(
+  { source, vessel }: Scope,
+  tasks: ScheduledTask[],
+): Promise<Concern[]> {
   const where = { vesselId: vessel.id };
   const [assessments, documents, safety, drills] = await Promise.all([
     readRiskAssessments(source, { where }, decidingVersions),
@@ -48,7 +51,6 @@ export async function quietGaps(evidence: Evidence): Promise<Concern[]> {
     ['maintenance', tasks],
     ['drills', drills],
     ['risk', onceApproved],
-    ['rest', books.flatMap(({ rows }) => rows.filter((row) => isRestRecord(row, today)))],
   ] as const;
   return [
     ...onceApproved
@@ -59,3 +61,9 @@ export async function quietGaps(evidence: Evidence): Promise<Concern[]> {
       .map(([area]): Concern => ({ ...UNFINISHED, code: 'nothingOnFile', area })),
   ];
 }
+
+/** The same for hours of rest, where nobody has recorded a day. */
+export const noRestOnFile = ({ books, today }: Evidence): Concern[] =>
+  books.some(({ rows }) => rows.some((row) => isRestRecord(row, today)))
+    ? []
+    : [{ ...UNFINISHED, code: 'nothingOnFile', area: 'rest' }];

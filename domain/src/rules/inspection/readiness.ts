@@ -8,10 +8,10 @@ import { readHeldDrills } from '../drills/schedule.ts';
 import { findScheduledTasks } from '../maintenance/upkeep.ts';
 import { monthOf, spanOfMonth, type DateSpan } from '../rest/dates.ts';
 import { readRestBooks } from '../rest/read.ts';
-import { CONCERN_GROUPS, type Concern, type Outlook } from './concern.ts';
+import { CONCERN_GROUPS, type Concern, type Outlook, type Scope } from './concern.ts';
 import { workDuringRest } from './duringRest.ts';
 import { engineConcerns } from './engines.ts';
-import { crewConcerns, quietGaps } from './papers.ts';
+import { crewConcerns, noRestOnFile, quietGaps } from './papers.ts';
 import { countApprovedBreaches, unrecordedAtSea, unsignedMonths } from './restRecords.ts';
 import { readTripsDuring } from './trips.ts';
 
@@ -39,25 +39,52 @@ async function redBy(source: RecordSource, { vessel, today, until }: Outlook) {
     .sort(byUrgency);
 }
 
-/** Checks one vessel's records against each other, and its deadlines against a later day. */
-export async function inspect(source: RecordSource, outlook: Outlook) {
-  const { vessel, today } = outlook;
-  const span = checkedSpan(today);
-  const [members, books, drills, logs, tasks, lapses] = await Promise.all([
+/** The checks of equipment and papers, which read little and in many steps. */
+async function checkRegisters(scope: Scope) {
+  const { source, vessel, today } = scope;
+  const tasks = await findScheduledTasks(source, [vessel], today);
+  const [engines, gaps] = await Promise.all([
+    engineConcerns(scope, tasks),
+    quietGaps(scope, tasks),
+  ]);
+  return { tasks, engines, gaps };
+}
+
+/** The checks of what the crew did, which read months of rest and log. */
+async function checkCrew(scope: Scope) {
+  const { source, vessel, span } = scope;
+  const [members, books, drills, logs] = await Promise.all([
     source.find('members'),
     readRestBooks(source, vessel, span),
     readHeldDrills(source, [vessel.id], span.from),
     readTripsDuring(source, vessel, span),
-    findScheduledTasks(source, [vessel], today),
+  ]);
+  const evidence = { ...scope, crew: crewOf(vessel.id, members), books, drills, logs };
+  const [papers, unrecorded] = await Promise.all([
+    crewConcerns(evidence),
+    unrecordedAtSea(evidence),
+  ]);
+  return { evidence, papers, unrecorded };
+}
+
+/** Checks one vessel's records against each other, and its deadlines against a later day. */
+export async function inspect(source: RecordSource, outlook: Outlook) {
+  const scope = { ...outlook, source, span: checkedSpan(outlook.today) };
+  const [{ evidence, papers, unrecorded }, { tasks, engines, gaps }, lapses] = await Promise.all([
+    checkCrew(scope),
+    checkRegisters(scope),
     redBy(source, outlook),
   ]);
-  const crew = crewOf(vessel.id, members);
-  const evidence = { ...outlook, source, span, crew, books, drills, logs, tasks };
-  const read = await Promise.all(
-    [crewConcerns, engineConcerns, unrecordedAtSea, quietGaps].map((check) => check(evidence)),
-  );
   return {
-    concerns: [...workDuringRest(evidence), ...read.flat(), ...unsignedMonths(evidence)],
+    concerns: [
+      workDuringRest(evidence),
+      papers,
+      engines,
+      unrecorded,
+      gaps,
+      noRestOnFile(evidence),
+      unsignedMonths(evidence),
+    ].flat(),
     lapses,
     tasks: tasks.map(({ task }) => task),
     approvedBreaches: countApprovedBreaches(evidence),
