@@ -10,6 +10,7 @@ import type { OpenedFile } from '../../features/transfer/spreadsheets';
 import type { Subject } from '../../features/transfer/useRegister';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
+import { afterDrawing } from '../../utils/afterDrawing';
 import { describeError } from '../../utils/format';
 import { newId } from '../../utils/ids';
 
@@ -29,14 +30,18 @@ function ImportSteps({ subject, kindChoice, onHistory }: Props) {
     setFile(undefined);
     setRun(undefined);
   }
-  function carryOut(fileName: string, lines: Line[]) {
+  async function carryOut(fileName: string, lines: Line[]) {
     const importId = newId();
     const at = new Date().toISOString();
-    const operations = importing(subject.table, lines, { importId, fileName, at, newId });
     setRun({ importId, progress: 0 });
-    saveImport(operations, (progress) => setRun({ importId, progress })).catch((error: unknown) =>
-      setRun({ importId, progress: 0, failure: describeError(error) }),
-    );
+    try {
+      // Ten thousand rows take half a second to prepare, and the tap should show before that.
+      await afterDrawing();
+      const operations = importing(subject.table, lines, { importId, fileName, at, newId });
+      await saveImport(operations, (progress) => setRun({ importId, progress }));
+    } catch (error) {
+      setRun({ importId, progress: 0, failure: describeError(error) });
+    }
   }
 
   if (run) return <Outcome run={run} owner={subject.owner} onAnother={startOver} />;
@@ -46,7 +51,7 @@ function ImportSteps({ subject, kindChoice, onHistory }: Props) {
         subject={subject}
         file={file}
         onAnother={startOver}
-        onConfirmed={(lines) => carryOut(file.name, lines)}
+        onConfirmed={(lines) => void carryOut(file.name, lines)}
       />
     );
   }
