@@ -7,10 +7,9 @@ import { makeStyles } from '../theme';
 /** With this, the stack leaves the screens beneath in the page, for `Scene` to hide. */
 export const SCENE_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparentModal' };
 
-/** Either keeps a screen from the eye, the Tab key and the browser's search. The first is quicker. */
-const HIDDEN: object = CSS.supports('content-visibility', 'hidden')
-  ? { contentVisibility: 'hidden' }
-  : { visibility: 'hidden' };
+/** Styles that only a browser has. With `contain`, a change in one screen lays out no other. */
+const CONTAINED: object = { contain: 'strict' };
+const HIDDEN: object = { visibility: 'hidden' };
 
 /**
  * Hides a screen while another screen or tab is in front, and keeps its layout. The navigators' own
@@ -23,6 +22,6 @@ export function Scene({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scene: { flex: 1, backgroundColor: colors.canvas, ...({ contain: 'strict' } as object) },
+  scene: { flex: 1, backgroundColor: colors.canvas, ...CONTAINED },
   covered: HIDDEN,
 }));

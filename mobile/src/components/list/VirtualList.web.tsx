@@ -17,6 +17,10 @@ import type { VirtualListProps } from './props';
 /** How far beyond the window rows are drawn: at first, and once those in it have been shown. */
 const DRAW_DISTANCE = { atFirst: 140, settled: 700 };
 
+const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
+/** When a row above the window turns out taller than was guessed, the virtualizer holds the place. */
+const BODY = { flexShrink: 0, boxSizing: 'border-box', overflowAnchor: 'none' } as const;
+
 function useDrawDistance(count: number): number {
   const [settled, setSettled] = useState<number>();
   useEffect(() => {
@@ -67,30 +71,19 @@ function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>)
     overscan: Math.ceil(drawDistance / rowHeight),
   });
   const drawn = virtualizer.getVirtualItems();
-  const [start, end] = [drawn[0]?.start, drawn.at(-1)?.end].map(
-    (edge = top) => (edge ?? 0) - (top ?? 0),
-  );
+  const paddingTop = drawn[0] && drawn[0].start - virtualizer.options.scrollMargin;
 
-  // The rows stand in the page's flow, and padding takes the place of those that are not drawn.
+  // The rows stand in the page's flow, and padding takes the place of those above them.
   return (
-    <div
-      ref={body}
-      style={{
-        paddingTop: start,
-        paddingBottom: virtualizer.getTotalSize() - (end ?? 0),
-        overflowAnchor: 'none',
-      }}
-    >
+    <div ref={body} style={{ ...BODY, height: virtualizer.getTotalSize(), paddingTop }}>
       {drawn.map(({ key, index }) => (
-        <div key={key} ref={virtualizer.measureElement} data-index={index} style={ROW}>
+        <div key={key} ref={virtualizer.measureElement} data-index={index} style={COLUMN}>
           <Row row={row} item={items[index] as Item} index={index} />
         </div>
       ))}
     </div>
   );
 }
-
-const ROW = { display: 'flex', flexDirection: 'column' } as const;
 
 /**
  * FlashList finds how many rows fit by drawing and measuring two at a time, which is slow in a
@@ -105,7 +98,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentContainerStyle}
     >
-      <div style={ROW}>{header}</div>
+      <div style={COLUMN}>{header}</div>
       {items.length > 0 ? <Rows {...{ items, keyOf, row, rowHeight, scroller }} /> : empty}
     </ScrollView>
   );
