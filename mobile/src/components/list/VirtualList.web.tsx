@@ -10,13 +10,14 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { DRAWING_MS } from '../../utils/afterDrawing';
 import type { VirtualListProps } from './props';
 
 /** How far beyond the window rows are drawn: at first, and once those in it have been shown. */
 const DRAW_DISTANCE = { atFirst: 140, settled: 700 };
 
+const SCROLLER = { flex: 'auto', overflow: 'hidden auto', willChange: 'scroll-position' } as const;
 const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
 /** When a row above the window turns out taller than was guessed, the virtualizer holds the place. */
 const BODY = { flexShrink: 0, boxSizing: 'border-box', overflowAnchor: 'none' } as const;
@@ -43,7 +44,7 @@ interface RowsProps<Item> extends Pick<
   VirtualListProps<Item>,
   'items' | 'keyOf' | 'row' | 'rowHeight'
 > {
-  scroller: RefObject<ScrollView | null>;
+  scroller: RefObject<HTMLDivElement | null>;
 }
 
 function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>) {
@@ -64,7 +65,7 @@ function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>)
   const virtualizer = useVirtualizer({
     enabled: top !== undefined,
     count: items.length,
-    getScrollElement: () => scroller.current?.getScrollableNode() as Element | null,
+    getScrollElement: () => scroller.current,
     getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
     estimateSize: () => rowHeight,
     scrollMargin: top,
@@ -91,15 +92,14 @@ function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>)
  */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const { items, keyOf, row, rowHeight, header, empty, contentContainerStyle } = props;
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<HTMLDivElement>(null);
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentContainerStyle}
-    >
-      <div style={COLUMN}>{header}</div>
-      {items.length > 0 ? <Rows {...{ items, keyOf, row, rowHeight, scroller }} /> : empty}
-    </ScrollView>
+    // A `ScrollView` would replace the element's `scrollTo`, by which the virtualizer holds its place.
+    <div ref={scroller} style={SCROLLER}>
+      <View style={contentContainerStyle}>
+        <View>{header}</View>
+        {items.length > 0 ? <Rows {...{ items, keyOf, row, rowHeight, scroller }} /> : empty}
+      </View>
+    </div>
   );
 }
