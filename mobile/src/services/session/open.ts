@@ -69,6 +69,7 @@ export async function openSession(
     async close() {
       ending.abort();
       await running;
+      reads.forget(TABLES);
     },
     async forget() {
       // Once the session is closed, the lock comes free only when no tab is storing a page.
