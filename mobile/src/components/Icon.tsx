@@ -5,6 +5,9 @@ import { makeVariants, useInk, type Ink } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+export const ICON_FONT = Ionicons.getFontFamily();
+export const glyphOf = (name: IconName) => String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+
 interface Props {
   name: IconName;
   size?: number;
@@ -19,12 +22,12 @@ export const Icon = memo(function Icon({ name, size = 20, tone = 'default', colo
   // The font is loaded at launch, so the hundreds on a month's page need not each check for it.
   return (
     <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {glyphOf(name)}
     </Text>
   );
 });
 
 const useGlyph = makeVariants((fontSize: number) => ({
-  fontFamily: Ionicons.getFontFamily(),
+  fontFamily: ICON_FONT,
   fontSize,
 }));

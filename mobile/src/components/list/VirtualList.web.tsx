@@ -1,9 +1,7 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
-  startTransition,
   useCallback,
-  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -11,25 +9,13 @@ import {
   type RefObject,
 } from 'react';
 import { View } from 'react-native';
-import { DRAWING_MS } from '../../utils/afterDrawing';
 import type { VirtualListProps } from './props';
-
-/** How far beyond the window rows are drawn: at first, and once those in it have been shown. */
-const DRAW_DISTANCE = { atFirst: 140, settled: 700 };
+import { useDrawDistance } from './useDrawDistance';
 
 const SCROLLER = { flex: 'auto', overflow: 'hidden auto', willChange: 'scroll-position' } as const;
 const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
 /** When a row above the window turns out taller than was guessed, the virtualizer holds the place. */
 const BODY = { flexShrink: 0, boxSizing: 'border-box', overflowAnchor: 'none' } as const;
-
-function useDrawDistance(count: number): number {
-  const [settled, setSettled] = useState<number>();
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(count)), DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, [count]);
-  return DRAW_DISTANCE[settled === count ? 'settled' : 'atFirst'];
-}
 
 interface RowProps<Item> extends Pick<VirtualListProps<Item>, 'row'> {
   item: Item;
@@ -50,7 +36,7 @@ interface RowsProps<Item> extends Pick<
 function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>) {
   const body = useRef<HTMLDivElement>(null);
   const [top, setTop] = useState<number>();
-  const drawDistance = useDrawDistance(items.length);
+  const drawDistance = useDrawDistance(items);
 
   // New items often come with a new header, and the observer would tell of that a frame late.
   useLayoutEffect(() => {
