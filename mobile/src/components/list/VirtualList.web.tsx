@@ -48,6 +48,7 @@ function Rows<Item>({ items, keyOf, row, rowHeight, scroller }: RowsProps<Item>)
     return () => observer.disconnect();
   }, [items]);
 
+  // eslint-disable-next-line react-hooks/incompatible-library -- the app is built without React Compiler
   const virtualizer = useVirtualizer({
     enabled: top !== undefined,
     count: items.length,

@@ -20,24 +20,24 @@ export function ObservationFields({ form, engines, log }: Props) {
   return (
     <>
       <PositionFields form={form} near={track.at(-1)} />
-      <BelowTheFold>
-        <FieldRow>
-          <NumberField {...optional} name="course" label={t('part.course')} unit="°" small />
-          <NumberField
-            {...optional}
-            name="speedKnots"
-            label={t('part.speed')}
-            unit={t('unit.knots')}
-            small
-          />
-        </FieldRow>
-        <TextField
+      <FieldRow>
+        <NumberField {...optional} name="course" label={t('part.course')} unit="°" small />
+        <NumberField
           {...optional}
-          name="weather"
-          selectTextOnFocus
-          label={t('part.weather')}
-          suggestions={t('entry.weathers', { returnObjects: true })}
+          name="speedKnots"
+          label={t('part.speed')}
+          unit={t('unit.knots')}
+          small
         />
+      </FieldRow>
+      <TextField
+        {...optional}
+        name="weather"
+        selectTextOnFocus
+        label={t('part.weather')}
+        suggestions={t('entry.weathers', { returnObjects: true })}
+      />
+      <BelowTheFold>
         <ChoiceField
           {...optional}
           name="seaState"

@@ -1,4 +1,5 @@
 import type { ScheduledTask } from '@sternlight/domain';
+import { useMemo } from 'react';
 import { ListScreen, type Filter } from '../../components';
 import { EngineStrip } from '../../features/maintenance/EngineStrip';
 import { useScheduledTasks } from '../../features/maintenance/queries';
@@ -26,6 +27,7 @@ const cardOf = (scheduled: ScheduledTask) => ({
 export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenance'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation(['maintenance', 'common']);
+  const columns = useMemo(() => taskColumns(), []);
   const { can } = useViewer();
   const vessel = useVessel(vesselId);
   const tasks = useScheduledTasks(vesselId);
@@ -51,7 +53,7 @@ export function MaintenanceScreen({ route, navigation }: ScreenProps<'Maintenanc
       header={!!vessel?.engines.length && <EngineStrip vessel={vessel} />}
       search={{ placeholder: t('list.search'), textOf }}
       filters={filters}
-      columns={taskColumns()}
+      columns={columns}
       card={cardOf}
       onOpen={({ task }) => navigation.navigate('Task', { taskId: task.id })}
       onRefresh={syncNow}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isAshore } from '@sternlight/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ListScreen, type Filter } from '../../components';
 import { ConnectionNotice } from '../../features/accounts/ConnectionNotice';
 import { positionOf } from '../../features/members/berth';
@@ -24,6 +24,7 @@ const isActive = ({ status }: RosterEntry) => status === 'active';
 
 function Roster() {
   const { t } = useTranslation('members');
+  const columns = useMemo(() => rosterColumns(), []);
   const navigation = useNavigation();
   const { entries, error } = useRoster();
   const [opened, setOpened] = useState<RosterEntry['invite']>();
@@ -45,7 +46,7 @@ function Roster() {
         items={entries}
         keyOf={({ id }) => id}
         card={rosterCard}
-        columns={rosterColumns()}
+        columns={columns}
         search={{ placeholder: t('search'), textOf }}
         filters={filters}
         onOpen={open}

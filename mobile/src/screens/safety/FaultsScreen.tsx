@@ -1,4 +1,5 @@
 import type { JudgedFault } from '@sternlight/domain';
+import { useMemo } from 'react';
 import { ListScreen } from '../../components';
 import { faultCard, faultColumns } from '../../features/safety/listing';
 import { useFaults } from '../../features/safety/queries';
@@ -14,6 +15,7 @@ const textOf = ({ title, fault }: JudgedFault) =>
 export function FaultsScreen({ route, navigation }: ScreenProps<'Faults'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('safety');
+  const columns = useMemo(() => faultColumns(), []);
   const { can } = useViewer();
   const vessel = useVessel(vesselId);
   const having = (status: 'open' | 'closed') => ({
@@ -30,7 +32,7 @@ export function FaultsScreen({ route, navigation }: ScreenProps<'Faults'>) {
       firstFilter={having('open')}
       filters={[having('closed')]}
       card={faultCard}
-      columns={faultColumns()}
+      columns={columns}
       onOpen={({ fault }) => navigation.navigate('Fault', { faultId: fault.id })}
       onRefresh={syncNow}
       empty={{

@@ -1,4 +1,5 @@
 import { alphabetically } from '@sternlight/domain';
+import { useMemo } from 'react';
 import { ListScreen, MenuGroup, MenuRow } from '../../components';
 import { itemCard, itemColumns } from '../../features/safety/listing';
 import { LogFaultButton } from '../../features/safety/LogFaultButton';
@@ -18,6 +19,7 @@ const locationOf = ({ item }: RegisterEntry) => item.location;
 export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
   const { vesselId } = route.params;
   const { t } = useTranslation('safety');
+  const columns = useMemo(() => itemColumns(), []);
   const { can } = useViewer();
   const vessel = useVessel(vesselId);
   const register = useRegister({ vesselId });
@@ -50,7 +52,7 @@ export function SafetyScreen({ route, navigation }: ScreenProps<'Safety'>) {
         .sort(alphabetically)
         .map((label) => ({ label, test: ({ item }: RegisterEntry) => item.category === label }))}
       card={itemCard}
-      columns={itemColumns()}
+      columns={columns}
       onOpen={({ item }) => navigation.navigate('SafetyItem', { itemId: item.id })}
       onRefresh={syncNow}
       empty={{
