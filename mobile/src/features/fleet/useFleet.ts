@@ -1,4 +1,10 @@
-import { alphabetically, tally, type Area, type AreaFinding, type Vessel } from '@sternlight/domain';
+import {
+  alphabetically,
+  tally,
+  type Area,
+  type AreaFinding,
+  type Vessel,
+} from '@sternlight/domain';
 import { useMemo } from 'react';
 import { useFindings } from '../../hooks/useFindings';
 import { useRecords } from '../../hooks/useRecords';
