@@ -23,6 +23,8 @@ export interface Position {
   mark: string;
   /** When a push and a pull last both succeeded. */
   syncedAt: string | null;
+  /** How many pulls from the start there have been. */
+  epoch: number;
   /** A pull from the start is under way; what it does not bring is dropped at its end. */
   needsSweep: number;
   /** The crew has changed, so someone's personal records may have to go. */
@@ -102,11 +104,11 @@ export class Inbox {
    * Gives the tables that this may have changed.
    */
   async finish(serverTime: string, syncedAt: string | null): Promise<string[]> {
-    const { needsSweep, needsPrune } = await this.position();
+    const { epoch, needsSweep, needsPrune } = await this.position();
     const params = [this.viewer];
     const outdated = 'viewer = ?1 AND epoch < (SELECT epoch FROM viewers WHERE slot = ?1)';
     const drops = [
-      ...(needsSweep ? drop({ sql: outdated, params }) : []),
+      ...(needsSweep && epoch > 1 ? drop({ sql: outdated, params }) : []),
       ...(needsPrune ? await this.dropLeavers() : []),
     ];
     const sent = `SELECT opId FROM operations WHERE viewer = ? AND state = 'sent'`;
@@ -130,7 +132,7 @@ export class Inbox {
         params: [this.viewer, syncedAt],
       },
     ]);
-    return drops.length > 0 ? TABLES : layered.map(({ kind }) => kind);
+    return needsSweep || drops.length > 0 ? TABLES : layered.map(({ kind }) => kind);
   }
 
   /** For a restored server: sends every kept operation again, and then pulls from the start. */
