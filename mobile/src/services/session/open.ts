@@ -92,6 +92,8 @@ export async function openSession(
   });
   session.syncNow();
   const running = inOneTab(name, ending.signal, async () => {
+    // The tab that synced until now may have closed between storing a page and telling of it.
+    session.announce(TABLES);
     await Promise.all([...beside.map((each) => each.run(session)), loop.run(ending.signal)]);
   });
   return session;
