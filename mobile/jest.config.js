@@ -32,5 +32,6 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
