@@ -7,8 +7,9 @@ import { Refusal } from './guard.ts';
 import { flatten, type Change } from './wire.ts';
 import { recordLoader, type Workspace } from './workspace.ts';
 
-/** So many operations are judged first. While they are stored, twice as many are, and so on. */
+/** So many operations are judged first, and while they are stored, the next and a third more. */
 const FIRST_ENTRY = 128;
+const grown = (size: number) => Math.round((size * 4) / 3);
 
 export interface StampedOperation {
   opId: string;
@@ -78,7 +79,11 @@ export async function judge(
 
   const verdicts: LoggedOperation[] = [];
   async function* entries() {
-    for (let start = 0, size = FIRST_ENTRY; start < operations.length; start += size, size *= 2) {
+    for (
+      let start = 0, size = FIRST_ENTRY;
+      start < operations.length;
+      start += size, size = grown(size)
+    ) {
       const some = operations.slice(start, start + size);
       const again = some.filter(({ again }) => again).map(({ opId }) => opId);
       const entry = await withRecords((workspace) =>

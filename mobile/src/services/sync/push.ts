@@ -56,7 +56,8 @@ export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void>
 
   async function batchAfter(sent?: Batch): Promise<Batch | undefined> {
     let room = SYNC_LIMITS.changes;
-    const oldest = await outbox.next(characters, sent?.operations.at(-1));
+    // The first is smaller, since nothing is under way while it is made.
+    const oldest = await outbox.next(sent ? characters : characters / 3, sent?.operations.at(-1));
     const operations = oldest.filter(({ edits }) => (room -= edits.length) >= 0);
     if (operations.length === 0) return undefined;
     const changes = operations.flatMap((operation) => changesOf(operation, memberId));
