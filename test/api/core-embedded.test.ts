@@ -74,6 +74,18 @@ test('the scheduled jobs run, and give back the space of dead rows', async (cont
   expect(Number(bytes)).toBe(0);
 });
 
+test('replies that have been sent are not kept in memory', async (context) => {
+  const { database } = await (await embeddedFolder(context)).start();
+  const readMegabytes = async (count) => {
+    while (count--) await database.query(`SELECT repeat('x', 1000000)`);
+    return process.memoryUsage.rss() / 1e6;
+  };
+
+  const before = await readMegabytes(100);
+
+  expect((await readMegabytes(600)) - before).toBeLessThan(300);
+});
+
 test('a second server is kept out of a folder in use', async (context) => {
   const { start } = await embeddedFolder(context);
   await start();
