@@ -1,11 +1,11 @@
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { run } from './steps.js';
 
-const apiRoutes = /^\/(auth|sync|files|invites|members|sessions|history|health|api-docs)\b/;
+const apiRoutes = 'auth sync files invites members sessions history health api-docs'.split(' ');
 const compressible = /\.(js|css|html|json|svg|ttf|wasm|webmanifest)$/;
 
 /**
@@ -31,7 +31,7 @@ async function addServiceWorker(folder: string) {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [apiRoutes],
+    navigateFallbackDenylist: apiRoutes.map((route) => new RegExp(`^/${route}\\b`)),
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
@@ -39,6 +39,21 @@ async function addServiceWorker(folder: string) {
   });
   // Workbox only warns about a file that it leaves out, and that file would be missing at sea.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+/**
+ * Sends the server's routes past the service worker. Chromium lets a new build take over only once
+ * the old one's worker is idle, and during a sync it would not be.
+ */
+function bypassServiceWorker(folder: string) {
+  const rules = apiRoutes.map((route) => ({
+    condition: { urlPattern: { pathname: `/${route}{/*}?` } },
+    source: 'network',
+  }));
+  return appendFile(
+    join(folder, 'sw.js'),
+    `\n;addEventListener('install', (event) => event.addRoutes?.(${JSON.stringify(rules)}));`,
+  );
 }
 
 async function precompress(file: string) {
@@ -56,6 +71,7 @@ export async function buildWebApp() {
   run('expo export --platform web --output-dir .expo/dist', { cwd: 'mobile' });
   await addCompileHints(draft);
   await addServiceWorker(draft);
+  await bypassServiceWorker(draft);
 
   const files = await readdir(draft, { recursive: true });
   await Promise.all(

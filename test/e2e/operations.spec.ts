@@ -53,6 +53,8 @@ test('a new web build is offered to an open tab, which keeps its form and its qu
   await expect(nameField(page)).toHaveValue('Halcyon II');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Halcyon II' })).toBeVisible();
+  // Requests to the server, as in a long sync, must not keep the old build in charge.
+  await page.evaluate(() => setInterval(() => fetch('/sync/push').catch(() => undefined), 5));
   await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
 
   await expect(page.getByRole('heading', { name: 'Halcyon II' })).toBeVisible();
