@@ -31,6 +31,12 @@ export interface Position {
   needsPrune: number;
 }
 
+export interface ReadyPage {
+  statements: Statement[];
+  /** Those of its records. */
+  tables: string[];
+}
+
 const PERSONAL_TABLES = TABLES.filter((table) => 'memberId' in kindOf(table).schema.shape);
 const PERSONAL = `viewer = ?1 AND kind IN (${PERSONAL_TABLES.map((table) => `'${table}'`).join()})`;
 const SCOPE = `json_array(
@@ -54,11 +60,8 @@ export class Inbox {
     return position;
   }
 
-  /**
-   * Stores a page with its cursor, once the `previous` one is stored. It fails whole if the cursor
-   * has moved from `since` meanwhile.
-   */
-  async store(page: PullReply, since: string, previous?: Promise<void>): Promise<void> {
+  /** Makes a page ready to store with its cursor. That fails if the cursor has moved from `since`. */
+  ready(page: PullReply, since: string): ReadyPage {
     const restarts = Number(page.reset || since === '');
     const tables = groupBy(page.records, ({ table }) => table);
     const crewChanged = Number(tables.has('members'));
@@ -95,8 +98,12 @@ export class Inbox {
         params: [this.viewer, page.records.length],
       },
     ];
-    await previous;
-    return this.database.write(statements);
+    return { statements, tables: [...tables.keys()] };
+  }
+
+  /** Stores all of these pages, or none. */
+  store(pages: ReadyPage[]): Promise<void> {
+    return this.database.write(pages.flatMap(({ statements }) => statements));
   }
 
   /**

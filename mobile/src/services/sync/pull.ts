@@ -1,5 +1,6 @@
 import type { PullReply, PullRequest } from '@sternlight/domain';
 import { unreachable } from '../../api/errors';
+import type { ReadyPage } from '../../database/repositories/inbox';
 import type { Ends } from './ends';
 
 export interface SyncOptions {
@@ -9,6 +10,12 @@ export interface SyncOptions {
   /** Called as each page arrives, with how far along the pull is while more is to come. */
   onPage?: (progress: number | undefined) => void;
 }
+
+/**
+ * Ids are random, so each commit rewrites much of their index, and costs more the more is stored.
+ * Deep into a pull, pages that have to wait therefore share one. Screens wait for each commit.
+ */
+const pagesPerCommit = (pagesSoFar: number) => Math.min(Math.ceil(pagesSoFar / 6), 4);
 
 /** Stores every page above the cursor. Gives the last one's time, and whether any record arrived. */
 export async function pullPages(
@@ -23,21 +30,26 @@ export async function pullPages(
 
   const { cursor, mark } = await inbox.position();
   let [since, page] = [cursor, await fetch({ since: cursor, mark, wait })];
-  let [arrived, stored] = [false, Promise.resolve()];
+  let [arrived, previous, stored] = [false, Promise.resolve(), Promise.resolve()];
+  const waiting: ReadyPage[] = [];
+  async function storeWaiting() {
+    const pages = waiting.splice(0);
+    await inbox.store(pages);
+    const tables = pages.flatMap(({ tables }) => tables);
+    if (tables.length > 0) onChange(tables.map((table) => ({ table })));
+  }
   try {
-    // While one page is stored, the next crosses the network and is made ready.
-    for (;;) {
-      const [{ records }, previous] = [page, stored];
+    // While some pages are stored, the next cross the network and are made ready.
+    for (let count = 1; ; count++) {
       onPage?.(page.progress);
-      arrived ||= records.length > 0;
-      stored = inbox.store(page, since, previous).then(() => {
-        if (records.length > 0) onChange(records);
-      });
+      arrived ||= page.records.length > 0;
+      if (waiting.push(inbox.ready(page, since)) === 1)
+        [previous, stored] = [stored, stored.then(storeWaiting)];
       if (!page.more) return { arrived, serverTime: page.serverTime };
 
       // A failure to store is thrown below, whenever it happens.
       stored.catch(() => undefined);
-      await previous;
+      if (waiting.length >= pagesPerCommit(count)) await previous;
       since = page.cursor;
       page = await fetch({ since, mark: page.mark });
     }
