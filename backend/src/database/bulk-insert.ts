@@ -1,18 +1,8 @@
 import type { EntityManager, EntityMetadata, EntityTarget } from 'typeorm';
+import { arrayText, uuidArray } from './arrays.ts';
+import { prepared } from './prepared.ts';
 
 type Column = EntityMetadata['columns'][number];
-
-const quoted = (text: string) =>
-  `"${text.includes('"') || text.includes('\\') ? text.replace(/["\\]/g, '\\$&') : text}"`;
-
-/** The driver would write a list of lists as one array of two dimensions, which must be square. */
-const arrayText = (values: readonly unknown[]): string => `{${values.map(elementText).join()}}`;
-
-function elementText(value: unknown): string {
-  if (typeof value === 'boolean') return value ? 't' : 'f';
-  if (typeof value === 'string') return quoted(value);
-  return Array.isArray(value) ? quoted(arrayText(value)) : String(value);
-}
 
 /** The expression that gives a column's values in turn. `bind` adds a parameter and names it. */
 function sourceOf(column: Column, values: unknown[], bind: (value: unknown) => string): string {
@@ -23,6 +13,7 @@ function sourceOf(column: Column, values: unknown[], bind: (value: unknown) => s
     return `string_to_table(${bind(Buffer.from(lines))}, E'\\n', 'null')::${type}`;
   }
   if (values.every((value) => value === values[0])) return `${bind(values[0])}::${type}`;
+  if (type === 'uuid') return `unnest(${bind(uuidArray(values as string[]))}::uuid[])`;
   if (type === 'timestamptz') {
     const times = values.map((value) => value && Date.parse(value as string));
     return `'epoch'::timestamptz + unnest(${bind(arrayText(times))}::bigint[]) * interval '1 ms'`;
@@ -60,7 +51,8 @@ export async function bulkInsert<Row>(
   });
   const key = entity.primaryColumns.map(({ databaseName }) => `"${databaseName}"`);
   const updates = replace?.map((name) => `"${name}" = excluded."${name}"`);
-  await manager.query(
+  await prepared(
+    manager,
     `INSERT INTO "${entity.tableName}" (${given.map(({ name }) => name).join()})
      SELECT ${given.map(({ source }) => source).join()}
      ${updates ? `ON CONFLICT (${key.join()}) DO UPDATE SET ${updates.join()}` : ''}`,

@@ -14,6 +14,7 @@ import { Any } from 'typeorm';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
 import { OperationEntity, UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
+import { prepared } from '../database/prepared.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 
 /** The log's columns that depend on how an operation was judged. */
@@ -67,7 +68,8 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   async lastStamp(memberId: string, deviceId: string) {
-    const [device] = await this.manager.query<DeviceEntity[]>(
+    const [device] = await prepared<DeviceEntity[]>(
+      this.manager,
       'SELECT * FROM devices WHERE "memberId" = $1 AND "deviceId" = $2',
       [memberId, deviceId],
     );
@@ -75,7 +77,8 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   async keepLastStamp(memberId: string, deviceId: string, stamp: number) {
-    await this.manager.query(
+    await prepared(
+      this.manager,
       `INSERT INTO devices ("memberId", "deviceId", "lastStamp") VALUES ($1, $2, $3)
        ON CONFLICT ("memberId", "deviceId") DO UPDATE SET "lastStamp" = $3`,
       [memberId, deviceId, new Date(stamp)],
@@ -101,7 +104,8 @@ export class BookRepository extends LedgerRepository implements Book {
 
     this.head = await this.records.renumber(joiners, this.head);
     this.mark = randomBytes(9).toString('base64url');
-    await this.manager.query(
+    await prepared(
+      this.manager,
       `WITH kept AS (INSERT INTO marks ("orgId", mark) VALUES ($1, $2))
        UPDATE ledgers SET mark = $2, head = $3, clock = $4 WHERE "orgId" = $1`,
       [this.orgId, this.mark, this.head, new Date(this.now)],

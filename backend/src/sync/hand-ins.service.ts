@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
-  judge,
+  judgeOf,
   may,
-  resultOf,
   type Change,
   type HandIn,
   type HandInDecision,
@@ -55,15 +54,17 @@ export class HandInsService {
         ? chosen.map((each) => ({ ...each, stamp: Date.parse(each.stamp), again: true }))
         : [];
       const isApplied = ({ outcome }: OperationResult) => outcome === 'applied';
-      const verdicts = await judge(book, { memberId, vouchedFor: true }, stamped, isApplied);
-      const applied = verdicts.filter(isApplied);
+      const changes = stamped.flatMap((each) => each.changes);
+      const judge = await judgeOf(book, { memberId, vouchedFor: true }, changes);
+      const results = await judge(stamped, isApplied);
+      const applied = results.filter(isApplied);
 
       const decided = { memberId, opId: Any((accept ? applied : chosen).map(({ opId }) => opId)) };
       await book.manager.update(OperationEntity, decided, {
         handedIn: false,
         decidedBy: caller.memberId,
       });
-      return verdicts.map(resultOf);
+      return results;
     });
   }
 }

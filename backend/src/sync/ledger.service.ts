@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { LedgerEntity } from '../database/entities/sync.ts';
+import { prepared } from '../database/prepared.ts';
 import { BookRepository } from './book.repository.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 import { NewsService } from './news.service.ts';
@@ -26,7 +27,8 @@ export class LedgerService {
     work: (ledger: LedgerRepository) => Promise<Result>,
   ): Promise<Result> {
     return this.database.transaction('REPEATABLE READ', async (manager) => {
-      const [ledger] = await manager.query<[LedgerEntity]>(
+      const [ledger] = await prepared<[LedgerEntity]>(
+        manager,
         'SELECT * FROM ledgers WHERE "orgId" = $1',
         [orgId],
       );
@@ -40,7 +42,8 @@ export class LedgerService {
     work: (book: BookRepository) => Promise<Result>,
   ): Promise<Result> {
     const { result, wrote } = await this.database.transaction(async (manager) => {
-      const [ledger] = await manager.query<[LedgerEntity]>(
+      const [ledger] = await prepared<[LedgerEntity]>(
+        manager,
         `INSERT INTO ledgers ("orgId", head, clock, mark) VALUES ($1, 0, 'epoch', '')
            ON CONFLICT ("orgId") DO UPDATE SET head = ledgers.head RETURNING *`,
         [orgId],

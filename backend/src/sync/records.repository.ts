@@ -12,6 +12,7 @@ import {
   type Table,
 } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
+import { uuidArray } from '../database/arrays.ts';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import type { RecordTable, RecordTables } from './record-tables.ts';
 
@@ -66,15 +67,15 @@ export class RecordsRepository implements RecordSource {
    */
   matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
     const kind = this.tables.of[table];
-    const column = kind.column(field);
+    const [column, type] = [kind.column(field), kind.typeOf(field)];
     return this.select(
       kind,
-      `unnest($2::${kind.typeOf(field)}[]) wanted, LATERAL (
+      `unnest($2::${type}[]) wanted, LATERAL (
          SELECT * FROM ${kind.name} t
          WHERE t."orgId" = (SELECT $1::uuid) AND ${column} BETWEEN wanted AND wanted
          ORDER BY ${column} OFFSET 0
        ) t`,
-      [this.orgId, values],
+      [this.orgId, type === 'uuid' ? uuidArray(values) : values],
     );
   }
 

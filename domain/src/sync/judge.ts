@@ -1,10 +1,10 @@
 import * as field from '../records/fields.ts';
 import { lookAhead } from './admit.ts';
 import { applyOperation, impose } from './apply.ts';
-import type { Book, Entry, LoggedOperation } from './book.ts';
+import { resultOf, type Book, type Entry, type LoggedOperation } from './book.ts';
 import type { Edit } from './edits.ts';
 import { Refusal } from './guard.ts';
-import { flatten, type Change } from './wire.ts';
+import { flatten, type Change, type OperationResult } from './wire.ts';
 import { recordLoader, type Workspace } from './workspace.ts';
 
 /** So many operations are judged first, and while they are stored, the next and a third more. */
@@ -48,14 +48,18 @@ async function factsFor(book: Book, changes: Change[]) {
   };
 }
 
-/** Applies or holds each of a member's operations in turn, and logs those whose verdict `isNews`. */
-export async function judge(
+/** Applies or holds each operation in turn, and logs those whose result `isNews`. */
+type Judge = (
+  operations: readonly StampedOperation[],
+  isNews: (result: OperationResult) => boolean,
+) => Promise<OperationResult[]>;
+
+/** Loads what it takes to judge a member's operations, given `all` of their changes. */
+export async function judgeOf(
   book: Book,
   { memberId, vouchedFor }: { memberId: string; vouchedFor?: boolean },
-  operations: readonly StampedOperation[],
-  isNews: (verdict: LoggedOperation) => boolean,
-): Promise<LoggedOperation[]> {
-  const all = operations.flatMap(({ changes }) => changes);
+  all: Change[],
+): Promise<Judge> {
   const { now, uploads, engagedElsewhere } = await factsFor(book, all);
   const withRecords = recordLoader(book);
   await withRecords((workspace) => {
@@ -77,29 +81,31 @@ export async function judge(
     return { opId, stamp, memberId, outcome: 'held', reason, problems, changes, handedIn };
   }
 
-  const verdicts: LoggedOperation[] = [];
-  async function* entries() {
-    for (
-      let start = 0, size = FIRST_ENTRY;
-      start < operations.length;
-      start += size, size = grown(size)
-    ) {
-      const some = operations.slice(start, start + size);
-      const again = some.filter(({ again }) => again).map(({ opId }) => opId);
-      const entry = await withRecords((workspace) =>
-        entryOf(
-          workspace,
-          some.map((each) => verdictOn(each, workspace)),
-          again,
-        ),
-      );
-      verdicts.push(...entry.operations);
-      const news = entry.operations.filter(isNews);
-      if (news.length > 0) yield { ...entry, operations: news };
+  return async (operations, isNews) => {
+    const results: OperationResult[] = [];
+    async function* entries() {
+      for (
+        let start = 0, size = FIRST_ENTRY;
+        start < operations.length;
+        start += size, size = grown(size)
+      ) {
+        const some = operations.slice(start, start + size);
+        const again = some.filter(({ again }) => again).map(({ opId }) => opId);
+        const entry = await withRecords((workspace) =>
+          entryOf(
+            workspace,
+            some.map((each) => verdictOn(each, workspace)),
+            again,
+          ),
+        );
+        results.push(...entry.operations.map(resultOf));
+        const news = entry.operations.filter(isNews);
+        if (news.length > 0) yield { ...entry, operations: news };
+      }
     }
-  }
-  await book.write(entries());
-  return verdicts;
+    await book.write(entries());
+    return results;
+  };
 }
 
 /** Writes what the server itself decides, such as a new member, as an operation of `memberId`. */

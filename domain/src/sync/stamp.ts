@@ -3,8 +3,8 @@ import type { Change } from './wire.ts';
 export interface Clocks {
   /** The server's never-falling time. */
   now: number;
-  /** The device's time as it sent the push. */
-  sentAt?: string | undefined;
+  /** How far the device's clock was behind that as it sent the push. */
+  error: number;
   /** The stamp of this device's previous operation. */
   previous: number;
 }
@@ -15,12 +15,11 @@ export interface Clocks {
  */
 export function stampOf(
   { updatedAt, seenAt, stamp }: Pick<Change, 'updatedAt' | 'seenAt' | 'stamp'>,
-  { now, sentAt, previous }: Clocks,
+  { now, error, previous }: Clocks,
 ): number {
-  const clockError = sentAt ? now - Date.parse(sentAt) : 0;
   const seen = seenAt ? Date.parse(seenAt) : 0;
   const wanted = stamp
     ? Date.parse(stamp)
-    : Math.max(Date.parse(updatedAt) + clockError, seen + 1, previous + 1);
+    : Math.max(Date.parse(updatedAt) + error, seen + 1, previous + 1);
   return Math.max(0, Math.min(wanted, now));
 }

@@ -31,7 +31,7 @@ const change = z.object({
   id: z.string().max(100),
   table: z.string().max(100),
   fields: z
-    .record(z.string(), z.unknown())
+    .looseObject({})
     .refine(
       (fields) => nestsWithin(fields, SYNC_LIMITS.nesting),
       `Nest at most ${SYNC_LIMITS.nesting} levels deep.`,

@@ -9,7 +9,6 @@ abstract class BerthEntity extends SyncedEntity {
 
 @Entity('rest_days')
 @Index(['orgId', 'memberId', 'date'])
-@Index(['orgId', 'approvalId'])
 export class RestDayEntity extends BerthEntity implements RecordOf<'restDays'> {
   @Column('date') date!: string;
   @Column('boolean', { array: true, nullable: true }) restCells!: boolean[] | null;
