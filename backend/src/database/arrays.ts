@@ -2,8 +2,11 @@ const quoted = (text: string) =>
   `"${text.includes('"') || text.includes('\\') ? text.replace(/["\\]/g, '\\$&') : text}"`;
 
 /** The driver would write a list of lists as one array of two dimensions, which must be square. */
-export const arrayText = (values: readonly unknown[]): string =>
-  `{${values.map(elementText).join()}}`;
+export function arrayText(values: readonly unknown[]): string {
+  let text = '';
+  for (const value of values) text += text ? `,${elementText(value)}` : elementText(value);
+  return `{${text}}`;
+}
 
 function elementText(value: unknown): string {
   if (typeof value === 'boolean') return value ? 't' : 'f';

@@ -7,9 +7,8 @@ import { Refusal } from './guard.ts';
 import { flatten, type Change, type OperationResult } from './wire.ts';
 import { recordLoader, type Workspace } from './workspace.ts';
 
-/** So many operations are judged first, and while they are stored, the next and a third more. */
-const FIRST_ENTRY = 128;
-const grown = (size: number) => Math.round((size * 4) / 3);
+/** So many operations are stored while as many more are judged. */
+const PER_ENTRY = 128;
 
 export interface StampedOperation {
   opId: string;
@@ -84,12 +83,8 @@ export async function judgeOf(
   return async (operations, isNews) => {
     const results: OperationResult[] = [];
     async function* entries() {
-      for (
-        let start = 0, size = FIRST_ENTRY;
-        start < operations.length;
-        start += size, size = grown(size)
-      ) {
-        const some = operations.slice(start, start + size);
+      for (let start = 0; start < operations.length; start += PER_ENTRY) {
+        const some = operations.slice(start, start + PER_ENTRY);
         const again = some.filter(({ again }) => again).map(({ opId }) => opId);
         const entry = await withRecords((workspace) =>
           entryOf(

@@ -3,19 +3,19 @@ import { failedWith, unreachable } from '../../api/errors';
 import type { Operation } from '../../database/repositories/outbox';
 import type { Ends } from './ends';
 
-const changesOf = (
-  { opId, edits, madeAt, seenAt, stamp }: Operation,
-  updatedBy: string,
-): Change[] =>
+const changesOf = ({ opId, edits, madeAt, seenAt, stamp }: Operation): Change[] =>
   edits
     .filter(({ foreseen }) => !foreseen)
-    .map((edit) => ({
+    .map(({ table, id, fields, create, deleted }) => ({
       opId,
-      updatedBy,
       updatedAt: madeAt,
       seenAt: seenAt ?? undefined,
       stamp: stamp ?? undefined,
-      ...edit,
+      table,
+      id,
+      fields,
+      create,
+      deleted: deleted || undefined,
     }));
 
 interface Batch {
@@ -51,7 +51,7 @@ async function send(
 
 /** Sends the queue, in its order and a batch at a time, until it is empty. */
 export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void> {
-  const { inbox, outbox, memberId } = ends.replica;
+  const { inbox, outbox } = ends.replica;
   let characters = ends.transport.batchCharacters;
 
   async function batchAfter(sent?: Batch): Promise<Batch | undefined> {
@@ -60,7 +60,7 @@ export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void>
     const oldest = await outbox.next(sent ? characters : characters / 3, sent?.operations.at(-1));
     const operations = oldest.filter(({ edits }) => (room -= edits.length) >= 0);
     if (operations.length === 0) return undefined;
-    const changes = operations.flatMap((operation) => changesOf(operation, memberId));
+    const changes = operations.flatMap(changesOf);
     ends.transport.prepare?.(changes);
     return { operations, changes };
   }
