@@ -35,7 +35,13 @@ export function Touchable({ role = 'button', style, activeStyle, ...props }: Pro
 }
 
 const useStyles = makeStyles(({ colors, target }) => ({
-  target: { minWidth: target, minHeight: target, outlineColor: colors.accent },
+  target: {
+    minWidth: target,
+    minHeight: target,
+    outlineColor: colors.accent,
+    // Or a click leaves a caret, for which the browser searches the page in every later frame.
+    userSelect: 'none',
+  },
   active: { backgroundColor: colors.surfaceMuted },
   pressed: { opacity: 0.75 },
 }));

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { pause } from '../utils/afterDrawing';
+import { pause } from '../utils/pause';
 import { amongAnswers, PATIENCE_MS, tellTogether } from './answersTogether';
 
 jest.useFakeTimers();

@@ -1,6 +1,7 @@
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
-import { afterDrawing, pause } from '../utils/afterDrawing';
+import { afterDrawing } from '../utils/afterDrawing';
 import { navigationRef } from '../utils/navigationRef';
+import { pause } from '../utils/pause';
 import { PATIENCE_MS, tellTogether } from './answersTogether';
 
 /** Queries read the device's own database, so they need no network and go stale only by a write. */

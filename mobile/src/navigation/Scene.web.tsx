@@ -9,7 +9,7 @@ export const SCENE_OPTIONS: NativeStackNavigationOptions = { presentation: 'tran
 
 /** Styles that only a browser has. With `contain`, a change in one screen lays out no other. */
 const CONTAINED: object = { contain: 'strict' };
-const HIDDEN: object = { visibility: 'hidden' };
+const HIDDEN: object = { contentVisibility: 'hidden' };
 
 /**
  * Hides a screen while another screen or tab is in front, and keeps its layout. The navigators' own

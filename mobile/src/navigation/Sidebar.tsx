@@ -1,4 +1,5 @@
 import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LogoTile, Wordmark } from '../components/brand';
 import { makeStyles } from '../theme';
@@ -8,9 +9,23 @@ import { VesselLinks } from './VesselLinks';
 const WIDTH = 256;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
+const Brand = memo(function Brand() {
+  return (
+    <View style={useStyles().brand}>
+      <LogoTile size={40} />
+      <Wordmark size={22} />
+    </View>
+  );
+});
+
 /** The tabs on a wide screen, between the logo and the signed-in member. */
 export function Sidebar({ insets, ...tabBar }: BottomTabBarProps) {
   const styles = useStyles();
+  const { navigation } = tabBar;
+  const openMore = useCallback(
+    () => navigation.navigate('MoreTab', { screen: 'More', pop: true }),
+    [navigation],
+  );
   const safeArea = {
     width: WIDTH + insets.left,
     paddingTop: insets.top,
@@ -19,17 +34,12 @@ export function Sidebar({ insets, ...tabBar }: BottomTabBarProps) {
   };
   return (
     <View role="navigation" style={[styles.sidebar, safeArea]}>
-      <View style={styles.brand}>
-        <LogoTile size={40} />
-        <Wordmark size={22} />
-      </View>
+      <Brand />
       <ScrollView>
         <BottomTabBar {...tabBar} insets={NO_INSETS} />
-        <VesselLinks state={tabBar.state} navigation={tabBar.navigation} />
+        <VesselLinks state={tabBar.state} />
       </ScrollView>
-      <UserCard
-        onPress={() => tabBar.navigation.navigate('MoreTab', { screen: 'More', pop: true })}
-      />
+      <UserCard onPress={openMore} />
     </View>
   );
 }

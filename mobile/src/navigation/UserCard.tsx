@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Text, Touchable } from '../components';
 import { useViewer } from '../hooks/useViewer';
@@ -5,7 +6,7 @@ import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 
 /** Who is signed in, at the foot of the sidebar. */
-export function UserCard({ onPress }: { onPress: () => void }) {
+export const UserCard = memo(function UserCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { me } = useViewer();
   const styles = useStyles();
@@ -22,7 +23,7 @@ export function UserCard({ onPress }: { onPress: () => void }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   card: {

@@ -3,4 +3,4 @@ export { useNavigationTheme } from './navigation';
 export { ThemeProvider, type Appearance } from './ThemeProvider';
 export { inkColor, type Ink, type Theme } from './themes';
 export { fontAssets, type TextVariant } from './typography';
-export { makeStyles, makeVariants, useInk, useTheme, useTint } from './useTheme';
+export { buildStyles, makeStyles, makeVariants, useInk, useTheme, useTint } from './useTheme';

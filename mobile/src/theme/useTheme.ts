@@ -7,6 +7,13 @@ export const ThemeContext = createContext(lightTheme);
 
 export const useTheme = (): Theme => use(ThemeContext);
 
+const unbuilt: ((theme: Theme) => unknown)[] = [];
+
+/** Builds the styles of all that has been loaded, which a screen would do as it first opens. */
+export function buildStyles(theme: Theme): void {
+  for (const stylesFor of unbuilt.splice(0)) stylesFor(theme);
+}
+
 /** Makes a hook that gives a component's styles. They are built once for each theme. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
@@ -17,6 +24,7 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     built.set(theme, styles);
     return styles;
   };
+  unbuilt.push(stylesFor);
   return function useStyles() {
     return stylesFor(useTheme());
   };

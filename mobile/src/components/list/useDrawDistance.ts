@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import { DRAWING_MS } from '../../utils/afterDrawing';
 
-const AT_FIRST = 140;
+const AT_FIRST = 50;
 const SETTLED = 700;
 
 /**

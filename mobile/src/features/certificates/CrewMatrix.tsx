@@ -11,7 +11,7 @@ import { useInStages } from '../../hooks/useInStages';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, makeVariants, useTheme } from '../../theme';
 import { MatrixCell } from './MatrixCell';
 
 /** In pixels at the usual text size. The names and the cells are drawn apart, so both take these. */
@@ -35,13 +35,14 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
   const least = SIZES.column * scale;
   const room = width - 2 * space.lg - SIZES.phoneNames;
   const columnWidth = compact ? phoneColumnWidth(room, least) : least;
-  const heading = [styles.heading, { height: SIZES.heading * scale }];
-  const row = [styles.row, { height: SIZES.row * scale }];
+  const heading = [styles.heading, useHeight(SIZES.heading * scale)];
+  const row = [styles.row, useHeight(SIZES.row * scale)];
 
   const { medicals, columns } = certificateMatrix(props.certificates);
   const name = t('types.medical');
   const medical: MatrixColumn = { title: name, short: name, type: 'medical', held: medicals };
   const shown = useInStages([medical, ...columns], Math.ceil(room / columnWidth));
+  const crew = useInStages(props.crew, 9);
 
   function open(column: MatrixColumn, memberId: string) {
     const certificateId = column.held.get(memberId)?.id;
@@ -58,7 +59,7 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
             {t('fields.memberId')}
           </Text>
         </View>
-        {props.crew.map(({ id, displayName, rank, role }) => (
+        {crew.map(({ id, displayName, rank, role }) => (
           <Touchable
             key={id}
             style={[row, styles.name]}
@@ -84,7 +85,7 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
                 {column.short}
               </Text>
             </View>
-            {props.crew.map(({ id, displayName }) => (
+            {crew.map(({ id, displayName }) => (
               <View key={id} style={row}>
                 <MatrixCell
                   name={displayName}
@@ -102,6 +103,8 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
     </Card>
   );
 }
+
+const useHeight = makeVariants((height: number) => ({ height }));
 
 const useStyles = makeStyles(({ colors, space }) => ({
   frame: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },

@@ -8,7 +8,7 @@ import {
 import { Icon, Text, Touchable } from '../../components';
 import { LEVEL_ICONS } from '../../components/Pill';
 import { i18n } from '../../i18n';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, useTint } from '../../theme';
 import { describeReason } from '../../utils/describeReason';
 
 const t = i18n.getFixedT(null, 'certificates');
@@ -44,16 +44,16 @@ function standingOf(props: Props): { level?: Level; label?: string; status: stri
 /** How one person stands with one qualification. */
 export function MatrixCell(props: Props) {
   const { name, title, onPress } = props;
-  const { tones } = useTheme();
   const styles = useStyles();
   const { level, label, status } = standingOf(props);
   const tone = level ?? 'neutral';
+  const tint = useTint(tone);
   const plainIcon = label ? 'checkmark' : 'remove';
   return (
     <Touchable
       aria-label={t('matrix.cell', { name, title, status })}
       onPress={onPress}
-      style={[styles.cell, !!label && { backgroundColor: tones[tone].tint }]}
+      style={[styles.cell, !!label && tint]}
     >
       <Icon name={level ? LEVEL_ICONS[level] : plainIcon} size={16} tone={tone} />
       {!!label && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate, solasDrillsLacking } from '@sternlight/domain';
 import { Blank, Button, Pill, RecordCard, Stack, VerdictPill } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { inOneLine } from '../../utils/inOneLine';
@@ -17,6 +18,7 @@ export function DrillSchedule({ vesselId, standings }: Props) {
   const { t } = useTranslation('drills');
   const navigation = useNavigation();
   const mayAdd = useViewer().can('create', 'drillTypes', { vesselId });
+  const shown = useInStages(standings, 6);
   const lacking = solasDrillsLacking(standings.map(({ type }) => type));
   const addSet = mayAdd &&
     lacking.length > 0 && {
@@ -32,7 +34,7 @@ export function DrillSchedule({ vesselId, standings }: Props) {
   }
   return (
     <Stack>
-      {standings.map(({ type, last, nextDueAt, missed, ...verdict }) => (
+      {shown.map(({ type, last, nextDueAt, missed, ...verdict }) => (
         <RecordCard
           key={type.id}
           icon={drillIcon(type)}

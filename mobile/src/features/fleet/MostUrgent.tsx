@@ -1,6 +1,7 @@
 import type { AreaFinding } from '@sternlight/domain';
 import { useState } from 'react';
 import { Button, Section } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useTranslation } from '../../i18n';
 import { FindingRow } from './FindingRow';
 
@@ -12,9 +13,10 @@ export function MostUrgent({ findings }: { findings: AreaFinding[] }) {
   const { t } = useTranslation('fleet');
   const [shown, setShown] = useState(AT_FIRST);
   const count = Math.min(findings.length - shown, AT_A_TIME);
+  const drawn = useInStages(findings.slice(0, shown), 3);
   return (
     <Section title={t('dashboard.mostUrgent')}>
-      {findings.slice(0, shown).map((finding, place) => (
+      {drawn.map((finding, place) => (
         <FindingRow key={place} finding={finding} />
       ))}
       {count > 0 && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { crewOf, ROLES, type Vessel } from '@sternlight/domain';
 import { Avatar, Button, Card, Facts, Row, Section, Stack, Text } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { archiveVessel } from './archiving';
@@ -55,12 +56,13 @@ export function VesselCrew({ vesselId }: { vesselId: string }) {
   const crew = crewOf(vesselId, members).sort(
     (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role),
   );
+  const shown = useInStages(crew, 4);
   return (
     <Section title={t('dashboard.crew')} action={can('edit', 'members') && manage}>
       <AshoreOffer vesselId={vesselId} />
       <Card>
         {crew.length === 0 && <Text tone="muted">{t('dashboard.noCrew')}</Text>}
-        {crew.map(({ id, displayName, rank, role }) => (
+        {shown.map(({ id, displayName, rank, role }) => (
           <Row key={id}>
             <Avatar name={displayName} size={36} />
             <Stack grow style={{ gap: 0 }}>

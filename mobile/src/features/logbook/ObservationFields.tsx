@@ -37,7 +37,7 @@ export function ObservationFields({ form, engines, log }: Props) {
         label={t('part.weather')}
         suggestions={t('entry.weathers', { returnObjects: true })}
       />
-      <BelowTheFold>
+      <BelowTheFold deskToo>
         <ChoiceField
           {...optional}
           name="seaState"

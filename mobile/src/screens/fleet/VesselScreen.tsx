@@ -72,13 +72,17 @@ export function VesselScreen({ navigation, route }: ScreenProps<'Vessel'>) {
           aside={
             <>
               <VesselCrew vesselId={vesselId} />
-              <VesselDetails vessel={vessel} />
-              <HistoryLink table="vessels" id={vesselId} />
+              <BelowTheFold deskToo>
+                <VesselDetails vessel={vessel} />
+                <HistoryLink table="vessels" id={vesselId} />
+              </BelowTheFold>
             </>
           }
         >
           {urgent.length > 0 && <MostUrgent findings={urgent} />}
-          <RecentActivity vesselId={vesselId} />
+          <BelowTheFold deskToo>
+            <RecentActivity vesselId={vesselId} />
+          </BelowTheFold>
         </Columns>
       </BelowTheFold>
     </Screen>

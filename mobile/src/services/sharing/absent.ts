@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { syncTransport, type SyncTransport } from '../../api/sync';
-import { pause } from '../../utils/backoff';
+import { pause } from '../../utils/pause';
 import { filesCompanion } from '../files/companion';
 import { remindersCompanion } from '../notifier/companion';
 import { openSession } from '../session/open';

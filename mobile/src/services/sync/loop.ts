@@ -1,5 +1,6 @@
 import { failedWith } from '../../api/errors';
-import { backoffMs, pause } from '../../utils/backoff';
+import { backoffMs } from '../../utils/backoff';
+import { pause } from '../../utils/pause';
 import type { SyncClient } from './client';
 import { WAIT_SECONDS } from './pace';
 
