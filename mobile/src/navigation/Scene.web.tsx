@@ -9,7 +9,10 @@ export const SCENE_OPTIONS: NativeStackNavigationOptions = { presentation: 'tran
 
 /** Styles that only a browser has. With `contain`, a change in one screen lays out no other. */
 const CONTAINED: object = { contain: 'strict' };
-const HIDDEN: object = { contentVisibility: 'hidden' };
+/** `visibility` is inherited, so it has every element of the screen styled again. */
+const HIDDEN: object = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { visibility: 'hidden' };
 
 /**
  * Hides a screen while another screen or tab is in front, and keeps its layout. The navigators' own

@@ -9,6 +9,7 @@ import {
 } from '@sternlight/domain';
 import { useState } from 'react';
 import { Card, MenuGroup, MonthStepper, Section, Text } from '../../components';
+import { useInStages } from '../../hooks/useInStages';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { AgendaRow } from './AgendaRow';
@@ -41,6 +42,7 @@ export function DrillCalendar({ vesselId, schedule }: Props) {
   const agenda = day
     ? events.filter(({ date }) => date === day)
     : [...overdue, ...events.filter((event) => stateOf(event) !== 'overdue')];
+  const shown = useInStages(agenda, 4);
 
   return (
     <>
@@ -58,7 +60,7 @@ export function DrillCalendar({ vesselId, schedule }: Props) {
         action={!!day && { label: t('agenda.wholeMonth'), onPress: () => show({ month }) }}
       >
         <MenuGroup>
-          {agenda.map((event) => (
+          {shown.map((event) => (
             <AgendaRow key={keyOf(event)} event={event} />
           ))}
         </MenuGroup>

@@ -40,7 +40,7 @@ export function describeRhythm(task: MaintenanceTask): string {
 /** `1 Mar 2027 at 1000 h`, or whichever half is known. */
 export function describeDone(doneAt: string | null, doneHours: number | null): string {
   const date = doneAt ? formatDate(doneAt) : '';
-  const hours = doneHours === null ? '' : formatHours(doneHours);
+  const hours = doneHours === null ? '' : unbroken(formatHours(doneHours));
   return date && hours ? t('history.at', { date, hours }) : date || hours;
 }
 
