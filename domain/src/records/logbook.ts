@@ -43,7 +43,10 @@ const trips = defineKind({
     ['startedAt', 'utcOffset'],
     ['status', 'closedAt', 'closedBy'],
   ],
-  lookups: [['vesselId', 'startedAt']],
+  lookups: [
+    ['vesselId', 'startedAt'],
+    ['status', 'vesselId'],
+  ],
 });
 
 const loggedHours = z.object({

@@ -20,14 +20,15 @@ export const DownloadAll = memo(function DownloadAll({ label, documents }: Props
   const uploaded = documents.filter(({ fileKey }) => fileKey);
   const ids = uploaded.map(({ id }) => id);
   const here = useFileIndex(['totals', ids], (files) => files.totals(ids));
-  if (!here || ids.length === 0) return null;
+  if (ids.length === 0) return null;
 
   const totalBytes = uploaded.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  const counts = { done: here.count - here.wanted, total: ids.length };
+  const counts = { done: here ? here.count - here.wanted : 0, total: ids.length };
   const awaited = documents.length - ids.length;
 
-  if (here.count < ids.length) {
-    const lacking = {
+  // It takes its place at once, or the list under it would jump.
+  if (!here || here.count < ids.length) {
+    const lacking = here && {
       count: counts.total - counts.done,
       size: formatSize(totalBytes - here.keptBytes),
     };
@@ -36,7 +37,7 @@ export const DownloadAll = memo(function DownloadAll({ label, documents }: Props
         <MenuRow
           icon="cloud-download-outline"
           label={label}
-          caption={t('offline.lacking', lacking)}
+          caption={lacking ? t('offline.lacking', lacking) : ' '}
           chevron={false}
           onPress={() => wantFiles(currentSession(), 'documents', uploaded)}
         />

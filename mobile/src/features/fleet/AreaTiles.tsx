@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Area } from '@sternlight/domain';
 import type { ComponentProps } from 'react';
 import { Grid, Pill, TallyPills, Tile } from '../../components';
-import { useRecords } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
 import { areaViews } from './areas';
@@ -28,13 +27,12 @@ function AreaTile({ area, vesselId, ...tile }: TileProps) {
   );
 }
 
-function LogbookTile({ vesselId }: { vesselId: string }) {
+function LogbookTile({ vessel, underWay }: Standing) {
   const { t } = useTranslation('fleet');
-  const underWay = !!useRecords('trips', { where: { vesselId, status: 'open' }, limit: 1 })?.length;
   const says = underWay
     ? { pill: <Pill tone="accent" icon="navigate" label={t('dashboard.tripOpen')} /> }
     : { caption: t('dashboard.logbook') };
-  return <AreaTile area="logbook" vesselId={vesselId} {...says} />;
+  return <AreaTile area="logbook" vesselId={vessel.id} {...says} />;
 }
 
 /** A tile for each of a vessel's areas, with what is due in it. */
@@ -44,7 +42,7 @@ export function AreaTiles({ standing }: { standing: Standing }) {
   const oversees = useViewer().can('read', 'restDays', { vesselId });
   return (
     <Grid>
-      <LogbookTile vesselId={vesselId} />
+      <LogbookTile {...standing} />
       {WITH_FINDINGS.map((area) => {
         const counts = tallyOf(standing, area);
         const findings = standing.findings?.filter((finding) => finding.area === area);

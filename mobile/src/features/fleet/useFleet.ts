@@ -17,11 +17,14 @@ export interface Standing {
   /** Most urgent first. Undefined while unknown, and for an archived vessel. */
   findings?: AreaFinding[];
   contact?: Contact;
+  /** It has an open trip. */
+  underWay?: boolean;
 }
 
 /** The member's vessels by name, the archived among them. Undefined until there is an answer. */
 export function useFleet(): Standing[] | undefined {
   const vessels = useRecords('vessels');
+  const openTrips = useRecords('trips', { where: { status: 'open' } });
   const findings = useFindings();
   const contacts = useContacts();
   const complete = useSyncStatus((status) => status.complete);
@@ -31,14 +34,15 @@ export function useFleet(): Standing[] | undefined {
     return [...vessels]
       .sort((a, b) => alphabetically(a.name, b.name))
       .map((vessel): Standing => {
-        if (vessel.archived) return { vessel };
+        const underWay = openTrips?.some(({ vesselId }) => vesselId === vessel.id);
+        if (vessel.archived) return { vessel, underWay };
         const aboard = findings?.filter(({ vesselIds }) => vesselIds.includes(vessel.id));
         const mayBeSilent = !contacts && tally(aboard ?? []).level === 'green';
         return mayBeSilent
-          ? { vessel }
-          : { vessel, findings: aboard, contact: contacts?.get(vessel.id) };
+          ? { vessel, underWay }
+          : { vessel, underWay, findings: aboard, contact: contacts?.get(vessel.id) };
       });
-  }, [vessels, findings, contacts, complete]);
+  }, [vessels, openTrips, findings, contacts, complete]);
 }
 
 /** The counts of a vessel or one of its areas. Nothing is green on a vessel that has gone silent. */

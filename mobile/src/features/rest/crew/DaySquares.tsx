@@ -1,24 +1,29 @@
 import type { RestDay } from '@sternlight/domain';
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../../hooks/useLayout';
-import { useToday } from '../../../hooks/useToday';
-import { statusOf } from '../words';
-import { Square } from './Square';
+import { View } from 'react-native';
+import { Icon, Text } from '../../../components';
+import { makeStyles } from '../../../theme';
+import { ICON_SIZE, useSquares } from './useSquares';
 
-const ACROSS_A_PHONE = 11;
-
-/** A month as a square a day, in the same place for everyone so that a column is a date. */
+/** Each day of a crew member's month, as its number over its status. */
 export function DaySquares({ days }: { days: readonly RestDay[] }) {
-  const across = useLayout().compact ? ACROSS_A_PHONE : days.length;
+  const styles = useStyles();
+  const { across, squares } = useSquares(days);
   const width = `${Math.floor(10_000 / across) / 100}%` as const;
-  const today = useToday();
   return (
     <View style={styles.squares} aria-hidden>
-      {days.map((day, index) => (
-        <Square key={index} number={index + 1} status={statusOf(day, today)} width={width} />
+      {squares.map(({ icon, color, box }, index) => (
+        <View key={index} style={[styles.square, box, { width }]}>
+          <Text variant="badge" allowFontScaling={false} style={{ color }}>
+            {index + 1}
+          </Text>
+          {icon && <Icon name={icon} size={ICON_SIZE} color={color} />}
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ squares: { flexDirection: 'row', flexWrap: 'wrap' } });
+const useStyles = makeStyles(({ colors }) => ({
+  squares: { flexDirection: 'row', flexWrap: 'wrap' },
+  square: { alignItems: 'center', borderWidth: 1, borderColor: colors.surface },
+}));
