@@ -1,4 +1,4 @@
-#!/usr/bin/env -S node --max-old-space-size=1536
+#!/usr/bin/env -S node --max-old-space-size=2000
 // With a limit of 2 GB or more, Node lets garbage grow to three times what is in use.
 
 // This compiles the schemas that are made after it.

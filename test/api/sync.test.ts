@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { unpackReply } from '@sternlight/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Client } from 'pg';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { outcome } from '../support/scenes.ts';
 import { startTestServer } from '../support/server.ts';
 import { idsOf, stocking } from '../support/stock.ts';
@@ -50,25 +52,46 @@ test('a statement that fails amid a long push undoes all of it, and its cause is
   expect(idsOf(await seenBy(marta, 'safetyItems'))).toEqual(idsOf(changes));
 });
 
+/** A new organisation, and the way to push so many more safety items to it. */
+async function newStock() {
+  const manager = await server.signUp();
+  const vesselId = await put(manager, 'vessels', CATAMARAN);
+  return (count) => push(manager, ...stocking(vesselId, count));
+}
+
+/** How the connection that serves one more push looks a safety item up. */
+async function lookupPlan(stock) {
+  const spy = vi.spyOn(Client.prototype, 'query');
+  await stock(1);
+  const turn = spy.mock.calls.findIndex(([{ text }]) => /wanted.*"safety_items"/s.test(text));
+  const [[{ name, values }], connection] = [spy.mock.calls[turn], spy.mock.contexts[turn]];
+  spy.mockRestore();
+  const plan = await connection.query(
+    `EXPLAIN ANALYZE EXECUTE ${name}('${values[0]}', '{${randomUUID()}}')`,
+  );
+  return JSON.stringify(plan.rows);
+}
+
+test('a lookup that was planned for a tiny table reads only the rows it names once that has grown', async () => {
+  const stock = await newStock();
+  await server.database.query('TRUNCATE safety_items');
+  await stock(1);
+  await server.database.query('VACUUM ANALYZE safety_items');
+  for (let turn = 0; turn < 8; turn++) await stock(1);
+
+  await stock(2000);
+
+  expect(await lookupPlan(stock)).not.toContain('Rows Removed');
+});
+
 test('the push of an organisation that the statistics do not know reads only the rows it names', async () => {
-  async function stocked(count) {
-    const manager = await server.signUp();
-    const vesselId = await put(manager, 'vessels', CATAMARAN);
-    const stock = () => push(manager, ...stocking(vesselId, count));
-    await stock();
-    return stock;
-  }
-  await stocked(2000);
+  const known = await newStock();
+  await known(2000);
   await server.database.query('ANALYZE');
-  const stockAgain = await stocked(200);
-  const lookups = [];
-  server.database.subscribers.push({
-    beforeQuery: (sent) => void (/wanted.*"safety_items"/s.test(sent.query) && lookups.push(sent)),
-  });
+  const stock = await newStock();
 
-  await stockAgain();
-
-  const [{ query, parameters }] = lookups;
-  const plan = await server.database.query(`EXPLAIN ANALYZE ${query}`, parameters);
-  expect(JSON.stringify(plan)).not.toContain('Rows Removed');
+  for (let turn = 0; turn < 8; turn++) {
+    await stock(200);
+    expect(await lookupPlan(stock)).not.toContain('Rows Removed');
+  }
 });

@@ -14,7 +14,7 @@ import { Any } from 'typeorm';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
 import { OperationEntity, UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
-import { prepared } from '../database/prepared.ts';
+import { byIndex, prepared } from '../database/prepared.ts';
 import { LedgerRepository } from './ledger.repository.ts';
 
 /** The log's columns that depend on how an operation was judged. */
@@ -40,8 +40,8 @@ export class BookRepository extends LedgerRepository implements Book {
   }
 
   async results(memberId: string, opIds: string[]): Promise<OperationResult[]> {
-    // Told how many there are, the planner would sooner read the whole log than use its index.
-    const known = await this.manager.query<(Omit<OperationEntity, 'stamp'> & { stamp: Date })[]>(
+    const known = await byIndex<(Omit<OperationEntity, 'stamp'> & { stamp: Date })[]>(
+      this.manager,
       `SELECT "opId", outcome, reason, problems, stamp FROM operations
        WHERE "memberId" = $1 AND "opId" = ANY(ARRAY(SELECT json_array_elements_text($2)))`,
       [memberId, JSON.stringify(opIds)],

@@ -14,7 +14,17 @@ import {
 import type { EntityManager } from 'typeorm';
 import { uuidArray } from '../database/arrays.ts';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
+import { byIndex } from '../database/prepared.ts';
 import type { RecordTable, RecordTables } from './record-tables.ts';
+
+type Row = Pick<StoredRecord, 'stamps'> & { text: string };
+
+const selecting = ({ packed }: RecordTable) => `SELECT ${packed} AS text, t.stamps`;
+
+const recordsIn = (rows: Row[], { table, fields }: RecordTable) =>
+  rows.map(({ text, stamps }): StoredRecord =>
+    Object.assign(unpackRecord(JSON.parse(text) as PackedRecord, fields), { table, stamps }),
+  );
 
 /** One organisation's records, of every kind. */
 export class RecordsRepository implements RecordSource {
@@ -57,7 +67,8 @@ export class RecordsRepository implements RecordSource {
 
     const order = orderBy ? `ORDER BY ${kind.column(orderBy)} ${descending ? 'DESC' : ''}` : '';
     const clauses = `WHERE ${conditions.join(' AND ')} ${order} LIMIT ${bind(limit)}`;
-    return this.select(kind, `${kind.name} t ${clauses}`, params);
+    const text = `${selecting(kind)} FROM ${kind.name} t ${clauses}`;
+    return recordsIn(await this.manager.query<Row[]>(text, params), kind);
   }
 
   /**
@@ -65,18 +76,19 @@ export class RecordsRepository implements RecordSource {
    * Where its statistics know little of the organisation, the planner would sooner read its every
    * row for each value. So it is not told which one that is, and is asked for the index's order.
    */
-  matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
+  async matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
     const kind = this.tables.of[table];
     const [column, type] = [kind.column(field), kind.typeOf(field)];
-    return this.select(
-      kind,
-      `unnest($2::${type}[]) wanted, LATERAL (
+    const rows = await byIndex<Row[]>(
+      this.manager,
+      `${selecting(kind)} FROM unnest($2::${type}[]) wanted, LATERAL (
          SELECT * FROM ${kind.name} t
          WHERE t."orgId" = (SELECT $1::uuid) AND ${column} BETWEEN wanted AND wanted
          ORDER BY ${column} OFFSET 0
        ) t`,
       [this.orgId, type === 'uuid' ? uuidArray(values) : values],
     );
+    return recordsIn(rows, kind);
   }
 
   scan(after: number, upTo: number, horizon?: Horizon) {
@@ -116,15 +128,5 @@ export class RecordsRepository implements RecordSource {
       head += count;
     }
     return head;
-  }
-
-  private async select({ table, fields, packed }: RecordTable, source: string, params: unknown[]) {
-    const rows = await this.manager.query<{ text: string; stamps: StoredRecord['stamps'] }[]>(
-      `SELECT ${packed} AS text, t.stamps FROM ${source}`,
-      params,
-    );
-    return rows.map(({ text, stamps }): StoredRecord =>
-      Object.assign(unpackRecord(JSON.parse(text) as PackedRecord, fields), { table, stamps }),
-    );
   }
 }

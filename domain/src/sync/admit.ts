@@ -2,7 +2,7 @@ import sameValue from 'fast-deep-equal';
 import { may, type Target } from '../access/may.ts';
 import type { Viewer } from '../access/policies.ts';
 import * as field from '../records/fields.ts';
-import { isTable, kindOf, type AnyKind, type Fields } from '../records/registry.ts';
+import { isTable, kindOf, type AnyKind, type Fields, type Table } from '../records/registry.ts';
 import type { StoredRecord } from './book.ts';
 import type { Edit } from './edits.ts';
 import { refuse } from './guard.ts';
@@ -97,11 +97,10 @@ export function lookAhead({ table, id, fields }: Change, workspace: Workspace): 
   if (!isTable(table)) return;
   const { parent } = kindOf(table);
   const place = workspace.get(table, id)?.fields ?? fields;
-  const owners = parent ? [{ name: parent.field, table: parent.table ?? '' }] : [];
-  for (const { name, table } of [...SCOPES, ...owners]) {
-    const value = place[name];
-    if (typeof value === 'string' && isTable(table)) workspace.get(table, value);
-  }
+  const askFor = (owners: Table, ownerId: unknown) =>
+    typeof ownerId === 'string' && workspace.get(owners, ownerId);
+  for (const scope of SCOPES) askFor(scope.table, place[scope.name]);
+  if (parent?.table) askFor(parent.table as Table, place[parent.field]);
 }
 
 /** Turns a change as it was sent into the edit that its sender may make, judged by the stored record. */

@@ -9,6 +9,8 @@ import { recordLoader, type Workspace } from './workspace.ts';
 
 /** So many operations are stored while as many more are judged. */
 const PER_ENTRY = 128;
+/** The first are fewer, since nothing is being stored meanwhile. */
+const FIRST_ENTRY = 48;
 
 export interface StampedOperation {
   opId: string;
@@ -83,8 +85,12 @@ export async function judgeOf(
   return async (operations, isNews) => {
     const results: OperationResult[] = [];
     async function* entries() {
-      for (let start = 0; start < operations.length; start += PER_ENTRY) {
-        const some = operations.slice(start, start + PER_ENTRY);
+      for (
+        let start = 0, end = FIRST_ENTRY;
+        start < operations.length;
+        start = end, end += PER_ENTRY
+      ) {
+        const some = operations.slice(start, end);
         const again = some.filter(({ again }) => again).map(({ opId }) => opId);
         const entry = await withRecords((workspace) =>
           entryOf(
