@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { creating, editing, removing } from '@sternlight/domain';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { connectAs, openDeviceDatabase, startClient } from '../../dev/device.ts';
@@ -87,6 +88,9 @@ test('of three queued entries with an invalid one between, two sync and the othe
 });
 
 test('a queue of many batches keeps its order, though an answer is lost partway', async () => {
+  const { id } = fleet.engineer.member;
+  const { transport } = connectAs(server.url, id, fleet.engineer);
+  phone = await startClient(id, { ...transport, batchCharacters: 1e9 });
   const task = await syncedTask();
   const retitle = (_, turn) => [editing('maintenanceTasks', task, { title: `Title ${turn}` })];
   await phone.saveEach([...Array.from({ length: 6500 }, retitle), [newTask('Last')]]);
@@ -99,10 +103,60 @@ test('a queue of many batches keeps its order, though an answer is lost partway'
   const { waiting } = await phone.replica.outbox.counts();
   await phone.sync();
 
-  expect(waiting).toBeGreaterThan(0);
-  expect(waiting).toBeLessThan(6501);
+  expect([4501, 2501]).toContain(waiting);
   expect(titles(await onServer())).toEqual(['Last', 'Title 6499']);
   expect(await phone.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
+/** A device whose first pull comes a record to a page, faster than it can store them. */
+async function slowToStore(tasks, beforeWrite = () => {}) {
+  await phone.saveEach(Array.from({ length: tasks }, (_, turn) => [newTask(`Task ${turn}`)]));
+  await phone.sync();
+  const { id } = fleet.engineer.member;
+  const { transport } = connectAs(server.url, id, fleet.engineer);
+  const all = await transport.pull({});
+  const pull = async ({ since }) => {
+    const next = Number(since) + 1;
+    const records = all.records.slice(next - 1, next);
+    return { ...all, records, cursor: String(next), more: next < all.records.length };
+  };
+  const sqlite = await openDeviceDatabase();
+  const commits = [];
+  async function write(statements) {
+    const pages = statements.filter(({ sql }) => sql.includes('SET cursor')).length;
+    await setTimeout(1);
+    beforeWrite(pages);
+    commits.push(pages);
+    return sqlite.write(statements);
+  }
+  const device = await startClient(id, { ...transport, pull }, { database: { ...sqlite, write } });
+  return { device, commits };
+}
+
+test('deep into a pull, pages that wait share a commit, and all arrive', async () => {
+  const { device, commits } = await slowToStore(60);
+
+  await device.sync();
+
+  expect(commits.filter(Boolean).slice(0, 5)).toEqual([1, 1, 1, 1, 1]);
+  expect(Math.max(...commits)).toBe(4);
+  expect(titles(await tasksOn(device))).toEqual(titles(await onServer()));
+});
+
+test('when a shared commit fails, no later page is stored, and the next pull leaves no gap', async () => {
+  let full = true;
+  const { device, commits } = await slowToStore(60, (pages) => {
+    if (!full || pages < 3) return;
+    full = false;
+    throw new Error('The disk is full.');
+  });
+
+  await expect(device.sync()).rejects.toThrow('The disk is full.');
+  const { cursor } = await device.replica.inbox.position();
+  expect(Number(cursor)).toBe(commits.reduce((sum, pages) => sum + pages));
+
+  await device.sync();
+  expect(titles(await tasksOn(device))).toEqual(titles(await onServer()));
 });
 
 test('behind a proxy that takes only small requests, batches shrink, and what cannot pass is held', async () => {

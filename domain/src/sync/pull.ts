@@ -65,7 +65,8 @@ export async function readPage<Payload>(
     me,
     members: position < head ? await snapshot.membersById() : new Map<string, Person>(),
   };
-  const horizon = () => horizonOf(viewer, viewer.members.keys());
+  let known: Horizon | undefined;
+  const horizon = () => (known ??= horizonOf(viewer, viewer.members.keys()));
   const end = Math.min(head, position + size * SCANS_PER_PAGE);
   while (position < end && records.length < size / 2) {
     const upTo = Math.min(end, position + size);

@@ -28,28 +28,28 @@ const BATCH_BYTES = 250_000;
 const LEAST_COMPRESSION = 4;
 /** Below this many characters, gzip saves too little to be worth it. */
 const GZIP_FROM = 1024;
-const GZIPPED_JSON = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+const PLAIN_JSON = { 'Content-Type': 'application/json' };
+const GZIPPED_JSON = { ...PLAIN_JSON, 'Content-Encoding': 'gzip' };
 
 export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTransport {
-  const begun = new WeakMap<Change[], ReturnType<NonNullable<typeof gzip>>>();
-  function prepare(changes: Change[]) {
-    if (!gzip || begun.has(changes)) return;
+  function begin(changes: Change[]) {
     const head = `{"changes":${JSON.stringify(changes)}`;
-    if (head.length > GZIP_FROM) begun.set(changes, gzip(head));
+    return gzip && head.length > GZIP_FROM
+      ? { end: gzip(head), headers: GZIPPED_JSON }
+      : { end: (tail: string) => head + tail, headers: PLAIN_JSON };
   }
+  const begun = new WeakMap<Change[], ReturnType<typeof begin>>();
 
   return {
     batchCharacters: BATCH_BYTES * (gzip ? LEAST_COMPRESSION : 1),
-    prepare,
-    async push(request, signal) {
-      const { changes, ...envelope } = request;
-      prepare(changes);
-      const end = begun.get(changes);
+    prepare: (changes) => void begun.set(changes, begin(changes)),
+    async push({ changes, ...envelope }, signal) {
+      const { end, headers } = begun.get(changes) ?? begin(changes);
       begun.delete(changes);
       const tail = JSON.stringify({ changes: 0, ...envelope }).slice('{"changes":0'.length);
-      const [body, headers] = end ? [await end(tail), GZIPPED_JSON] : [request];
-      const timeout = TRANSFER_TIMEOUT_MS;
-      return (await api.post<PushReply>('/sync/push', body, { headers, signal, timeout })).data;
+      // Left to transform it, axios would parse the text to see whether it is JSON.
+      const options = { headers, signal, timeout: TRANSFER_TIMEOUT_MS, transformRequest: [] };
+      return (await api.post<PushReply>('/sync/push', await end(tail), options)).data;
     },
     async pull(request, signal) {
       const timeout = request.wait ? request.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;
