@@ -10,7 +10,7 @@ import { queryClient } from '../src/hooks/queryClient';
 import { linkingFor } from '../src/navigation/linking';
 import { signedInRoutes, signedOutRoutes } from '../src/navigation/routes';
 import { currentSession } from '../src/store/session';
-import { pause } from '../src/utils/afterDrawing';
+import { pause } from '../src/utils/pause';
 import { navigationRef } from '../src/utils/navigationRef';
 import { expectGone, expectText, fill, goTo, openApp, press, startServer, sync } from './support';
 import { serveFiles } from './support/files';

@@ -77,3 +77,32 @@ test('Tab never reaches a screen that another screen or tab has covered', async 
     expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
   }
 });
+
+test('a covered screen’s button keeps no focus, so Enter cannot press it again', async ({
+  fleet,
+  pageAs,
+}) => {
+  const page = await openLongList(fleet, pageAs);
+
+  await taskCard(page, 'Job 100').press('Enter');
+
+  await expect(page).toHaveTitle('Task · Sternlight');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+});
+
+test('from a link into a vessel, the sidebar leads to another area, and back to the first', async ({
+  fleet,
+  pageAs,
+}) => {
+  const page = await openLongList(fleet, pageAs);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const sidebar = page.getByRole('navigation');
+  await page.getByRole('searchbox').fill('Job 250');
+
+  await press(sidebar, 'Logbook');
+  await expect(page).toHaveURL(new RegExp(`/fleet/vessels/${fleet.vesselId}/logbook$`));
+  await press(sidebar, 'Maintenance');
+
+  await expect(page).toHaveTitle('Maintenance · Sternlight');
+  await expect(page.getByRole('searchbox')).toHaveValue('Job 250');
+});

@@ -50,6 +50,10 @@ function overflowing() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Chromium makes a note whenever these checks measure something in a covered screen. */
+const isOwnDoing = (message) =>
+  message.text().startsWith('Rendering was performed in a subtree hidden by content-visibility.');
+
 async function seriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'], iframes: false })
@@ -92,7 +96,7 @@ for (const [role, visits] of Object.entries(VISITS)) {
     const logged = [];
     if (role === 'nobody') await page.goto('/');
     else await signIn(page, loginOf(role), '/fleet');
-    page.on('console', (message) => logged.push(message.text()));
+    page.on('console', (message) => !isOwnDoing(message) && logged.push(message.text()));
     await expect(page.getByText(role === 'nobody' ? 'Sign in' : /Last synced/).first()).toBeVisible(
       { timeout: 60_000 },
     );

@@ -42,6 +42,17 @@ export const lift = (opIds: Statement): Statement[] => [
   { ...opIds, sql: `DELETE FROM layers WHERE opId IN (${opIds.sql})` },
 ];
 
+/**
+ * A record that is pulled after an operation was applied has its outcome, and needs its layer no
+ * more. This takes those off the stale records, which spares `RESTACK` most of its work.
+ */
+export const LIFT_ARRIVED: Statement = {
+  sql: `DELETE FROM layers WHERE seq IN (
+          SELECT layers.seq FROM records
+          CROSS JOIN layers USING (viewer, kind, id) CROSS JOIN operations USING (opId)
+          WHERE stale = 1 AND state = 'sent' AND NOT retry)`,
+};
+
 /** Forgets the server's version of the records that meet `condition`. `RESTACK` follows. */
 export const drop = (condition: Statement): Statement[] => [
   {

@@ -11,7 +11,7 @@ import {
   type Table,
 } from '@sternlight/domain';
 import type { Database, Statement } from '../database';
-import { drop, lift, RESTACK } from '../layers';
+import { drop, lift, LIFT_ARRIVED, RESTACK } from '../layers';
 
 /** How long finished operations are kept, to replay to a server that was restored from backup. */
 export const REPLAY_DAYS = 90;
@@ -90,6 +90,7 @@ export class Inbox {
                 stale = local IS NOT NULL OR confirmed IS NULL`,
         params: [this.viewer, table, JSON.stringify(records.map(flatten))],
       })),
+      LIFT_ARRIVED,
       ...RESTACK,
       {
         // What was held for lack of another record may apply now that more has arrived.
