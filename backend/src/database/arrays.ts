@@ -17,7 +17,7 @@ function elementText(value: unknown): string {
 const int32 = (value: number) => (value >>> 0).toString(16).padStart(8, '0');
 const [UUID_TYPE, UUID_SIZE, NULL_SIZE] = [2950, int32(16), int32(-1)];
 
-/** A `uuid[]` parameter in PostgreSQL's binary form, which it reads five times as fast as text. */
+/** A `uuid[]` parameter in PostgreSQL's binary form, which it reads faster than text. */
 export function uuidArray(ids: readonly (string | null)[]): Buffer {
   const [dimensions, mayHaveNulls, firstIndex] = [1, 1, 1];
   const header = [dimensions, mayHaveNulls, UUID_TYPE, ids.length, firstIndex].map(int32);
