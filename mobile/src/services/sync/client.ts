@@ -31,7 +31,7 @@ export class SyncClient {
       replica,
       transport,
       now: () => device.now(),
-      onChange: (records) => this.changed.send([...new Set(records.map(({ table }) => table))]),
+      onChange: (tables) => this.changed.send([...new Set(tables)]),
     };
   }
 
@@ -48,7 +48,7 @@ export class SyncClient {
       .map((edits) => ({ opId: this.newOpId(), edits }));
     if (operations.length === 0) return;
     await this.replica.outbox.add(operations, this.device.now().toISOString());
-    this.ends.onChange(operations.flatMap(({ edits }) => edits));
+    this.ends.onChange(operations.flatMap(({ edits }) => edits.map(({ table }) => table)));
   }
 
   /** Ids in the order of time lie together in an index, and compress better than random ones. */

@@ -6,6 +6,6 @@ export interface Ends {
   replica: Replica;
   transport: SyncTransport;
   now: () => Date;
-  /** Told of records whose shown version may have changed. */
-  onChange: (records: readonly { table: string }[]) => void;
+  /** Told of the tables whose shown records may have changed. */
+  onChange: (tables: readonly string[]) => void;
 }

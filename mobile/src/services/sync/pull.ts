@@ -36,7 +36,7 @@ export async function pullPages(
     const pages = waiting.splice(0);
     await inbox.store(pages);
     const tables = pages.flatMap(({ tables }) => tables);
-    if (tables.length > 0) onChange(tables.map((table) => ({ table })));
+    if (tables.length > 0) onChange(tables);
   }
   try {
     // While some pages are stored, the next cross the network and are made ready.

@@ -67,7 +67,7 @@ export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void>
   async function settle({ operations }: Batch, { results, mark }: PushReply) {
     await outbox.settle(results, mark);
     const held = operations.filter((_, index) => results[index]?.outcome === 'held');
-    ends.onChange(held.flatMap(({ edits }) => edits));
+    ends.onChange(held.flatMap(({ edits }) => edits.map(({ table }) => table)));
   }
 
   for (let batch = await batchAfter(); batch; batch = await batchAfter()) {
