@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Logger, PinoLogger } from 'nestjs-pino';
 import { AppModule } from './app.module.ts';
 import { prepareDataDir } from './core/data-dir.ts';
+import { HttpAdapter } from './core/http-adapter.ts';
 import { configureHttp } from './core/http.ts';
 import { readSettings, type Environment, type Settings } from './core/settings.ts';
 import { Site } from './core/site.ts';
@@ -44,6 +45,7 @@ export async function startServer(env: Environment): Promise<RunningServer> {
   try {
     app = await NestFactory.create<NestExpressApplication>(
       AppModule.forRoot(settings, database.dataSource),
+      new HttpAdapter(),
       {
         abortOnError: false,
         bodyParser: false,

@@ -9,6 +9,14 @@ export interface RefreshClaim {
   generation: number;
 }
 
+interface AccessClaim {
+  sid: string;
+  /** When it expires, in seconds. */
+  exp: number;
+}
+
+const MOST_REMEMBERED = 10_000;
+
 export const accessTokenOptions = (secret: SigningSecret): JwtModuleOptions => ({
   secret: createSecretKey(secret.digest('access token'), 'base64url'),
   signOptions: { algorithm: 'HS256', expiresIn: '15m' },
@@ -18,6 +26,9 @@ export const accessTokenOptions = (secret: SigningSecret): JwtModuleOptions => (
 /** Writes and reads a session's two tokens. Reading gives nothing for one that is not ours. */
 @Injectable()
 export class TokensService {
+  /** A device presents the same token for 15 minutes, so its signature is checked once. */
+  private readonly verified = new Map<string, AccessClaim>();
+
   constructor(
     private readonly jwt: JwtService,
     private readonly secret: SigningSecret,
@@ -28,8 +39,13 @@ export class TokensService {
   }
 
   sessionIdOf(accessToken: string): string | undefined {
+    const known = this.verified.get(accessToken);
+    if (known && Date.now() < known.exp * 1000) return known.sid;
     try {
-      return this.jwt.verify<{ sid: string }>(accessToken).sid;
+      const claim = this.jwt.verify<AccessClaim>(accessToken);
+      if (this.verified.size >= MOST_REMEMBERED) this.verified.clear();
+      this.verified.set(accessToken, claim);
+      return claim.sid;
     } catch {
       return undefined;
     }
