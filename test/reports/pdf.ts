@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import pdfMake from 'pdfmake';
 import type { Report } from '../../mobile/src/services/reports';
+import { manuscriptOf } from '../../mobile/src/services/reports/manuscript';
 import { renderPdf } from '../../mobile/src/services/reports/pdf/render';
 
 const font = (file: string) =>
@@ -16,7 +17,8 @@ pdfMake.setUrlAccessPolicy(() => false);
 pdfMake.setLocalAccessPolicy((path) => [normal, bold, arabic].includes(path));
 
 /** The PDF that the web app would download, made in Node with the same fonts. */
-export const pdfOf = (report: Report) => pdfMake.createPdf(renderPdf(report)).getBuffer();
+export const pdfOf = (report: Report) =>
+  pdfMake.createPdf(renderPdf(manuscriptOf(report))).getBuffer();
 
 /** Reads that PDF back. `drawn` is glyph by glyph, since text extracts even where a glyph is missing. */
 export async function pagesOf(report: Report) {

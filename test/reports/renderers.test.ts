@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { joinReports } from '../../mobile/src/services/reports';
 import { fileNameOf } from '../../mobile/src/services/reports/fileName';
 import { renderHtml } from '../../mobile/src/services/reports/html/render';
+import { manuscriptOf } from '../../mobile/src/services/reports/manuscript';
 import { renderPdf } from '../../mobile/src/services/reports/pdf/render';
 import { runsOf, UncoveredScriptError } from '../../mobile/src/services/reports/pdf/scripts';
 import { pagesOf } from './pdf.ts';
@@ -75,9 +76,9 @@ describe('a downloaded PDF', () => {
   );
 
   it.each(['王伟', 'สมชาย', 'דוד', 'Done 👍'])('is refused rather than made without %s', (text) => {
-    expect(() => renderPdf(saying(text))).toThrow(UncoveredScriptError);
+    expect(() => renderPdf(manuscriptOf(saying(text)))).toThrow(UncoveredScriptError);
     const footed = { title: 'Note', sections: [{ ...section('Note', []), footer: text }] };
-    expect(() => renderPdf(footed)).toThrow(UncoveredScriptError);
+    expect(() => renderPdf(manuscriptOf(footed))).toThrow(UncoveredScriptError);
   });
 });
 

@@ -1,21 +1,9 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { NotoSansArabic_500Medium } from '@expo-google-fonts/noto-sans-arabic/500Medium';
-import { Asset } from 'expo-asset';
-import pdfMake from 'pdfmake/build/pdfmake';
+import { shelf } from '../files/shelf';
 import { fileNameOf } from './fileName';
 import { renderHtml } from './html/render';
+import { manuscriptOf } from './manuscript';
 import type { Delivery, Report } from './model';
-import { renderPdf } from './pdf/render';
-import { UncoveredScriptError } from './pdf/scripts';
-
-const addressOf = (font: number) => new URL(Asset.fromModule(font).uri, document.baseURI).href;
-
-const arabic = addressOf(NotoSansArabic_500Medium);
-pdfMake.setFonts({
-  Inter: { normal: addressOf(Inter_400Regular), bold: addressOf(Inter_600SemiBold) },
-  Arabic: { normal: arabic, bold: arabic },
-});
+import { typeset } from './pdf/press';
 
 /** Opens the print dialog, where the browser sets the report in the system's fonts. */
 async function print(report: Report): Promise<void> {
@@ -33,12 +21,11 @@ async function print(report: Report): Promise<void> {
 
 /** Downloads the report, or has the browser print one in a script that the bundled fonts lack. */
 export async function deliver(report: Report): Promise<Delivery> {
-  try {
-    await pdfMake.createPdf(renderPdf(report)).download(fileNameOf(report));
-    return 'download';
-  } catch (error) {
-    if (!(error instanceof UncoveredScriptError)) throw error;
+  const pdf = await typeset(manuscriptOf(report));
+  if (!pdf) {
     await print(report);
     return 'printDialog';
   }
+  await shelf.handOut({ fileName: fileNameOf(report), mime: 'application/pdf' }, pdf);
+  return 'download';
 }

@@ -42,6 +42,7 @@ export const LINE_HEIGHT = 1.25;
 export const RULE_WIDTH = 0.5;
 export const BLOCK_GAP = 4.5;
 export const HEADING_GAP = 9;
+export const PAGE_NUMBER_WIDTH = 80;
 
 export const CELL_PADDING = {
   regular: { x: 4, y: 2.25 },

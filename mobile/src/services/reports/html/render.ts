@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
-import { basicBlock } from '../boxes';
-import { footerLine, pageWords } from '../footer';
+import { manuscriptOf, type FittedSection } from '../manuscript';
 import { escapeMarkup, svgOf } from '../markup';
 import type { BasicBlock, Report, Section, Table } from '../model';
 import { A4, contentWidth, type Orientation } from '../paper';
@@ -67,21 +66,22 @@ function block(given: BasicBlock, width: number): string {
 /** The report as one self-contained page for a web view or a browser to print. */
 export function renderHtml(report: Report, { margins }: HtmlOptions): string {
   const orientation = htmlOrientation(report);
+  const { sections, pageWords } = manuscriptOf(report, orientation);
   const paper = A4[orientation];
   const width = contentWidth(orientation);
   const ownMargins = margins === 'styleSheet';
 
-  const section = (given: Section, index: number) => [
+  const section = (given: FittedSection, index: number) => [
     `<section id="section-${index}"><header>`,
     phrase({ text: given.title, style: 'title' }, 'h1'),
     phrase({ text: given.subject ?? '', style: 'heading' }),
     '</header>',
-    ...given.blocks.map((each) => block(basicBlock(each, width), width)),
-    ownMargins ? '' : phrase({ text: footerLine(given, width), style: 'note', oneLine: true }),
+    ...given.blocks.map((each) => block(each, width)),
+    ownMargins ? '' : phrase({ text: given.footer, style: 'note', oneLine: true }),
     '</section>',
   ];
   const footer = (given: Section, index: number) =>
-    runningFooter(`section-${index}`, footerLine(given, width), pageWords());
+    runningFooter(`section-${index}`, given.footer, pageWords);
 
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
@@ -90,9 +90,9 @@ export function renderHtml(report: Report, { margins }: HtmlOptions): string {
     `@page { size: ${paper.width}pt ${paper.height}pt; ${ownMargins ? `margin: ${PAGE_MARGINS};` : ''} }`,
     // WebKit prints a fluid page a fifteenth too large, but scales one of a set width to the paper.
     `body { width: ${width}pt; }`,
-    ...(ownMargins ? report.sections.map(footer) : []),
+    ...(ownMargins ? sections.map(footer) : []),
     '</style></head><body>',
-    ...report.sections.flatMap(section),
+    ...sections.flatMap(section),
     '</body></html>',
   ].join('\n');
 }

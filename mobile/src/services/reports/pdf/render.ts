@@ -4,10 +4,9 @@ import type {
   ContentText,
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
-import { basicBlock } from '../boxes';
-import { footerLine, PAGE_NUMBER_WIDTH, pageWords } from '../footer';
+import type { FittedSection, Manuscript } from '../manuscript';
 import { widthOf } from '../measure';
-import type { BasicBlock, Report, Section } from '../model';
+import type { BasicBlock, Section } from '../model';
 import {
   A4,
   BLOCK_GAP,
@@ -16,6 +15,7 @@ import {
   INK,
   LINE_HEIGHT,
   MARGINS,
+  PAGE_NUMBER_WIDTH,
   PRODUCT,
   RULE_WIDTH,
   TEXT_STYLES,
@@ -107,20 +107,17 @@ function masthead({ title, subject = '' }: Section, index: number, width: number
   };
 }
 
-function section(given: Section, index: number): ContentSection {
+function section(
+  given: FittedSection,
+  index: number,
+  words: Manuscript['pageWords'],
+): ContentSection {
   const width = contentWidth(given.orientation);
-  const words = pageWords();
-  const footer = phrase({ text: footerLine(given, width), style: 'note', oneLine: true }, width);
+  const footer = phrase({ text: given.footer, style: 'note', oneLine: true }, width);
   const number = (page: number, pages: number) =>
     phrase({ text: `${words.page} ${page} ${words.of} ${pages}`, style: 'note' }, width);
   return {
-    section: [
-      masthead(given, index, width),
-      ...blocks(
-        given.blocks.map((block) => basicBlock(block, width)),
-        width,
-      ),
-    ],
+    section: [masthead(given, index, width), ...blocks(given.blocks, width)],
     pageSize: { ...A4[given.orientation] },
     pageOrientation: given.orientation,
     footer: (page, pages) => ({
@@ -138,9 +135,9 @@ function section(given: Section, index: number): ContentSection {
  * The report as a pdfmake document in the fonts `Inter` and `Arabic`. Throws `UncoveredScriptError`
  * rather than lose a character.
  */
-export const renderPdf = (report: Report): TDocumentDefinitions => ({
-  info: { title: report.title, creator: PRODUCT },
+export const renderPdf = ({ title, sections, pageWords }: Manuscript): TDocumentDefinitions => ({
+  info: { title, creator: PRODUCT },
   pageMargins: [MARGINS.left, MARGINS.top, MARGINS.right, MARGINS.bottom],
   defaultStyle: DEFAULT_STYLE,
-  content: report.sections.map(section),
+  content: sections.map((each, index) => section(each, index, pageWords)),
 });
