@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { put, seenBy } from '../support/sync.ts';
 import { expect, test } from './support/crew.ts';
+import { signIn } from './support/signIn.ts';
 import { addVessel, button, nameField, shown, vesselCard } from './support/vessels.ts';
 
 const OVERDUE = { title: 'Bilge pump test', intervalDays: 30, lastDoneAt: '2020-01-01' };
@@ -70,4 +71,31 @@ test('signing out ends the session on the server too', async ({ accounts, pageAs
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(sessions).toHaveLength(1);
+});
+
+test('a list that waits for the first download shows how far it is, or why it has stopped', async ({
+  fleet,
+  page,
+}) => {
+  await put(fleet.engineer, 'maintenanceTasks', { vesselId: fleet.vesselId, ...OVERDUE });
+  const held = [];
+  await page.route('**/sync/pull?*', async (route) => {
+    if (new URL(route.request().url()).searchParams.get('since')) return held.push(route);
+    const first = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...first, more: true, progress: 0.4 } });
+  });
+  await signIn(page, fleet.engineer, `/fleet/vessels/${fleet.vesselId}/maintenance`);
+
+  const bar = page.getByRole('progressbar', { name: 'Downloading your records' });
+  await expect(page.getByRole('heading', { name: 'Maintenance' })).toBeVisible();
+  await expect(bar).toHaveAttribute('aria-valuenow', '40');
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].abort();
+  await expect(shown(page, /Connect to finish downloading/)).toBeVisible();
+  await expect(page.getByText(OVERDUE.title)).toHaveCount(0);
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(shown(page, OVERDUE.title)).toBeVisible();
+  await expect(bar).toHaveCount(0);
 });

@@ -50,6 +50,21 @@ for (const width of [390, 1280]) {
   });
 }
 
+test('in a window wider than its column, a list stays under its title bar', async ({
+  fleet,
+  pageAs,
+}) => {
+  const page = await openLongList(fleet, pageAs);
+  await page.setViewportSize({ width: 1920, height: 800 });
+  const leftOf = async (part) => (await part.boundingBox()).x;
+  const backFrame = page.getByRole('button', { name: 'Back' }).locator('..');
+  await expect(async () => {
+    const margin = await leftOf(backFrame);
+    expect(margin).toBeGreaterThan(400);
+    expect(await leftOf(taskCard(page, 'Job 100'))).toBe(margin);
+  }).toPass({ timeout: 5000 });
+});
+
 test('Tab goes through a long list in order, past the rows that were drawn at first', async ({
   fleet,
   pageAs,

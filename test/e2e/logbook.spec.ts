@@ -66,6 +66,35 @@ test('each entry takes the device’s position afresh, and the trip exports as a
   expect((await download).suggestedFilename()).toMatch(/Logbook.*Halcyon.*\.pdf/);
 });
 
+test('the calendar opens at the typed date, however long ago, and types in what is picked', async ({
+  fleet,
+  pageAs,
+}) => {
+  const page = await pageAs(fleet.master, await openTrip(fleet));
+  await press(page, 'Add pre-trip entry');
+  const date = page.getByPlaceholder('DD Mon YYYY');
+  await date.fill('14 Feb 2001');
+  await press(page, 'Open calendar');
+  for (const choice of ['February 2001', '2003', 'Next', '9']) await press(page, choice);
+  await expect(date).toHaveValue('9 Mar 2003');
+});
+
+test('a trip in a script that the PDF’s fonts lack goes to the print dialog whole', async ({
+  fleet,
+  pageAs,
+}) => {
+  const page = await pageAs(fleet.master, await openTrip(fleet));
+  await log(page, 'Add pre-trip entry', '王伟 joined');
+  await page.evaluate(() => {
+    const catchPrinting = ({ target: { contentWindow: frame } }) => {
+      if (frame) frame.print = () => (window.printed = frame.document.body.textContent);
+    };
+    document.addEventListener('load', catchPrinting, true);
+  });
+  await press(page, 'Export PDF');
+  await expect.poll(() => page.evaluate(() => window.printed ?? '')).toContain('王伟 joined');
+});
+
 test('with location refused the position is typed, and the ship’s time is shown ashore', async ({
   fleet,
   pageAs,

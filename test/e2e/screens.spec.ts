@@ -50,6 +50,8 @@ function overflowing() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+const mayBeLeft = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
+
 /** Chromium makes a note whenever these checks measure something in a covered screen. */
 const isOwnDoing = (message) =>
   message.text().startsWith('Rendering was performed in a subtree hidden by content-visibility.');
@@ -90,7 +92,7 @@ test('Tab follows a table’s rows as they are shown, also after a sort', async 
 });
 
 for (const [role, visits] of Object.entries(VISITS)) {
-  test(`the screens opened by ${role} are accessible, fit the window and log nothing`, async ({
+  test(`the screens opened by ${role} are accessible, fit the window, hold nothing unsaved and log nothing`, async ({
     page,
   }) => {
     const logged = [];
@@ -112,6 +114,7 @@ for (const [role, visits] of Object.entries(VISITS)) {
         await expect(page.getByRole('heading', { name: DEAD_ENDS }), where).toHaveCount(0);
         expect.soft(await seriousViolations(page), where).toEqual([]);
         expect.soft(await page.evaluate(overflowing), where).toEqual([]);
+        expect.soft(await page.evaluate(mayBeLeft), where).toBe(true);
         expect.soft(logged.splice(0), where).toEqual([]);
       }
     }

@@ -129,7 +129,8 @@ async function slowToStore(tasks, beforeWrite = () => {}) {
     commits.push(pages);
     return sqlite.write(statements);
   }
-  const device = await startClient(id, { ...transport, pull }, { database: { ...sqlite, write } });
+  const read = (statement) => setTimeout(1).then(() => sqlite.read(statement));
+  const device = await startClient(id, { ...transport, pull }, { database: { read, write } });
   return { device, commits };
 }
 
@@ -141,6 +142,18 @@ test('deep into a pull, pages that wait share a commit, and all arrive', async (
   expect(commits.filter(Boolean).slice(0, 5)).toEqual([1, 1, 1, 1, 1]);
   expect(Math.max(...commits)).toBe(4);
   expect(titles(await tasksOn(device))).toEqual(titles(await onServer()));
+});
+
+test('during a long pull, a question in many steps does not wait for a commit at each', async () => {
+  const { device, commits } = await slowToStore(60);
+  const syncing = device.sync();
+  await new Promise((stored) => device.changed.listen(stored));
+
+  const before = commits.length;
+  for (let step = 0; step < 10; step++) await tasksOn(device);
+
+  expect(commits.length - before).toBeLessThanOrEqual(1);
+  await syncing;
 });
 
 test('when a shared commit fails, no later page is stored, and the next pull leaves no gap', async () => {

@@ -1,7 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -22,9 +22,13 @@ export const plusDays = (date: CalendarDate, days: number): CalendarDate =>
 export const plusMonths = (date: CalendarDate, months: number): CalendarDate =>
   calendarDateOf(addMonths(reckon(date), months));
 
+/** Counted from 1 January 1970. */
+export const dayNumberOf = (date: CalendarDate): number =>
+  Math.floor(Date.parse(date) / millisecondsInDay);
+
 /** How many days lie from `from` to `to`. Negative when `to` has passed. */
 export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
-  differenceInCalendarDays(reckon(to), reckon(from));
+  dayNumberOf(to) - dayNumberOf(from);
 
 /** `14 Feb 2027`, or any other date-fns pattern. */
 export const formatDate = (date: CalendarDate, pattern = 'd MMM yyyy'): string =>

@@ -1,8 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLingering } from '../hooks/useLingering';
 import { inkColor, makeStyles, useTheme } from '../theme';
 import type { Action } from './action';
+import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,6 +29,7 @@ export function Button({ label, icon, variant = 'primary', disabled, ...props }:
   const large = !use(InButtonRow) && props.large;
   const { press, working, resting } = useSinglePress(props.onPress);
   const busy = props.busy === true || working;
+  const spinning = useLingering(busy);
   const ink = INKS[variant];
   return (
     <Touchable
@@ -44,17 +46,10 @@ export function Button({ label, icon, variant = 'primary', disabled, ...props }:
       ]}
       activeStyle={variant === 'primary' || variant === 'danger' ? styles.dimmed : undefined}
     >
-      {variant === 'primary' && (
-        <LinearGradient
-          colors={[theme.colors.gradientFrom, theme.colors.gradientTo]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={[StyleSheet.absoluteFill, { borderRadius: theme.radius[large ? 'lg' : 'md'] }]}
-        />
-      )}
+      {variant === 'primary' && <Gradient borderRadius={theme.radius[large ? 'lg' : 'md']} />}
       <View style={styles.content}>
-        {busy && <ActivityIndicator color={inkColor(theme, ink)} aria-hidden />}
-        {!busy && icon && <Icon name={icon} tone={ink} />}
+        {spinning && <ActivityIndicator color={inkColor(theme, ink)} aria-hidden />}
+        {!spinning && icon && <Icon name={icon} tone={ink} />}
         <Text variant={large ? 'strong' : 'label'} tone={ink} centered style={styles.label}>
           {label}
         </Text>

@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useLingering } from '../hooks/useLingering';
 import { makeStyles, useTheme, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -39,6 +40,7 @@ interface RowProps {
   /** Turn it off for a row that acts rather than leads somewhere. */
   chevron?: boolean;
   disabled?: boolean;
+  onPressIn?: () => void;
   onPress?: () => unknown;
 }
 
@@ -46,6 +48,7 @@ export function MenuRow({ label, caption, icon, tone, value, checked, ...props }
   const { colors } = useTheme();
   const styles = useStyles();
   const { press, working, resting } = useSinglePress(props.onPress);
+  const spinning = useLingering(working);
   const isSwitch = checked !== undefined;
   const content = (
     <>
@@ -65,7 +68,7 @@ export function MenuRow({ label, caption, icon, tone, value, checked, ...props }
           {isValidElement(value) ? value : <Text tone="muted">{value}</Text>}
         </View>
       )}
-      {working && <ActivityIndicator color={colors.accentInk} aria-hidden />}
+      {spinning && <ActivityIndicator color={colors.accentInk} aria-hidden />}
       {isSwitch && <Toggle on={checked} />}
     </>
   );
@@ -76,6 +79,7 @@ export function MenuRow({ label, caption, icon, tone, value, checked, ...props }
       aria-checked={checked}
       aria-busy={working}
       disabled={props.disabled || resting}
+      onPressIn={props.onPressIn}
       onPress={press}
       style={[styles.row, props.disabled && styles.disabled]}
     >

@@ -1,21 +1,14 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useLingering } from '../hooks/useLingering';
 import { useTranslation } from '../i18n';
 import { makeStyles } from '../theme';
 import { Card } from './Card';
-
-/** Most reads end sooner, and an outline would only flicker. */
-const PATIENCE_MS = 120;
 
 /** The outline of cards that are still loading. */
 export function Skeleton({ rows = 4 }: { rows?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useLingering(true);
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: slow ? rows : 0 }, (_, row) => (

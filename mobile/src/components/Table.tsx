@@ -1,8 +1,8 @@
 import { alphabetically } from '@sternlight/domain';
-import { isValidElement, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { isValidElement, memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n';
-import { makeStyles } from '../theme';
+import { makeStyles, makeVariants } from '../theme';
 import { Icon } from './Icon';
 import type { VirtualListProps } from './list/props';
 import { VirtualList } from './list/VirtualList';
@@ -40,6 +40,20 @@ function sorted<Item>(items: readonly Item[], column: Column<Item>, direction: D
     })
     .map(({ item }) => item);
 }
+
+interface TextCellProps {
+  flex: number;
+  first: boolean;
+  children: ReactNode;
+}
+
+const TextCell = memo(function TextCell({ flex, first, children }: TextCellProps) {
+  return (
+    <Text variant={first ? 'label' : 'body'} numberOfLines={2} style={useCell(flex)}>
+      {children}
+    </Text>
+  );
+});
 
 interface Props<Item> extends Omit<VirtualListProps<Item>, 'row' | 'rowHeight'> {
   columns: readonly Column<Item>[];
@@ -93,16 +107,14 @@ export function Table<Item>({ items, columns, header, onOpen, ...list }: Props<I
       const style = [styles.row, index === rows.length - 1 && styles.last];
       const cells = columns.map(({ title, cell, flex = 1 }, place) => {
         const content = cell(item);
-        return (
+        return isValidElement(content) ? (
           <View key={title} style={{ flex }}>
-            {isValidElement(content) ? (
-              content
-            ) : (
-              <Text variant={place === 0 ? 'label' : 'body'} numberOfLines={2} style={styles.cell}>
-                {content}
-              </Text>
-            )}
+            {content}
           </View>
+        ) : (
+          <TextCell key={title} flex={flex} first={place === 0}>
+            {content}
+          </TextCell>
         );
       });
       if (!onOpen) return <View style={style}>{cells}</View>;
@@ -137,7 +149,14 @@ const ARROWS = {
   unsorted: 'swap-vertical',
 } as const;
 
-const useStyles = makeStyles(({ colors, space, radius, type, target }) => ({
+const useCell = makeVariants((flex: number, { type: { label } }) => ({
+  flex,
+  minWidth: 0,
+  fontSize: label.fontSize,
+  lineHeight: label.lineHeight,
+}));
+
+const useStyles = makeStyles(({ colors, space, radius, target }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -162,5 +181,4 @@ const useStyles = makeStyles(({ colors, space, radius, type, target }) => ({
   last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
   heading: { flexShrink: 1 },
   sorter: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  cell: { fontSize: type.label.fontSize, lineHeight: type.label.lineHeight },
 }));

@@ -9,7 +9,12 @@ export interface Replica extends RecordSource {
   memberId: string;
   inbox: Inbox;
   outbox: Outbox;
+  /** Waits while one `find` leads to another, so that a screen's question has its whole answer. */
+  lull(): Promise<void>;
 }
+
+/** Enough for any one screen. A reader that never stops must not stop the sync. */
+const MOST_STEPS = 20;
 
 /** Whether a whole pull has finished. */
 export const isComplete = ({ cursor, needsSweep }: Position) => cursor !== '' && !needsSweep;
@@ -36,13 +41,21 @@ export async function openReplica(
   newId: () => string,
 ): Promise<Replica> {
   const slot = await slotOf(database, memberId, newId);
+  let finds = 0;
   return {
     memberId,
     inbox: new Inbox(database, slot, memberId),
     outbox: new Outbox(database, slot, memberId),
     async find<T extends Table>(table: T, query: Query<RecordOf<T>> = {}) {
+      finds++;
       const [found] = await database.read<{ list: string }>(selectRecords(slot, table, query));
       return JSON.parse(found?.list ?? '[]') as RecordOf<T>[];
+    },
+    async lull() {
+      for (let steps = 0, seen = -1; seen !== finds && steps < MOST_STEPS; steps++) {
+        seen = finds;
+        await database.read({ sql: 'SELECT 1' });
+      }
     },
   };
 }

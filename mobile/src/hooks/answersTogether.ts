@@ -5,7 +5,7 @@ const untold: (() => void)[] = [];
 let awaited = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function tellAll(): void {
+export function tellAll(): void {
   clearTimeout(timer);
   for (const tell of untold.splice(0)) tell();
 }

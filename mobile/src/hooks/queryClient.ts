@@ -2,7 +2,7 @@ import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { afterDrawing } from '../utils/afterDrawing';
 import { navigationRef } from '../utils/navigationRef';
 import { pause } from '../utils/pause';
-import { PATIENCE_MS, tellTogether } from './answersTogether';
+import { amongAnswers, PATIENCE_MS, tellAll, tellTogether } from './answersTogether';
 
 /** Queries read the device's own database, so they need no network and go stale only by a write. */
 export const queryClient = new QueryClient({
@@ -32,13 +32,17 @@ const askedBy =
 /** The screen beneath a form that is saving. */
 let nextInFront: string | undefined;
 
-/** Runs a form's saving, at the end of which the form gives way to `screen`. */
+/**
+ * Runs a form's saving, at the end of which the form gives way to `screen`. That screen hears its
+ * new answers just then, so that it is laid out once.
+ */
 export async function givingWayTo(screen: string | undefined, saving: () => unknown) {
   nextInFront = screen;
   try {
-    return await saving();
+    return await amongAnswers(Promise.resolve(saving()));
   } finally {
     nextInFront = undefined;
+    tellAll();
   }
 }
 

@@ -10,7 +10,7 @@ import {
 import { use } from 'react';
 import { currentSession } from '../store/session';
 import { amongAnswers } from './answersTogether';
-import { readAhead, tablesRead } from './queryClient';
+import { queryClient, readAhead, tablesRead } from './queryClient';
 
 export interface LocalSource extends RecordSource {
   /** Names something else that the answer depends on, as `session.announce` names it. */
@@ -64,6 +64,10 @@ export const useLocal = <Answer>(
     enabled,
     placeholderData: keepLast ? keepPreviousData : undefined,
   }).data;
+
+/** Asks ahead of the `useLocal` that will want the answer. */
+export const askEarly = (key: QueryKey, ask: (source: LocalSource) => Promise<unknown>) =>
+  queryClient.prefetchQuery(localQuery(key, ask));
 
 export const useRecords = <T extends Table>(table: T, query?: Query<RecordOf<T>>) =>
   useLocal(['records', table, query], (source) => source.find(table, query));

@@ -20,5 +20,9 @@ export function useServerAnswer<Answer>(name: string, ask: () => Promise<Answer>
   return { data, error };
 }
 
+/** Asks ahead of the `useServerAnswer` that may want it, unless there is an answer already. */
+export const askServerEarly = (name: string, ask: () => Promise<unknown>) =>
+  void queryClient.prefetchQuery({ queryKey: [SERVER, name], queryFn: ask });
+
 /** Brings the answers on screen up to date, as after a request that changed them. */
 export const askServerAgain = () => queryClient.invalidateQueries({ queryKey: [SERVER] });

@@ -11,7 +11,7 @@ import { signedInRoutes } from './routes';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
 import { tabs } from './tabs';
-import { usePreloadedScreens } from './usePreloadedScreens';
+import { usePreloading } from './usePreloading';
 import { useTabBarOptions } from './useTabBarOptions';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -25,7 +25,7 @@ export function MainTabs() {
   const alertsBadge = useAlertsBadge();
   useReminderTaps();
   useTimeZoneWatch();
-  usePreloadedScreens();
+  usePreloading();
 
   return (
     <Tabs.Navigator

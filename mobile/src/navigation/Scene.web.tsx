@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 
@@ -21,7 +21,10 @@ const HIDDEN: object = CSS.supports('content-visibility', 'hidden')
  */
 export function Scene({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+  const focused = useIsFocused();
+  // The browser would search every later frame for a caret that was left in a covered search box.
+  useLayoutEffect(() => (focused ? () => getSelection()?.empty() : undefined), [focused]);
+  return <View style={[styles.scene, !focused && styles.covered]}>{children}</View>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

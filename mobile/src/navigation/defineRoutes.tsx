@@ -1,4 +1,5 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { onDemand } from '../hooks/onDemand';
 import type { ScreenName, ScreenParams, ScreenProps } from '../types/routes';
 import { Loading } from './Loading';
 
@@ -24,26 +25,18 @@ export interface Route {
   preload: () => Promise<unknown>;
 }
 
-/**
- * Declares an area's screens by name and path. Their code is fetched together, on first need.
- * `React.lazy` would suspend on each screen's first visit even then, and hold it back 300 ms.
- */
+/** Declares an area's screens by name and path. Their code is fetched together. */
 export function defineRoutes<Name extends ScreenName>(
   importScreens: () => Promise<ScreensOf<Name>>,
   paths: PathsOf<Name>,
 ): Route[] {
-  let loaded: Screens | undefined;
-  const preload = async () => (loaded ??= (await importScreens()) as Screens);
+  const useScreens = onDemand(importScreens as () => Promise<Screens>);
 
   return Object.entries(paths).map(([name, path]) => {
     function AreaScreen(props: object) {
-      const [screens, setScreens] = useState<Screens | Error | undefined>(loaded);
-      useEffect(() => void preload().then(setScreens, setScreens), []);
-
-      if (screens instanceof Error) throw screens;
-      const Screen = screens?.[`${name}Screen`] ?? Loading;
+      const Screen = useScreens()?.[`${name}Screen`] ?? Loading;
       return <Screen {...props} />;
     }
-    return { name, path: String(path), component: AreaScreen, preload };
+    return { name, path: String(path), component: AreaScreen, preload: useScreens.preload };
   });
 }

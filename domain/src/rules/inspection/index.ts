@@ -1,5 +1,5 @@
 export { changesIn, type FieldChange, type RecordChange } from './changes.ts';
-export type { Concern } from './concern.ts';
+export type { Concern, Outlook } from './concern.ts';
 export { historyIdsOf } from './kin.ts';
 export { checkedSpan, inspect, listConcerns } from './readiness.ts';
 export * from './pack.ts';

@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import type { CalendarDate } from '../calendar.ts';
+import { dayNumberOf, type CalendarDate } from '../calendar.ts';
 import {
   CELLS_PER_DAY,
   lengthOf,
@@ -22,8 +21,7 @@ export interface LineDay {
   marked: readonly CellPeriod[];
 }
 
-export const midnightOf = (date: CalendarDate) =>
-  Math.round(Date.parse(date) / millisecondsInDay) * CELLS_PER_DAY;
+export const midnightOf = (date: CalendarDate) => dayNumberOf(date) * CELLS_PER_DAY;
 
 /** Each recorded date once, in order. A date recorded twice is rest only where both say so. */
 export function joinDays(records: readonly RestRecord[]): (LineDay & { date: CalendarDate })[] {

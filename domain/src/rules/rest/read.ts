@@ -33,19 +33,43 @@ export async function readAmendments(
     .sort((a, b) => ascending(a.at, b.at));
 }
 
-/** The vessel's crew, and whoever has left it but recorded a day aboard within the span. */
-async function peopleOf(source: RecordSource, vesselId: string, span: DateSpan) {
-  const members = await source.find('members');
-  const ids = new Set(crewOf(vesselId, members).map(({ id }) => id));
-  const others = members.flatMap(({ id }) => (ids.has(id) ? [] : id));
+/** Those who are not of a vessel's crew, but recorded a day aboard within the span. */
+async function leaversOf(source: RecordSource, vesselId: string, span: DateSpan, others: Member[]) {
   const days = await source.find('restDays', {
-    where: { vesselId, memberId: others },
+    where: { vesselId, memberId: others.map(({ id }) => id) },
     range: { field: 'date', ...span },
   });
-  for (const day of days) if (day.restCells && !day.planned) ids.add(day.memberId);
-  return members
-    .filter(({ id }) => ids.has(id))
-    .sort((a, b) => alphabetically(a.displayName, b.displayName));
+  const aboard = new Set(
+    days.flatMap((day) => (day.restCells && !day.planned ? day.memberId : [])),
+  );
+  return others.filter(({ id }) => aboard.has(id));
+}
+
+/** One member, or else the vessel's crew and its leavers, with their days on every vessel. */
+async function readPeople(
+  source: RecordSource,
+  vesselId: string,
+  span: DateSpan,
+  memberId?: string,
+) {
+  const daysOf = (people: Member[]) =>
+    source.find('restDays', {
+      where: { memberId: people.map(({ id }) => id) },
+      range: contextOf(span),
+    });
+  const members = await source.find('members', memberId ? { where: { id: memberId } } : {});
+  if (memberId) return { people: members, rows: perMember(await daysOf(members)) };
+
+  const crew = crewOf(vesselId, members);
+  const others = members.filter((member) => !crew.includes(member));
+  const [days, leavers] = await Promise.all([
+    daysOf(crew),
+    leaversOf(source, vesselId, span, others),
+  ]);
+  return {
+    people: [...crew, ...leavers].sort((a, b) => alphabetically(a.displayName, b.displayName)),
+    rows: perMember(days.concat(await daysOf(leavers))),
+  };
 }
 
 function perMember<Row extends { memberId: string }>(rows: Row[]) {
@@ -67,17 +91,13 @@ export async function readRestBooks(
   span: DateSpan,
   memberId?: string,
 ): Promise<MemberRestBook[]> {
-  const people = await (memberId
-    ? source.find('members', { where: { id: memberId } })
-    : peopleOf(source, vesselId, span));
   const monthly = {
     where: { vesselId, month: [...new Set(datesIn(span).map(monthOf))], memberId },
   };
   const daily = { where: { vesselId, memberId }, range: { field: 'date' as const, ...span } };
-  const theirs = { memberId: people.map(({ id }) => id) };
 
-  const [rows, approvals, signatures, unlocks, amendments] = await Promise.all([
-    source.find('restDays', { where: theirs, range: contextOf(span) }).then(perMember),
+  const [{ people, rows }, approvals, signatures, unlocks, amendments] = await Promise.all([
+    readPeople(source, vesselId, span, memberId),
     source.find('restApprovals', monthly).then(perMember),
     source.find('restSignatures', monthly).then(perMember),
     source.find('restUnlocks', daily).then(perMember),

@@ -1,6 +1,7 @@
 import { formatDate, type CalendarDate } from '@sternlight/domain';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { onDemand } from '../../hooks/onDemand';
 import { useTranslation } from '../../i18n';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -9,10 +10,15 @@ import { ScreenBoundary } from '../ScreenBoundary';
 import { Sheet } from '../Sheet';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
+import type * as Pickers from './pickers';
 import { readDate, readTime } from './typedDates';
 
-const DayPicker = lazy(async () => ({ default: (await import('./pickers')).DayPicker }));
-const ClockPicker = lazy(async () => ({ default: (await import('./pickers')).ClockPicker }));
+const usePickers = onDemand(() => import('./pickers'));
+
+function WithPickers({ children }: { children: (pickers: typeof Pickers) => ReactNode }) {
+  const pickers = usePickers();
+  return pickers ? children(pickers) : <Skeleton />;
+}
 
 interface Props extends InputProps {
   /** Over the picker, in place of the label. */
@@ -24,7 +30,7 @@ interface Props extends InputProps {
 interface PickerProps extends Props {
   opener: { icon: IconName; label: string };
   broad?: boolean;
-  picker: (pick: (text: string) => void) => ReactNode;
+  picker: (pickers: typeof Pickers, pick: (text: string) => void) => ReactNode;
 }
 
 /** A text box with a button that opens a picker, whose choice is typed in for the person. */
@@ -49,7 +55,7 @@ function PickerInput({ opener, title, picker, broad, ...input }: PickerProps) {
       />
       <Sheet open={open} broad={broad} title={title ?? input.label} onClose={() => setOpen(false)}>
         <ScreenBoundary fallback={<Text tone="muted">{t('form.noPicker')}</Text>}>
-          <Suspense fallback={<Skeleton />}>{picker(pick)}</Suspense>
+          <WithPickers>{(pickers) => picker(pickers, pick)}</WithPickers>
         </ScreenBoundary>
       </Sheet>
     </>
@@ -69,7 +75,7 @@ export function DateInput({ min, max, ...input }: Props & DateRange) {
       {...input}
       placeholder={t('form.datePlaceholder')}
       opener={{ icon: 'calendar-outline', label: t('form.openCalendar') }}
-      picker={(pick) => (
+      picker={({ DayPicker }, pick) => (
         <DayPicker
           date={readDate(input.value)}
           min={min}
@@ -90,7 +96,9 @@ export function TimeInput(input: Props) {
       inputMode="numeric"
       placeholder={t('form.timePlaceholder')}
       opener={{ icon: 'time-outline', label: t('form.openClock') }}
-      picker={(pick) => <ClockPicker time={readTime(input.value) ?? '12:00'} onPick={pick} />}
+      picker={({ ClockPicker }, pick) => (
+        <ClockPicker time={readTime(input.value) ?? '12:00'} onPick={pick} />
+      )}
     />
   );
 }

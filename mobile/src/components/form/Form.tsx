@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from '../../i18n';
-import { Button } from '../Button';
 import { Stack } from '../layout/Stack';
-import { Notice } from '../Notice';
+import { FormRoot } from './FormRoot';
 import { FormScope } from './scope';
+import { Submit } from './Submit';
 import { useSubmission } from './useSubmission';
 
 export interface FormProps<Values extends FieldValues, Output> {
@@ -20,13 +19,13 @@ export interface FormProps<Values extends FieldValues, Output> {
 
 /** Fields with their button under them, for a sheet, a card or a sign-in page. */
 export function Form<Values extends FieldValues, Output>(props: FormProps<Values, Output>) {
-  const { t } = useTranslation();
-  const { scope, busy, failure } = useSubmission(props.form, props.onSubmit);
+  const submission = useSubmission(props.form, props.onSubmit);
   return (
     <Stack gap="xl">
-      <FormScope value={scope}>{props.children}</FormScope>
-      {!!failure && <Notice tone="red" message={failure} />}
-      <Button large label={props.submitLabel ?? t('save')} busy={busy} onPress={scope.submit} />
+      <FormRoot form={props.form}>
+        <FormScope value={submission.scope}>{props.children}</FormScope>
+        <Submit submission={submission} label={props.submitLabel} />
+      </FormRoot>
     </Stack>
   );
 }

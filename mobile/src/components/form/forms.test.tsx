@@ -37,12 +37,12 @@ const stored = {
 const Stack = createNativeStackNavigator();
 const Tasks = () => <Screen title="Tasks" />;
 
-async function openForm(values = {}) {
+async function openForm(defaultValues = stored) {
   const save = jest.fn(async () => undefined);
   function Edit({ navigation }) {
     const form = useForm({
       resolver: zodResolver(schema),
-      defaultValues: { ...stored, ...values },
+      defaultValues,
     });
     const { control } = form;
     const onSubmit = (task) => save(task).then(() => navigation.goBack());
@@ -109,7 +109,7 @@ test.each([
 });
 
 test('a time is shown and typed by the ship’s clock, and a date passes through no zone', async () => {
-  const save = await openForm({ expiresAt: '2027-02-14' });
+  const save = await openForm({ ...stored, expiresAt: '2027-02-14' });
   for (const shown of ['14 Feb 2027', '2 Jul 2027', '00:30']) {
     expect(screen.getByDisplayValue(shown)).toBeTruthy();
   }
@@ -124,7 +124,7 @@ test('a time is shown and typed by the ship’s clock, and a date passes through
 });
 
 test('a tag that was typed but not added is saved too', async () => {
-  const save = await openForm({ tags: ['deck'] });
+  const save = await openForm({ ...stored, tags: ['deck'] });
   await type('Tags', 'engine room');
   await tap('Save');
   expect(save).toHaveBeenCalledWith({ ...stored, tags: ['deck', 'engine room'] });
@@ -146,8 +146,8 @@ test('a failed save is shown, and the form asks before it is thrown away', async
   expect(screen.queryByText('Edit task')).toBeNull();
 });
 
-test('an untouched form is left without a question', async () => {
-  await openForm();
+test('an untouched form is left without a question, though a field has no default', async () => {
+  await openForm({ title: 'Oil change' });
   await tap('Back');
   expect(screen.queryByText('Edit task')).toBeNull();
 });
@@ -164,7 +164,7 @@ test('each problem of a refused save is shown once, with or without a field', as
 });
 
 test('an error in a value that has no field is still shown', async () => {
-  await openForm({ count: 10 });
+  await openForm({ ...stored, count: 10 });
   await tap('Save');
   expect(screen.getByText('Enter 9 or less.')).toBeTruthy();
 });

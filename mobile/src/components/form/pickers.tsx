@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation, TimePicker } from 'react-native-paper-dates';
+import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import { Button } from '../Button';
 import { clockTime } from './typedDates';
 
 const LOCALE = 'en-GB';
 const CALENDAR_HEIGHT = 400;
+/** The calendar draws its whole list of years as it opens. Others can be typed. */
+const YEARS = { back: 15, ahead: 11 };
 
 registerTranslation(LOCALE, enGB);
 
@@ -25,6 +28,7 @@ interface DayProps {
 
 export function DayPicker({ date, min, max, onPick }: DayProps) {
   const paper = useTheme();
+  const years = [useToday(), date].flatMap((day) => (day ? parseInt(day) : []));
   // The calendar fades its month and weekdays, so they start from the full ink.
   const colors = { ...paper.colors, onSurfaceVariant: paper.colors.onSurface };
   return (
@@ -34,8 +38,8 @@ export function DayPicker({ date, min, max, onPick }: DayProps) {
           locale={LOCALE}
           mode="single"
           startWeekOnMonday
-          startYear={1900}
-          endYear={2199}
+          startYear={Math.min(...years) - YEARS.back}
+          endYear={Math.max(...years) + YEARS.ahead}
           date={onDevice(date)}
           validRange={{ startDate: onDevice(min), endDate: onDevice(max) }}
           onChange={(picked) => picked.date && onPick(calendarDateOf(picked.date))}

@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { confirmDiscard } from './unsaved';
+import { usePreventRemove } from './usePreventRemove';
 
 /**
  * Asks before a screen with unsaved changes is left, reloaded or closed. It gives the same question

@@ -1,5 +1,11 @@
-import { use, useCallback, useEffect } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import {
+  useController,
+  useFormContext,
+  type Control,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
 import { Platform, type View } from 'react-native';
 import { listErrors } from './problems';
 import { FormScope } from './scope';
@@ -15,13 +21,26 @@ export interface FieldProps<Values extends FieldValues> {
   disabled?: boolean;
 }
 
-/** Ties a field to its form. Spread `frame` on a `FieldFrame`, and `input` on an `Input`. */
+/** The controller's own `fieldState.error` has every field drawn again at each submission. */
+function useError(name: string): string | undefined {
+  const { subscribe, getErrors } = useFormContext();
+  const listen = useCallback(
+    (callback: () => void) => subscribe({ formState: { errors: true }, callback }),
+    [subscribe],
+  );
+  return useSyncExternalStore(listen, () => listErrors(getErrors(name))[0]?.message);
+}
+
+/**
+ * Ties a field to the `FormScreen`, `Form` or `FormRoot` around it. Spread `frame` on a
+ * `FieldFrame`, and `input` on an `Input`.
+ */
 export function useField<Value, Values extends FieldValues>(props: FieldProps<Values>) {
   const { control, name, label, hint, optional, disabled } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { field } = useController({ control, name });
   const { ref: register, onBlur } = field;
   const { enlist, reveal, submit } = use(FormScope) ?? {};
-  const error = listErrors(fieldState.error)[0]?.message;
+  const error = useError(name);
 
   useEffect(() => enlist?.(name), [enlist, name]);
 

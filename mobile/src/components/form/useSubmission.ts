@@ -1,8 +1,14 @@
 import type { Problem } from '@sternlight/domain';
 import { use, useCallback, useMemo, useRef, useState } from 'react';
-import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useSteady } from '../../hooks/useSteady';
-import { i18n, translateSentence } from '../../i18n';
+import { translateSentence } from '../../i18n';
 import { describeError } from '../../utils/format';
 import { listErrors, problemsIn } from './problems';
 import type { Scope } from './scope';
@@ -17,9 +23,9 @@ export function useSubmission<Values extends FieldValues, Output>(
   onSubmit: (values: Output) => unknown,
   reveal?: Scope['reveal'],
 ) {
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const [visible, setVisible] = useState<string[]>([]);
-  const [refusal, setRefusal] = useState<string[]>([]);
+  const [refusal = [], setRefusal] = useState<string[]>();
   const saving = useRef(false);
   const savedAt = useRef(0);
   const stranded = use(Stranded);
@@ -53,14 +59,13 @@ export function useSubmission<Values extends FieldValues, Output>(
     if (stranded || saving.current) return;
     if (!isDirty && Date.now() - savedAt.current < LEAVING_MS) return;
     saving.current = true;
-    setRefusal([]);
+    setRefusal(undefined);
     void form
       .handleSubmit(save)()
       .catch(showRefusal)
       .finally(() => (saving.current = false));
   };
 
-  const failures = new Set([...refusal, ...unshown(listErrors(errors))]);
   // Every field is drawn again when the scope changes, so it stays the same.
   const steadySubmit = useSteady(submit);
   const scope = useMemo(
@@ -70,10 +75,12 @@ export function useSubmission<Values extends FieldValues, Output>(
 
   return {
     scope,
-    busy: isSubmitting,
     dirty: isDirty,
     stranded,
-    failure: stranded && !isSubmitting ? i18n.t('form.stranded') : [...failures].join('\n'),
+    failureOf: (errors: FieldErrors) =>
+      [...new Set([...refusal, ...unshown(listErrors(errors))])].join('\n'),
     isSaving: () => saving.current,
   };
 }
+
+export type Submission = ReturnType<typeof useSubmission>;

@@ -6,15 +6,14 @@ import { givingWayTo } from '../../hooks/queryClient';
 import { useLayout } from '../../hooks/useLayout';
 import { useTranslation } from '../../i18n';
 import { makeStyles } from '../../theme';
-import { Button } from '../Button';
 import type { FormProps } from '../form/Form';
+import { FormRoot } from '../form/FormRoot';
 import { FormScope, type Measurable } from '../form/scope';
+import { Submit } from '../form/Submit';
 import { useDiscardGuard } from '../form/useDiscardGuard';
 import { useSubmission } from '../form/useSubmission';
-import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from './Screen';
 import { HEADROOM } from './Scroller';
-import { Stack } from './Stack';
 
 type Props<Values extends FieldValues, Output> = FormProps<Values, Output> &
   Pick<ScreenProps, 'title' | 'subtitle' | 'actions'>;
@@ -38,32 +37,20 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
 
   const submit = (values: Output) =>
     givingWayTo(navigation.getState()?.routes.at(-2)?.key, () => onSubmit(values));
-  const { scope, busy, failure, ...submission } = useSubmission(form, submit, reveal);
+  const submission = useSubmission(form, submit, reveal);
   useDiscardGuard(submission.dirty, submission.isSaving);
 
   const footer = (
-    <>
-      {!!failure && (
-        <Stack grow={wide}>
-          <Notice tone="red" title={t('form.notSaved')} message={failure} />
-        </Stack>
-      )}
-      <Button
-        large
-        label={submitLabel ?? t('save')}
-        busy={busy}
-        disabled={submission.stranded}
-        onPress={scope.submit}
-        style={wide && styles.wideButton}
-      />
-    </>
+    <Submit submission={submission} label={submitLabel} failureTitle={t('form.notSaved')} />
   );
   return (
-    <Screen {...screen} narrow scrollRef={scroller} footer={footer}>
-      <View ref={fields} collapsable={false} style={[styles.fields, wide && styles.sheet]}>
-        <FormScope value={scope}>{children}</FormScope>
-      </View>
-    </Screen>
+    <FormRoot form={form}>
+      <Screen {...screen} narrow scrollRef={scroller} footer={footer}>
+        <View ref={fields} collapsable={false} style={[styles.fields, wide && styles.sheet]}>
+          <FormScope value={submission.scope}>{children}</FormScope>
+        </View>
+      </Screen>
+    </FormRoot>
   );
 }
 
@@ -76,5 +63,4 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  wideButton: { minWidth: 160 },
 }));

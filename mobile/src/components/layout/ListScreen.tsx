@@ -7,6 +7,7 @@ import type { Action, Maybe } from '../action';
 import { Blank, LoadFailure, type BlankProps } from '../Blank';
 import { VirtualList } from '../list/VirtualList';
 import { RecordCard, type RecordCardProps } from '../RecordCard';
+import { RecordsSkeleton } from '../RecordsSkeleton';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 import { Table, type Column } from '../Table';
@@ -40,6 +41,8 @@ interface Props<Item>
   onOpen?: (item: Item) => void;
   /** Above the search box. It scrolls with the list. */
   header?: ReactNode;
+  /** The header says when the device's download is unfinished, so the list need not. */
+  tellsOfSync?: boolean;
   empty: BlankProps;
   /** Offered under the text of an empty list, and in the title bar of any other. */
   add?: Maybe<Action>;
@@ -66,7 +69,7 @@ export function ListScreen<Item>(props: Props<Item>) {
 
   const nothing = () => {
     if (error) return <LoadFailure error={error} onRetry={onRefresh} />;
-    if (!items) return <Skeleton />;
+    if (!items) return props.tellsOfSync ? <Skeleton /> : <RecordsSkeleton />;
     if (isEmpty) return <Blank action={add} otherAction={props.addMany} {...empty} />;
     return (
       <Blank

@@ -1,13 +1,13 @@
 import { useTranslation } from '../../i18n';
 import { Blank } from '../Blank';
-import { Skeleton } from '../Skeleton';
+import { RecordsSkeleton } from '../RecordsSkeleton';
 import { useDownloading } from './useDownloading';
 
 /** Stands in for a record that is still being read, or is not on this device. */
 export function NoRecord({ loading }: { loading: boolean }) {
   const { t } = useTranslation();
   const downloading = useDownloading();
-  if (loading || downloading) return <Skeleton rows={3} />;
+  if (loading || downloading) return <RecordsSkeleton rows={3} />;
   return (
     <Blank
       icon="compass-outline"

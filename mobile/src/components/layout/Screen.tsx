@@ -9,6 +9,7 @@ import { present, type Maybe } from '../action';
 import { InButtonRow } from '../Button';
 import { Scroller } from './Scroller';
 import { TitleBar, type ScreenAction } from './TitleBar';
+import { Unhurried } from './Unhurried';
 import { useColumn } from './useColumn';
 import { usePageTitle } from './usePageTitle';
 import { useRefresh } from './useRefresh';
@@ -59,36 +60,38 @@ export function Screen({ title, subtitle, actions = [], footer, narrow, ...props
   };
   return (
     <View style={[styles.screen, wide && styles.wideScreen, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <TitleBar
-          title={title}
-          subtitle={subtitle}
-          actions={present(actions)}
-          narrow={narrow}
-          onBack={stacked ? () => navigation.goBack() : undefined}
-        />
-        {scroll ? (
-          <Scroller
-            ref={scrollRef}
-            // A page with nothing to press must still scroll by keyboard.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            refreshControl={refreshControl}
-            style={footerFollows && styles.snug}
-            contentContainerStyle={[column, styles.content, footerFollows && styles.snugContent]}
-          >
-            {children}
-          </Scroller>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {!!footer && (
-          <View style={wide ? column : styles.footer}>
-            <View style={[styles.buttons, wide ? styles.wideButtons : column]}>
-              <InButtonRow value={wide}>{footer}</InButtonRow>
+      <Unhurried>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <TitleBar
+            title={title}
+            subtitle={subtitle}
+            actions={present(actions)}
+            narrow={narrow}
+            onBack={stacked ? () => navigation.goBack() : undefined}
+          />
+          {scroll ? (
+            <Scroller
+              ref={scrollRef}
+              // A page with nothing to press must still scroll by keyboard.
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              refreshControl={refreshControl}
+              style={footerFollows && styles.snug}
+              contentContainerStyle={[column, styles.content, footerFollows && styles.snugContent]}
+            >
+              {children}
+            </Scroller>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {!!footer && (
+            <View style={wide ? column : styles.footer}>
+              <View style={[styles.buttons, wide ? styles.wideButtons : column]}>
+                <InButtonRow value={wide}>{footer}</InButtonRow>
+              </View>
             </View>
-          </View>
-        )}
-      </KeyboardAvoidingView>
+          )}
+        </KeyboardAvoidingView>
+      </Unhurried>
     </View>
   );
 }

@@ -12,8 +12,13 @@ import { View } from 'react-native';
 import type { VirtualListProps } from './props';
 import { useDrawDistance } from './useDrawDistance';
 
-const SCROLLER = { flex: 'auto', overflow: 'hidden auto', willChange: 'scroll-position' } as const;
 const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
+const SCROLLER = {
+  ...COLUMN,
+  flex: 'auto',
+  overflow: 'hidden auto',
+  willChange: 'scroll-position',
+};
 /** When a row above the window turns out taller than was guessed, the virtualizer holds the place. */
 const BODY = { flexShrink: 0, boxSizing: 'border-box', overflowAnchor: 'none' } as const;
 

@@ -1,8 +1,7 @@
 import { tally, waitsFor, type AreaFinding } from '@sternlight/domain';
-import { Notice, Pill, Row, Stack, TallyPills } from '../../components';
+import { Notice, Pill, Row, Stack, SyncBanner, TallyPills } from '../../components';
 import { useViewer } from '../../hooks/useViewer';
 import { useTranslation } from '../../i18n';
-import { SyncBanner } from '../fleet/SyncBanner';
 import { useFleet } from '../fleet/useFleet';
 
 /** The counts over the list, and how far the list can be trusted. */

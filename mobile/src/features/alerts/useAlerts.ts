@@ -38,8 +38,8 @@ export function useAlertsBadge() {
       color: colors.surface,
       fontFamily: fonts.semibold,
       fontSize: 11,
-      // It grows away from the bell, not over it.
-      end: -5 * badge.length,
+      // It grows away from the bell, as far as the sidebar's label allows.
+      end: badge.length > 1 ? -10 : -5,
     },
   };
 }

@@ -14,7 +14,7 @@ import { useTranslation } from '../../i18n';
 import { makeStyles, makeVariants, useTheme } from '../../theme';
 import { MatrixCell } from './MatrixCell';
 
-/** In pixels at the usual text size. The names and the cells are drawn apart, so both take these. */
+/** In pixels at the usual text size. The cells of each column share the height of the names. */
 const SIZES = { heading: 48, row: 60, column: 76, phoneNames: 124, names: 176 };
 
 /** On a phone the last column in view is cut in half, which shows that there are more. */
@@ -53,6 +53,12 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
 
   return (
     <Card style={styles.frame}>
+      {crew.map(({ id }, place) => (
+        <View
+          key={id}
+          style={[styles.line, { top: (SIZES.heading + place * SIZES.row) * scale }]}
+        />
+      ))}
       <View style={[styles.names, { width: compact ? SIZES.phoneNames : SIZES.names }]}>
         <View style={[heading, styles.name]}>
           <Text variant="badge" tone="muted">
@@ -86,16 +92,15 @@ export function CrewMatrix(props: { crew: readonly Member[]; certificates: Certi
               </Text>
             </View>
             {crew.map(({ id, displayName }) => (
-              <View key={id} style={row}>
-                <MatrixCell
-                  name={displayName}
-                  title={column.title}
-                  certificate={column.held.get(id)}
-                  isMedical={column === medical}
-                  today={today}
-                  onPress={() => open(column, id)}
-                />
-              </View>
+              <MatrixCell
+                key={id}
+                name={displayName}
+                title={column.title}
+                certificate={column.held.get(id)}
+                isMedical={column === medical}
+                today={today}
+                onPress={() => open(column, id)}
+              />
             ))}
           </View>
         ))}
@@ -113,5 +118,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
   columns: { flexGrow: 1 },
   column: { flexGrow: 1 },
   heading: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.surfaceMuted },
-  row: { justifyContent: 'center', padding: 3, borderTopWidth: 1, borderColor: colors.line },
+  row: { justifyContent: 'center', padding: 3 },
+  line: { position: 'absolute', width: '100%', height: 1, backgroundColor: colors.line },
 }));

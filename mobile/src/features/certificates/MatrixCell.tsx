@@ -67,7 +67,10 @@ export function MatrixCell(props: Props) {
 
 const useStyles = makeStyles(({ radius }) => ({
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    height: 0,
+    margin: 3,
+    marginTop: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -21,14 +21,21 @@ export const DownloadAll = memo(function DownloadAll({ label, documents }: Props
   const ids = uploaded.map(({ id }) => id);
   const here = useFileIndex(['totals', ids], (files) => files.totals(ids));
   if (ids.length === 0) return null;
+  // It takes its place at once, or the list under it would jump.
+  if (!here) {
+    return (
+      <MenuGroup>
+        <MenuRow label=" " caption=" " />
+      </MenuGroup>
+    );
+  }
 
   const totalBytes = uploaded.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  const counts = { done: here ? here.count - here.wanted : 0, total: ids.length };
+  const counts = { done: here.count - here.wanted, total: ids.length };
   const awaited = documents.length - ids.length;
 
-  // It takes its place at once, or the list under it would jump.
-  if (!here || here.count < ids.length) {
-    const lacking = here && {
+  if (here.count < ids.length) {
+    const lacking = {
       count: counts.total - counts.done,
       size: formatSize(totalBytes - here.keptBytes),
     };
@@ -37,7 +44,7 @@ export const DownloadAll = memo(function DownloadAll({ label, documents }: Props
         <MenuRow
           icon="cloud-download-outline"
           label={label}
-          caption={lacking ? t('offline.lacking', lacking) : ' '}
+          caption={t('offline.lacking', lacking)}
           chevron={false}
           onPress={() => wantFiles(currentSession(), 'documents', uploaded)}
         />

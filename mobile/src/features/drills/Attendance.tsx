@@ -37,7 +37,7 @@ interface Props {
 export function Attendance({ record, signatures }: Props) {
   const { t } = useTranslation('drills');
   const attendees = useViewer().members.filter(({ id }) => record.attendeeIds.includes(id));
-  const shown = useInStages(attendees, 4);
+  const shown = useInStages(attendees, signatures.length > 0 ? 4 : 7);
   return (
     <Section title={t('record.attendees')}>
       {shown.map((member) => {

@@ -1,13 +1,10 @@
-import { lazy, Suspense } from 'react';
+import { onDemand } from '../../hooks/onDemand';
 import type { SourcesProps } from './choosing/Sources';
 
-const Sources = lazy(async () => ({ default: (await import('./choosing/Sources')).Sources }));
+const useChoosing = onDemand(() => import('./choosing/Sources'));
 
-/** The ways to add a file. The camera and the pickers load with the first form that offers them. */
+/** The ways to add a file. The camera and the pickers load after the first screen. */
 export function FileSources(props: SourcesProps) {
-  return (
-    <Suspense>
-      <Sources {...props} />
-    </Suspense>
-  );
+  const choosing = useChoosing();
+  return choosing && <choosing.Sources {...props} />;
 }

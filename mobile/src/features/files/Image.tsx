@@ -1,11 +1,10 @@
 import type { ImageProps } from 'expo-image';
-import { lazy, Suspense } from 'react';
+import { onDemand } from '../../hooks/onDemand';
 
-const ExpoImage = lazy(async () => ({ default: (await import('expo-image')).Image }));
+const useExpoImage = onDemand(() => import('expo-image'));
 
-/** expo-image, fetched for the first picture: several areas show them, but the first screen has none. */
-export const Image = (props: ImageProps) => (
-  <Suspense>
-    <ExpoImage {...props} />
-  </Suspense>
-);
+/** expo-image, fetched later: several areas show pictures, but the first screen has none. */
+export function Image(props: ImageProps) {
+  const expo = useExpoImage();
+  return expo && <expo.Image {...props} />;
+}

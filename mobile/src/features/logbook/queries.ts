@@ -8,11 +8,12 @@ import {
 } from '@sternlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { localQuery, useLocal, useRecords } from '../../hooks/useRecords';
+import { askEarly, localQuery, useLocal, useRecords } from '../../hooks/useRecords';
 
 type Which = Query<Trip>['where'];
 
 const NEWEST_FIRST = { orderBy: 'startedAt', descending: true } as const;
+const TRIPS_IN_VIEW = 10;
 
 async function readLog(source: RecordSource, where: Which): Promise<TripLog | null> {
   const trips = await source.find('trips', { where, ...NEWEST_FIRST, limit: 1 });
@@ -23,17 +24,29 @@ async function readLog(source: RecordSource, where: Which): Promise<TripLog | nu
   return log;
 }
 
-export const useTrips = (vesselId: string, limit?: number) =>
+const entriesOf = (tripId: string) =>
+  [
+    ['tripEntries', tripId],
+    async (source: RecordSource) =>
+      (await source.find('logEntries', { where: { tripId } })).sort(byEntryTime),
+  ] as const;
+
+export const useEntries = (tripId: string) => useLocal(...entriesOf(tripId));
+
+export const useRecentTrips = (vesselId: string, limit: number) =>
   useRecords('trips', { where: { vesselId }, ...NEWEST_FIRST, limit });
+
+/** The first trips' entries are read with the list, so that its rows have their totals at once. */
+export const useTrips = (vesselId: string) =>
+  useLocal(['trips', vesselId], async (source) => {
+    const trips = await source.find('trips', { where: { vesselId }, ...NEWEST_FIRST });
+    await Promise.all(trips.slice(0, TRIPS_IN_VIEW).map(({ id }) => askEarly(...entriesOf(id))));
+    return trips;
+  });
 
 /** Undefined while it is read, and null if the trip is not on this device. */
 export const useTripLog = (tripId: string) =>
   useLocal(['tripLog', tripId], (source) => readLog(source, { id: tripId }));
-
-export const useEntries = (tripId: string) =>
-  useLocal(['tripEntries', tripId], async (source) =>
-    (await source.find('logEntries', { where: { tripId } })).sort(byEntryTime),
-  );
 
 export const useLogOfEntry = (entryId: string) =>
   useLocal(['logOfEntry', entryId], async (source) => {

@@ -1,8 +1,9 @@
 import { formatDate, hoursRun, metersOf, type EngineHoursReading } from '@sternlight/domain';
-import { Fragment, useMemo, useState } from 'react';
+import { Fragment, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { Text } from '../../components';
+import { useWidth } from '../../hooks/useWidth';
 import { useTranslation } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import { formatHours, wallClock } from '../../utils/format';
@@ -41,7 +42,7 @@ export function HoursChart({ readings }: { readings: readonly EngineHoursReading
   const { t } = useTranslation('maintenance');
   const { colors, fonts } = useTheme();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const { width, measured } = useWidth();
   const chart = useMemo(() => {
     const counted = readings.filter(({ deleted }) => !deleted).reverse();
     const [first, last] = [counted[0], counted.at(-1)];
@@ -61,12 +62,7 @@ export function HoursChart({ readings }: { readings: readonly EngineHoursReading
   const words = { from: dayOf(first), to: dayOf(last), hours: formatHours(chart.run) };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('engine.chart', words)}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={t('engine.chart', words)} {...measured}>
       <Svg width="100%" height={HEIGHT}>
         {grid.lines.map((hours) => (
           <Fragment key={hours}>

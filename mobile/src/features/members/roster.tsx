@@ -1,11 +1,10 @@
 import type { PendingInvite } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { Avatar, IconSquare, Pill, Row, Stack, Text, type Column } from '../../components';
-import { useServerAnswer } from '../../hooks/useServerAnswer';
 import { useViewer } from '../../hooks/useViewer';
 import { i18n } from '../../i18n';
 import { positionOf, useVesselsOf, type Berth } from './berth';
-import { asManager, useEmails } from './managing';
+import { useEmails, useInvites } from './managing';
 
 const t = i18n.getFixedT(null, 'members');
 
@@ -32,7 +31,7 @@ export function useRoster() {
   const { members } = useViewer();
   const vesselsOf = useVesselsOf();
   const emails = useEmails();
-  const invites = useServerAnswer('invites', () => asManager().invites());
+  const invites = useInvites();
 
   const entries = useMemo(() => {
     if (members.length === 0) return undefined;
@@ -46,7 +45,7 @@ export function useRoster() {
       .map((berth): RosterEntry => {
         const { id, displayName: name, active } = berth;
         const status = active ? 'active' : 'deactivated';
-        return { id, name, status, berth, email: emails.data?.get(id), vessels: vesselsOf(berth) };
+        return { id, name, status, berth, email: emails.data?.[id], vessels: vesselsOf(berth) };
       });
     return [...invited, ...joined];
   }, [members, invites.data, emails.data, vesselsOf]);

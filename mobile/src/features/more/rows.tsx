@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { LevelPill, MenuGroup, MenuRow } from '../../components';
+import { useSyncLine } from '../../hooks/useSyncLine';
 import { useTranslation } from '../../i18n';
 import { useSyncStatus } from '../../store/sync';
-import { useSyncLine } from '../fleet/useSyncLine';
 import { askToSignOut, syncAndTell } from './actions';
 
 export function SyncNowRow() {

@@ -8,8 +8,8 @@ import {
   MenuGroup,
   MenuRow,
   Notice,
+  RecordsSkeleton,
   Row,
-  Skeleton,
   Stack,
   Text,
 } from '../../components';
@@ -28,7 +28,7 @@ export function ChooseFile({ subject, onOpened }: Props) {
   const { t } = useTranslation('transfer');
   const [refusal, setRefusal] = useState<{ title: string; message: string }>();
   const register = useRegister(subject);
-  if (!register) return <Skeleton rows={2} />;
+  if (!register) return <RecordsSkeleton rows={2} />;
 
   const pick = async () => {
     // Every file is offered, since phones know a CSV by several types.

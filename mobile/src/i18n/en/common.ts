@@ -21,6 +21,17 @@ export const common = {
   minutesAgo: '{{count}} min ago',
   hoursAgo: '{{count}} h ago',
   hours: '{{value}} h',
+  sync: {
+    last: 'Last synced {{when}}',
+    never: 'Not synced yet',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+    downloading: 'Downloading your records',
+    offline: 'Offline',
+    offlineHint: 'Your work is saved on this device.',
+    incompleteHint: 'Connect to finish downloading your records.',
+    failing: 'Sync is failing',
+  },
   roles: {
     fleet_manager: 'Fleet manager',
     dpa: 'DPA',

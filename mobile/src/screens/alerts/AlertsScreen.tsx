@@ -39,6 +39,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
       filters={filters.filter(({ test }) => alerts?.some(test))}
       onOpen={(alert) => areaViews[alert.area]?.openItem(navigation, alert)}
       onRefresh={syncNow}
+      tellsOfSync
       header={<AlertsSummary alerts={alerts} />}
       actions={[
         {

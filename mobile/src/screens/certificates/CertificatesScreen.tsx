@@ -1,7 +1,7 @@
 import { crewOf, isAshore } from '@sternlight/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Blank, NoRecord, Screen, Segments, Skeleton } from '../../components';
+import { Blank, NoRecord, RecordsSkeleton, Screen, Segments } from '../../components';
 import { CertificateList } from '../../features/certificates/CertificateList';
 import { CrewMatrix } from '../../features/certificates/CrewMatrix';
 import { HolderCertificates } from '../../features/certificates/HolderCertificates';
@@ -74,7 +74,11 @@ function CrewCertificates({ route, navigation }: ScreenProps<'Certificates'>) {
         <Blank icon="people-outline" title={t('matrix.noCrew')} message={t('matrix.noCrewHint')} />
       ) : (
         <>
-          {certificates ? <CrewMatrix crew={crew} certificates={certificates} /> : <Skeleton />}
+          {certificates ? (
+            <CrewMatrix crew={crew} certificates={certificates} />
+          ) : (
+            <RecordsSkeleton />
+          )}
           <MatrixKey />
         </>
       )}

@@ -1,7 +1,15 @@
 import { monthOf, spanOfMonth } from '@sternlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Screen, Section, Segments, Skeleton, Stack, useRoomy } from '../../components';
+import {
+  Button,
+  RecordsSkeleton,
+  Screen,
+  Section,
+  Segments,
+  Stack,
+  useRoomy,
+} from '../../components';
 import { DrillCalendar } from '../../features/drills/DrillCalendar';
 import { DrillSchedule } from '../../features/drills/DrillSchedule';
 import { MusterWarning } from '../../features/drills/MusterWarning';
@@ -94,7 +102,7 @@ export function DrillsScreen({ navigation, route }: ScreenProps<'Drills'>) {
       {standings && (complete || standings.length > 0) ? (
         <Overview vesselId={vesselId} standings={standings} />
       ) : (
-        <Skeleton />
+        <RecordsSkeleton />
       )}
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { isAshore } from '@sternlight/domain';
-import { Blank, ListScreen, Screen, Stack } from '../../components';
+import { Blank, ListScreen, Screen, Stack, SyncBanner } from '../../components';
 import { GettingStarted } from '../../features/fleet/GettingStarted';
 import { HeldNotice } from '../../features/fleet/HeldNotice';
 import { overviewColumns } from '../../features/fleet/overview';
 import { SummaryLine } from '../../features/fleet/SummaryLine';
-import { SyncBanner } from '../../features/fleet/SyncBanner';
 import { tallyOf, useFleet, type Standing } from '../../features/fleet/useFleet';
 import { useOrganisation } from '../../features/fleet/useOrganisation';
 import { VesselPills } from '../../features/fleet/VesselPills';
@@ -82,6 +81,7 @@ export function FleetScreen({ navigation }: ScreenProps<'Fleet'>) {
         title: t(anyArchived ? 'empty.allArchived' : 'empty.title'),
         message: t(`empty.${manages ? 'manager' : isAshore(me.role) ? 'ashore' : 'aboard'}`),
       }}
+      tellsOfSync
       header={
         <>
           <Stack gap="sm">

@@ -14,6 +14,7 @@ import {
   DateField,
   FieldFrame,
   FieldRow,
+  FormRoot,
   Notice,
   notify,
   Screen,
@@ -42,10 +43,11 @@ function PackForm({ vessel }: { vessel: Vessel }) {
   const { complete, syncedAt, waiting } = useSyncStatus();
 
   const back = (months: number) => plusMonths(today, -months);
-  const { control, setValue, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(packOrder(today)),
     defaultValues: { from: back(USUAL_MONTHS), to: today, parts: [...PACK_PARTS] },
   });
+  const { control, setValue, handleSubmit } = form;
   const [from, to, parts] = useWatch({ control, name: ['from', 'to', 'parts'] });
 
   function choose(months: number) {
@@ -80,18 +82,20 @@ function PackForm({ vessel }: { vessel: Vessel }) {
           onChange={choose}
         />
       </FieldFrame>
-      <FieldFrame hint={t('periodHint')}>
-        <FieldRow>
-          <DateField control={control} name="from" label={t('from')} max={today} />
-          <DateField control={control} name="to" label={t('to')} max={today} />
-        </FieldRow>
-      </FieldFrame>
-      <ChecklistField
-        control={control}
-        name="parts"
-        label={t('sections')}
-        options={PACK_PARTS.map((value) => ({ value, label: t(`parts.${value}`) }))}
-      />
+      <FormRoot form={form}>
+        <FieldFrame hint={t('periodHint')}>
+          <FieldRow>
+            <DateField control={control} name="from" label={t('from')} max={today} />
+            <DateField control={control} name="to" label={t('to')} max={today} />
+          </FieldRow>
+        </FieldFrame>
+        <ChecklistField
+          control={control}
+          name="parts"
+          label={t('sections')}
+          options={PACK_PARTS.map((value) => ({ value, label: t(`parts.${value}`) }))}
+        />
+      </FormRoot>
     </Screen>
   );
 }

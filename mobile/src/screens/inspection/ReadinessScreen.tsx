@@ -1,18 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { field, formatDate, type Vessel } from '@sternlight/domain';
-import { inspect, listConcerns } from '@sternlight/domain/inspection';
+import { listConcerns } from '@sternlight/domain/inspection';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Blank, Card, DateField, FieldRow, ListScreen, Notice, Screen } from '../../components';
+import {
+  Blank,
+  Card,
+  DateField,
+  FieldRow,
+  FormRoot,
+  ListScreen,
+  Notice,
+  Screen,
+} from '../../components';
 import { useFleet } from '../../features/fleet/useFleet';
 import { ConcernRow } from '../../features/inspection/ConcernRow';
 import { InspectionGate } from '../../features/inspection/InspectionGate';
+import { useInspection } from '../../features/inspection/queries';
 import { ReadinessVerdict } from '../../features/inspection/ReadinessVerdict';
 import { useDoubts } from '../../features/inspection/useDoubts';
 import { syncNow } from '../../hooks/syncNow';
-import { useDownloaded } from '../../hooks/useDownloaded';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../types/routes';
@@ -28,15 +37,15 @@ function Readiness({ vessel }: { vessel: Vessel }) {
     const laterDay = field.date.refine((date) => date >= today, t('untilPast'));
     return z.object({ until: field.optional(laterDay) });
   }, [today, t]);
-  const { control } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { until: null },
     mode: 'onTouched',
   });
+  const { control } = form;
   const until = schema.shape.until.safeParse(useWatch({ control, name: 'until' })).data ?? today;
 
-  const outlook = { vessel, today, until };
-  const inspection = useDownloaded(['inspection', outlook], (source) => inspect(source, outlook));
+  const inspection = useInspection({ vessel, today, until });
   const findings = useFleet()?.find((standing) => standing.vessel.id === vesselId)?.findings;
   const concerns = useMemo(
     () =>
@@ -58,6 +67,7 @@ function Readiness({ vessel }: { vessel: Vessel }) {
           onPress: () => navigation.navigate('InspectionPack', { vesselId }),
         },
       ]}
+      tellsOfSync
       header={
         <>
           <Card>
@@ -67,14 +77,16 @@ function Readiness({ vessel }: { vessel: Vessel }) {
                 approvedBreaches={inspection?.approvedBreaches}
                 doubtful={doubts.length > 0}
               />
-              <DateField
-                control={control}
-                name="until"
-                label={t('until')}
-                hint={t('untilHint')}
-                min={today}
-                optional
-              />
+              <FormRoot form={form}>
+                <DateField
+                  control={control}
+                  name="until"
+                  label={t('until')}
+                  hint={t('untilHint')}
+                  min={today}
+                  optional
+                />
+              </FormRoot>
             </FieldRow>
           </Card>
           {doubts.length > 0 && (

@@ -2,7 +2,7 @@ import type { FieldsOf, Trip } from '@sternlight/domain';
 import { FieldRow, FormGate, FormScreen, Notice, NumberField, TextField } from '../../components';
 import { MusterWarning } from '../../features/drills/MusterWarning';
 import { useVesselName } from '../../features/fleet/useVesselName';
-import { useTrips } from '../../features/logbook/queries';
+import { useRecentTrips } from '../../features/logbook/queries';
 import { ShipTimeFields } from '../../features/logbook/ShipTimeFields';
 import { tripName } from '../../features/logbook/words';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -86,7 +86,7 @@ export function TripFormScreen({ route }: ScreenProps<'TripForm'>) {
   const { can } = useViewer();
   const trip = useRecord('trips', tripId);
   const vessel = useVessel(vesselId);
-  const trips = useTrips(vesselId, RECENT_TRIPS);
+  const trips = useRecentTrips(vesselId, RECENT_TRIPS);
   const title = t(tripId ? 'trip.edit' : 'newTrip');
   return (
     <FormGate

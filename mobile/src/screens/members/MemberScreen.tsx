@@ -15,7 +15,7 @@ function MemberDetail({ route, navigation }: ScreenProps<'Member'>) {
   const { t } = useTranslation(['members', 'common']);
   const { memberId } = route.params;
   const emails = useEmails();
-  const email = emails.data?.get(memberId) ?? t(emails.error ? 'emailOffline' : 'common:loading');
+  const email = emails.data?.[memberId] ?? t(emails.error ? 'emailOffline' : 'common:loading');
 
   return (
     <DetailScreen

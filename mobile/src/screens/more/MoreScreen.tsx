@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
+import { useEffect } from 'react';
 import { Avatar, Card, MenuGroup, MenuRow, Pill, Row, Screen, Stack, Text } from '../../components';
 import { SharedDeviceRows } from '../../features/accounts/tablet/SharedDeviceRows';
 import { useOrganisation } from '../../features/fleet/useOrganisation';
+import { askForRosterEarly } from '../../features/members/managing';
 import { renameOrganisation } from '../../features/more/actions';
 import { NeedsAttentionRow, SignOutGroup, SyncNowRow } from '../../features/more/rows';
 import { useViewer } from '../../hooks/useViewer';
@@ -13,6 +15,8 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation(['more', 'common']);
   const { me, can } = useViewer();
   const organisation = useOrganisation();
+  const manages = can('edit', 'organisations');
+  useEffect(() => void (manages && askForRosterEarly()), [manages]);
 
   return (
     <Screen narrow title={t('title')}>
@@ -31,7 +35,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
 
       <SharedDeviceRows />
 
-      {organisation && can('edit', 'organisations') && (
+      {organisation && manages && (
         <MenuGroup title={t('groups.organisation')}>
           <MenuRow
             icon="people-outline"

@@ -1,5 +1,5 @@
 import { alphabetically, isAshore } from '@sternlight/domain';
-import { Blank, Screen, Skeleton } from '../../components';
+import { Blank, RecordsSkeleton, Screen } from '../../components';
 import { CrewMonth } from '../../features/rest/crew/CrewMonth';
 import { DayEditor } from '../../features/rest/day/DayEditor';
 import { useRecords } from '../../hooks/useRecords';
@@ -36,7 +36,7 @@ export function RestScreen({ route: { params = {} }, navigation }: ScreenProps<'
         {fleet && latest && complete ? (
           <Blank icon="moon-outline" title={t('noVessel.title')} message={message} />
         ) : (
-          <Skeleton rows={3} />
+          <RecordsSkeleton rows={3} />
         )}
       </Screen>
     );

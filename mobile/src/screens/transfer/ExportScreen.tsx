@@ -1,5 +1,5 @@
 import { exportOf } from '@sternlight/domain/transfer';
-import { Blank, MenuGroup, MenuRow, Notice, Screen, Skeleton } from '../../components';
+import { Blank, MenuGroup, MenuRow, Notice, RecordsSkeleton, Screen } from '../../components';
 import { RegisterGate } from '../../features/transfer/RegisterGate';
 import { FORMATS, handOutSpreadsheet } from '../../features/transfer/spreadsheets';
 import { useRegister, type Subject } from '../../features/transfer/useRegister';
@@ -14,7 +14,7 @@ function Formats({ subject }: { subject: Subject }) {
   const register = useRegister(subject);
   const title = `${subject.owner} ${t(`kinds.${subject.kind}`)} ${useToday()}`;
 
-  if (!register) return <Skeleton rows={2} />;
+  if (!register) return <RecordsSkeleton rows={2} />;
   const [first] = register.existing;
   if (!first)
     return <Blank icon={subject.icon} title={t('out.empty')} message={t('out.emptyHint')} />;

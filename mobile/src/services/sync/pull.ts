@@ -19,9 +19,10 @@ const pagesPerCommit = (pagesSoFar: number) => Math.min(Math.ceil(pagesSoFar / 6
 
 /** Stores every page above the cursor. Gives the last one's time, and whether any record arrived. */
 export async function pullPages(
-  { replica: { inbox }, transport, onChange }: Ends,
+  { replica, transport, onChange }: Ends,
   { wait, signal, onPage }: SyncOptions,
 ) {
+  const { inbox } = replica;
   async function fetch(request: PullRequest): Promise<PullReply> {
     const page = await transport.pull({ ...request, mark: request.mark || undefined }, signal);
     if (!Array.isArray(page.records) || typeof page.cursor !== 'string') throw unreachable();
@@ -35,6 +36,7 @@ export async function pullPages(
   async function storeWaiting() {
     const pages = waiting.splice(0);
     await inbox.store(pages);
+    if (waiting.length > 0) await replica.lull();
     const tables = pages.flatMap(({ tables }) => tables);
     if (tables.length > 0) onChange(tables);
   }

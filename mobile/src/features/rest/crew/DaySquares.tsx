@@ -2,7 +2,7 @@ import type { RestDay } from '@sternlight/domain';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { makeStyles } from '../../../theme';
-import { ICON_SIZE, useSquares } from './useSquares';
+import { useSquares } from './useSquares';
 
 /** Each day of a crew member's month, as its number over its status. */
 export function DaySquares({ days }: { days: readonly RestDay[] }) {
@@ -16,7 +16,7 @@ export function DaySquares({ days }: { days: readonly RestDay[] }) {
           <Text variant="badge" allowFontScaling={false} style={{ color }}>
             {index + 1}
           </Text>
-          {icon && <Icon name={icon} size={ICON_SIZE} color={color} />}
+          {icon && <Icon name={icon} size={12} color={color} />}
         </View>
       ))}
     </View>

@@ -1,16 +1,15 @@
 import type { RestDay } from '@sternlight/domain';
 import { glyphOf, ICON_FONT } from '../../../components/Icon';
 import { useTheme } from '../../../theme';
-import { ICON_SIZE, useSquares } from './useSquares';
+import { useSquares } from './useSquares';
 
-const GRID = { display: 'grid', gap: 2, textAlign: 'center' } as const;
-const GLYPH = { font: `${ICON_SIZE}px ${ICON_FONT}` };
+const GRID = { display: 'grid', gap: 2, textAlign: 'center', whiteSpace: 'pre' } as const;
 
-/** A screen holds hundreds, and a browser draws plain elements sooner than views and texts. */
+/** A screen holds hundreds, so each is one plain element. The icon font has no digits of its own. */
 export function DaySquares({ days }: { days: readonly RestDay[] }) {
   const { across, squares } = useSquares(days);
   const { fontSize, lineHeight, fontFamily } = useTheme().type.badge;
-  const font = `${fontSize}px/${lineHeight}px ${fontFamily}`;
+  const font = `${fontSize}px/${lineHeight}px ${ICON_FONT}, ${fontFamily}`;
   return (
     <div
       style={{ ...GRID, font, gridTemplateColumns: `repeat(${across}, minmax(0, 1fr))` }}
@@ -18,8 +17,7 @@ export function DaySquares({ days }: { days: readonly RestDay[] }) {
     >
       {squares.map(({ icon, color, box }, index) => (
         <div key={index} style={{ ...box, color }}>
-          {index + 1}
-          {icon && <div style={GLYPH}>{glyphOf(icon)}</div>}
+          {icon ? `${index + 1}\n${glyphOf(icon)}` : index + 1}
         </div>
       ))}
     </div>

@@ -5,7 +5,6 @@ import { inkColor, useTheme } from '../../../theme';
 import { DAY_LOOKS, statusOf } from '../words';
 
 const ACROSS_A_PHONE = 11;
-export const ICON_SIZE = 12;
 
 /** A month as a square a day, in the same place for everyone so that a column is a date. */
 export function useSquares(days: readonly RestDay[]) {

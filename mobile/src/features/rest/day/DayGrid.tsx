@@ -2,6 +2,7 @@ import type { RestDay } from '@sternlight/domain';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useMotion } from '../../../components/motion';
+import { useWidth } from '../../../hooks/useWidth';
 import { useTranslation } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
 import { inOneLine } from '../../../utils/inOneLine';
@@ -23,7 +24,7 @@ export function DayGrid({ day, editable, ...handlers }: Props) {
   const styles = useStyles();
   const motion = useMotion();
   const [gestureOf] = useState(strokeTracker);
-  const [width, setWidth] = useState(0);
+  const { width, measured } = useWidth();
   const layout = useMemo(() => gridLayout(width, target), [width, target]);
 
   // On a small phone the grid borrows from the screen's margins to keep its cells a thumb wide.
@@ -43,10 +44,7 @@ export function DayGrid({ day, editable, ...handlers }: Props) {
     </View>
   );
   return (
-    <View
-      style={{ marginHorizontal }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View style={{ marginHorizontal }} {...measured}>
       {editable && motion ? (
         <motion.GestureDetector gesture={gestureOf(motion, layout, handlers)} touchAction="pan-y">
           {picture}

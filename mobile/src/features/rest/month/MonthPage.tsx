@@ -131,7 +131,7 @@ export function MonthPage({ vessel, book, onMonth }: Props) {
           .map((amendment) => (
             <AmendmentCard key={amendment.id} book={book} amendment={amendment} />
           ))}
-        <DayRows days={days} onOpen={openDay} />
+        <DayRows key={span.from} days={days} onOpen={openDay} />
       </Columns>
       {signing && <MonthSigning {...signing} onClose={() => setSigning(undefined)} />}
     </Screen>

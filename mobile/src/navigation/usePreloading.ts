@@ -1,30 +1,30 @@
 import { useEffect, useEffectEvent } from 'react';
+import { preloads } from '../hooks/onDemand';
 import { queryClient } from '../hooks/queryClient';
 import { buildStyles, useTheme } from '../theme';
-import { signedInRoutes } from './routes';
 
 const FIRST_SCREEN_MS = 500;
-const BETWEEN_AREAS_MS = 30;
+const BETWEEN_PARTS_MS = 30;
 
-/** Loads the areas one by one after the first badges are drawn, pausing so that taps get through. */
-export function usePreloadedScreens() {
+/** Loads the rest of the app part by part after the first badges are drawn, pausing so that taps get through. */
+export function usePreloading() {
   const theme = useTheme();
   const style = useEffectEvent(() => buildStyles(theme));
   useEffect(() => {
-    const waiting = [...new Set(signedInRoutes.map((route) => route.preload))];
+    let wanted = true;
     let timer = setTimeout(loadNext, FIRST_SCREEN_MS);
 
     function loadNext() {
       if (queryClient.isFetching({ queryKey: ['findings'] }) > 0) return pause();
       style();
-      // An area that fails here is fetched again, and its failure shown, when it is opened.
-      waiting.shift()?.().then(pause, pause);
+      // A part that fails here is fetched again, and its failure shown, when it is opened.
+      preloads.shift()?.().then(pause, pause);
     }
     function pause() {
-      timer = setTimeout(loadNext, BETWEEN_AREAS_MS);
+      if (wanted) timer = setTimeout(loadNext, BETWEEN_PARTS_MS);
     }
     return () => {
-      waiting.length = 0;
+      wanted = false;
       clearTimeout(timer);
     };
   }, []);

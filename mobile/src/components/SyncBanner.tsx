@@ -1,13 +1,17 @@
-import { Icon, Notice, ProgressBar, Row, Stack, Text } from '../../components';
-import { syncNow } from '../../hooks/syncNow';
-import { useTranslation } from '../../i18n';
-import { useSyncStatus } from '../../store/sync';
-import { describeError } from '../../utils/format';
-import { useSyncLine } from './useSyncLine';
+import { syncNow } from '../hooks/syncNow';
+import { useSyncLine } from '../hooks/useSyncLine';
+import { useTranslation } from '../i18n';
+import { useSyncStatus } from '../store/sync';
+import { describeError } from '../utils/format';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout/Stack';
+import { Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 
 /** When this device last synced and what waits on it. It is one quiet line while all is well. */
 export function SyncBanner() {
-  const { t } = useTranslation(['fleet', 'common']);
+  const { t } = useTranslation();
   const { link, outcome, complete, waiting } = useSyncStatus();
   const facts = useSyncLine();
 
@@ -27,7 +31,7 @@ export function SyncBanner() {
           tone="amber"
           title={t('sync.failing')}
           message={`${facts}\n${describeError(outcome.message)}`}
-          action={{ label: t('common:retry'), onPress: syncNow }}
+          action={{ label: t('retry'), onPress: syncNow }}
         />
       );
   }

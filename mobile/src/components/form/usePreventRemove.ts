@@ -1,0 +1,1 @@
+export { usePreventRemove } from '@react-navigation/native';
