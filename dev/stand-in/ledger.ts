@@ -95,6 +95,11 @@ export class MemoryLedger implements Book, Snapshot<WireRecord> {
     return Promise.resolve(this.state.marks.includes(mark));
   }
 
+  keepMark(mark: string) {
+    this.state.marks.unshift(mark);
+    return Promise.resolve();
+  }
+
   fetch(table: Table, field: string, values: string[]) {
     const wanted = new Set<unknown>(values);
     return Promise.resolve(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { kindOf } from '@sternlight/domain';
+import { kindOf, plusDays, restDayId } from '@sternlight/domain';
 import fc from 'fast-check';
+import { v7 as timeOrdered } from 'uuid';
 import { expect, test } from 'vitest';
 import { succeeded } from '../support/client.ts';
 import { CATAMARAN, change, pull, push, put, seenBy } from '../support/sync.ts';
@@ -14,6 +15,14 @@ const instant = fc
   .integer({ min: Date.parse('1900-01-01'), max: Date.parse('2026-01-01') })
   .map((time) => new Date(time).toISOString());
 const degrees = fc.double({ min: 1e-9, max: 90, noNaN: true });
+const PLAN = {
+  title: 'Plan',
+  category: 'other',
+  fileName: 'plan.pdf',
+  mime: 'application/pdf',
+  sizeBytes: 1,
+  uploadedAt: '2026-01-01T00:00:00Z',
+};
 
 onEachServer((fleet) => {
   const tasks = (count, vesselId = fleet.vesselId) =>
@@ -48,13 +57,32 @@ onEachServer((fleet) => {
     const vessel = fc
       .record({ name: label, engines: fc.array(label, { maxLength: 1 }), governingLaw: text })
       .map((fields) => change('vessels', { ...CATAMARAN, ...fields }));
+    const berth = { memberId: fleet.master.member.id, vesselId };
+    let date = '1990-01-01';
+    const restDay = fc
+      .option(fc.array(fc.boolean(), { minLength: 48, maxLength: 48 }))
+      .map((restCells) => {
+        date = plusDays(date, 1);
+        return change('restDays', { ...berth, date, restCells }, { id: restDayId(berth, date) });
+      });
+    const document = fc
+      .uniqueArray(fc.constantFrom('a,b', '"c"', 'null', '{d}', '\\'))
+      .map((tags) =>
+        change('documents', { ...PLAN, vesselId, tags, uploadedBy: manager.member.id }),
+      );
     let { cursor } = await pull(manager);
 
     await fc.assert(
       fc.asyncProperty(
-        fc.array(fc.oneof(entry, vessel), { minLength: 1, maxLength: 8 }),
+        fc.array(fc.oneof(entry, vessel, restDay, document), {
+          minLength: 1,
+          maxLength: 16,
+          size: 'max',
+        }),
         async (changes) => {
-          await push(manager, ...changes);
+          const isRest = ({ table }) => table === 'restDays';
+          await push(fleet.master, ...changes.filter(isRest));
+          await push(manager, ...changes.filter((each) => !isRest(each)));
           const page = await pull(manager, cursor);
           cursor = page.cursor;
           for (const { id, table, fields } of changes) {
@@ -89,6 +117,65 @@ onEachServer((fleet) => {
       first.id,
       last.id,
     ]);
+  });
+
+  test('whichever operations are sent again, in whatever company, each is applied once and keeps its answer', async () => {
+    const DAY = 86_400_000;
+    let clock = Date.now() - 300 * DAY;
+    const idMakers = [
+      { weight: 40, arbitrary: fc.constant(() => timeOrdered({ msecs: ++clock })) },
+      { weight: 5, arbitrary: fc.constant(() => timeOrdered({ msecs: clock - 100 })) },
+      { weight: 1, arbitrary: fc.constant(() => timeOrdered({ msecs: clock + 3000 * DAY })) },
+      { weight: 1, arbitrary: fc.constant(() => timeOrdered({ msecs: ++clock }).toUpperCase()) },
+      { weight: 1, arbitrary: fc.constant(() => `${timeOrdered({ msecs: ++clock })}⚓`) },
+    ];
+    const stretch = fc.tuple(fc.nat(399), fc.integer({ min: 1, max: 400 }));
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.oneof(...idMakers), { minLength: 400, maxLength: 400 }),
+        fc.array(stretch, { minLength: 2, maxLength: 4 }),
+        async (makers, stretches) => {
+          const unsent = tasks(400).map((task, index) => ({ ...task, opId: makers[index]() }));
+          const answers = new Map();
+          // It would be held, were it judged again.
+          const spoilt = (task) => ({ ...task, fields: { title: '' } });
+          for (const [from, count] of [...stretches, [0, 400], ...stretches]) {
+            const some = unsent.slice(from, from + count);
+            const results = await push(
+              fleet.master,
+              ...some.map((task) => (answers.has(task.opId) ? spoilt(task) : task)),
+            );
+            expect(results).toEqual(
+              some.map(
+                ({ opId }) =>
+                  answers.get(opId) ?? { opId, outcome: 'applied', stamp: expect.any(String) },
+              ),
+            );
+            for (const result of results) answers.set(result.opId, result);
+          }
+          const another = await push(fleet.manager, spoilt(unsent[200]));
+          expect(another).toMatchObject([{ reason: 'invalid' }]);
+        },
+      ),
+      { seed: 1, numRuns: 6, endOnFailure: true },
+    );
+  });
+
+  test('a push that has another’s alias for its mark is taken only after that one', async () => {
+    const [alias, [first, second]] = [randomUUID(), tasks(2)];
+    const send = (body) => fleet.engineer.post('/sync/push', body);
+
+    const early = await send({ changes: [second], mark: alias });
+    const refused = await send({ changes: [first], alias, mark: 'lost in a restore' });
+    const behindRefused = await send({ changes: [second], mark: alias });
+    await succeeded(send({ changes: [first], alias }));
+    await succeeded(send({ changes: [first], alias }));
+    const inTurn = await succeeded(send({ changes: [second], mark: alias }));
+
+    expect([early, refused, behindRefused].map(({ status }) => status)).toEqual([409, 409, 409]);
+    expect(inTurn.results).toMatchObject([{ outcome: 'applied' }]);
+    expect(inTurn.mark).not.toBe(alias);
   });
 
   test('what changes between two pages counts for the second, although it was read ahead', async () => {

@@ -1,24 +1,35 @@
 import type { EntityManager, EntityMetadata, EntityTarget } from 'typeorm';
-import { arrayText, uuidArray } from './arrays.ts';
+import { arrayOf } from './arrays.ts';
 import { prepared } from './prepared.ts';
 
 type Column = EntityMetadata['columns'][number];
 
-/** The expression that gives a column's values in turn. `bind` adds a parameter and names it. */
-function sourceOf(column: Column, values: unknown[], bind: (value: unknown) => string): string {
-  const type = `${String(column.type)}${column.isArray ? '[]' : ''}`;
-  if (!column.isArray && values.some((value) => value && typeof value === 'object')) {
+/** Adds a parameter and names it. */
+type Bind = (value: unknown) => string;
+
+const each = (type: string, values: unknown[], bind: Bind) =>
+  `unnest(${bind(arrayOf(type, [values]))}::${type}[])`;
+
+/** Slices of one long array, since an array of arrays must be square. A null bound gives null. */
+function eachList(type: string, lists: (unknown[] | null)[], bind: Bind): string {
+  let end = 0;
+  const ends = lists.map((list) => list && (end += list.length));
+  const starts = lists.map((list, index) => list && Number(ends[index]) - list.length + 1);
+  const present = lists.filter((list) => list !== null);
+  return `(${bind(arrayOf(type, present))}::${type}[])[${each('integer', starts, bind)}:${each('integer', ends, bind)}]`;
+}
+
+/** The expression that gives a column's values in turn. */
+function sourceOf(column: Column, values: unknown[], bind: Bind): string {
+  const type = String(column.type);
+  if (column.isArray) return eachList(type, values as (unknown[] | null)[], bind);
+  if (values.some((value) => value && typeof value === 'object')) {
     // As lines of their own, since quoting JSON is slow at both ends.
     const lines = values.map((value) => JSON.stringify(value)).join('\n');
     return `string_to_table(${bind(Buffer.from(lines))}, E'\\n', 'null')::${type}`;
   }
   if (values.every((value) => value === values[0])) return `${bind(values[0])}::${type}`;
-  if (type === 'uuid') return `unnest(${bind(uuidArray(values as string[]))}::uuid[])`;
-  if (type === 'timestamptz') {
-    const times = values.map((value) => value && Date.parse(value as string));
-    return `'epoch'::timestamptz + unnest(${bind(arrayText(times))}::bigint[]) * interval '1 ms'`;
-  }
-  return `unnest(${bind(arrayText(values))}::${column.isArray ? 'text' : type}[])::${type}`;
+  return each(type, values, bind);
 }
 
 /** For the columns whose values are a row's properties of the same names. */

@@ -14,9 +14,10 @@ export const InstantColumn = (options: ColumnOptions = {}) =>
 /** What the table of every record kind holds beside the kind's own fields. */
 @Index(['orgId', 'seq'])
 export abstract class SyncedEntity implements RecordMeta {
+  /** It leads the key, so that one comparison tells two rows apart. */
+  @PrimaryColumn('uuid') id!: string;
   /** Part of the key, so that an id chosen in one organisation can never touch another's record. */
   @PrimaryColumn('uuid') orgId!: string;
-  @PrimaryColumn('uuid') id!: string;
   /** The record's number from its organisation's counter, given anew at each write. */
   @Column('bigint') seq!: string;
   @Column('json') stamps!: Record<string, number>;

@@ -1,27 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import {
-  enterEdits,
-  type Book,
-  type Edit,
-  type Entry,
-  type LoggedOperation,
-  type OperationResult,
-  type Problem,
-  type Table,
-} from '@sternlight/domain';
+import { enterEdits, type Book, type Edit, type Entry, type Table } from '@sternlight/domain';
 import { Any } from 'typeorm';
-import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { MemberEntity } from '../database/entities/fleet.ts';
-import { OperationEntity, UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
-import { byIndex, prepared } from '../database/prepared.ts';
+import { UploadEntity, type DeviceEntity } from '../database/entities/sync.ts';
+import { prepared } from '../database/prepared.ts';
 import { LedgerRepository } from './ledger.repository.ts';
-
-/** The log's columns that depend on how an operation was judged. */
-const JUDGED = {
-  ...properties('outcome', 'reason', 'problems', 'handedIn'),
-  changes: ({ outcome, changes }: LoggedOperation) => (outcome === 'held' ? changes : null),
-};
+import { OperationsRepository } from './operations.repository.ts';
 
 /** Once a statement has failed, all that follow it in the transaction fail too, and say nothing. */
 function throwFirstFailure(outcomes: PromiseSettledResult<void>[]): void {
@@ -30,6 +15,8 @@ function throwFirstFailure(outcomes: PromiseSettledResult<void>[]): void {
 
 /** A ledger that is locked, and so may be written. */
 export class BookRepository extends LedgerRepository implements Book {
+  private readonly operations = new OperationsRepository(this.manager, this.orgId, this.now);
+
   /** Writes what the server itself decides, such as a new member, in the name of `memberId`. */
   enter(memberId: string, edits: Edit[]): Promise<void> {
     return enterEdits(this, memberId, randomUUID(), edits);
@@ -39,19 +26,8 @@ export class BookRepository extends LedgerRepository implements Book {
     return this.records.matching(table, field, values);
   }
 
-  async results(memberId: string, opIds: string[]): Promise<OperationResult[]> {
-    const known = await byIndex<(Omit<OperationEntity, 'stamp'> & { stamp: Date })[]>(
-      this.manager,
-      `SELECT "opId", outcome, reason, problems, stamp FROM operations
-       WHERE "memberId" = $1 AND "opId" = ANY(ARRAY(SELECT json_array_elements_text($2)))`,
-      [memberId, JSON.stringify(opIds)],
-    );
-    return known.map(({ opId, outcome, reason, problems, stamp }) => ({
-      opId,
-      outcome,
-      ...(reason && problems && { reason, problems: JSON.parse(problems) as Problem[] }),
-      stamp: stamp.toISOString(),
-    }));
+  results(memberId: string, opIds: string[]) {
+    return this.operations.results(memberId, opIds);
   }
 
   uploads(fileKeys: string[]) {
@@ -85,15 +61,21 @@ export class BookRepository extends LedgerRepository implements Book {
     );
   }
 
+  async keepMark(mark: string) {
+    await prepared(
+      this.manager,
+      'INSERT INTO marks ("orgId", mark) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      [this.orgId, mark],
+    );
+  }
+
   async write(entries: AsyncIterable<Entry> | Entry[]): Promise<void> {
     const joiners: string[] = [];
     const inserts: Promise<PromiseSettledResult<void>[]>[] = [];
     try {
       for await (const entry of entries) {
         joiners.push(...entry.joiners);
-        inserts.push(
-          Promise.allSettled([...this.records.store(entry, () => ++this.head), ...this.log(entry)]),
-        );
+        inserts.push(Promise.allSettled(this.store(entry)));
         // Lets its statements leave, so that the database works while the next entry is made.
         await setImmediate();
       }
@@ -112,24 +94,12 @@ export class BookRepository extends LedgerRepository implements Book {
     );
   }
 
-  /** An operation that is judged again, having been held, takes a new place in the log. */
-  private log({ operations, replaced }: Entry): Promise<void>[] {
-    const receivedAt = new Date(this.now).toISOString();
-    const applied = operations.filter((each) => each.outcome === 'applied');
-    const answers = bulkInsert(
-      this.manager,
-      OperationEntity,
-      operations,
-      {
-        ...JUDGED,
-        orgId: () => this.orgId,
-        receivedAt: () => receivedAt,
-        ...properties('memberId', 'opId', 'stamp'),
-      },
-      operations.some(({ opId }) => replaced.has(opId))
-        ? ['arrival', ...Object.keys(JUDGED)]
-        : undefined,
-    );
-    return [answers, this.history.add(applied, receivedAt)];
+  private store(entry: Entry): Promise<void>[] {
+    const applied = entry.operations.filter((each) => each.outcome === 'applied');
+    return [
+      ...this.records.store(entry, () => ++this.head),
+      ...this.operations.log(entry),
+      this.history.add(applied, new Date(this.now).toISOString()),
+    ];
   }
 }

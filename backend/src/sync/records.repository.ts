@@ -12,7 +12,7 @@ import {
   type Table,
 } from '@sternlight/domain';
 import type { EntityManager } from 'typeorm';
-import { uuidArray } from '../database/arrays.ts';
+import { arrayOf } from '../database/arrays.ts';
 import { bulkInsert, properties } from '../database/bulk-insert.ts';
 import { byIndex } from '../database/prepared.ts';
 import type { RecordTable, RecordTables } from './record-tables.ts';
@@ -25,6 +25,23 @@ const recordsIn = (rows: Row[], { table, fields }: RecordTable) =>
   rows.map(({ text, stamps }): StoredRecord =>
     Object.assign(unpackRecord(JSON.parse(text) as PackedRecord, fields), { table, stamps }),
   );
+
+/**
+ * The rows of organisation $1 whose `field` is in $2, by an index on that field. Where its
+ * statistics know little of the organisation, the planner would sooner read its every row. So an id
+ * is looked up before the organisation is checked, and any other field in the index's order.
+ */
+function lookupOf(kind: RecordTable, field: string): string {
+  const column = kind.column(field);
+  return field === 'id'
+    ? `(SELECT * FROM ${kind.name} WHERE id = ANY((SELECT $2::uuid[])::uuid[]) OFFSET 0) t
+       WHERE t."orgId" = $1`
+    : `unnest($2::${kind.typeOf(field)}[]) wanted, LATERAL (
+         SELECT * FROM ${kind.name} t
+         WHERE t."orgId" = (SELECT $1::uuid) AND ${column} BETWEEN wanted AND wanted
+         ORDER BY ${column} OFFSET 0
+       ) t`;
+}
 
 /** One organisation's records, of every kind. */
 export class RecordsRepository implements RecordSource {
@@ -71,22 +88,13 @@ export class RecordsRepository implements RecordSource {
     return recordsIn(await this.manager.query<Row[]>(text, params), kind);
   }
 
-  /**
-   * The records, tombstones too, whose `field` is one of `values`, by one index lookup for each.
-   * Where its statistics know little of the organisation, the planner would sooner read its every
-   * row for each value. So it is not told which one that is, and is asked for the index's order.
-   */
+  /** The records, tombstones too, whose `field` is one of `values`. */
   async matching(table: Table, field: string, values: string[]): Promise<StoredRecord[]> {
     const kind = this.tables.of[table];
-    const [column, type] = [kind.column(field), kind.typeOf(field)];
     const rows = await byIndex<Row[]>(
       this.manager,
-      `${selecting(kind)} FROM unnest($2::${type}[]) wanted, LATERAL (
-         SELECT * FROM ${kind.name} t
-         WHERE t."orgId" = (SELECT $1::uuid) AND ${column} BETWEEN wanted AND wanted
-         ORDER BY ${column} OFFSET 0
-       ) t`,
-      [this.orgId, type === 'uuid' ? uuidArray(values) : values],
+      `${selecting(kind)} FROM ${lookupOf(kind, field)}`,
+      [this.orgId, arrayOf(kind.typeOf(field), [values])],
     );
     return recordsIn(rows, kind);
   }

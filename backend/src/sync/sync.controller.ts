@@ -1,6 +1,7 @@
 import { Body, Controller, Get, Header, HttpCode, Post, Query, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import {
+  packResults,
   pullRequest,
   pushRequest,
   unpackReply,
@@ -23,8 +24,9 @@ export class SyncController {
   @Post('push')
   @HttpCode(200)
   @ApiOperation({ summary: 'Hand in queued changes. Each operation is applied or held.' })
-  push(@Caller() caller: Caller, @Body({ schema: pushRequest }) request: PushRequest) {
-    return this.sync.push(caller, request);
+  async push(@Caller() caller: Caller, @Body({ schema: pushRequest }) request: PushRequest) {
+    const reply = await this.sync.push(caller, request);
+    return request.packed ? { ...reply, results: packResults(reply.results) } : reply;
   }
 
   @Get('pull')

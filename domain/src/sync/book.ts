@@ -66,6 +66,8 @@ export interface Book extends History {
   engagedElsewhere(memberIds: string[]): Promise<string[]>;
   lastStamp(memberId: string, deviceId: string): Promise<number>;
   keepLastStamp(memberId: string, deviceId: string, stamp: number): Promise<void>;
+  /** Makes a mark known, without moving `mark`. */
+  keepMark(mark: string): Promise<void>;
   /**
    * Gives each record the organisation's next number, logs the operations and, if there was any
    * entry, moves `mark`. It may ask for the next entry while it is still storing the last.

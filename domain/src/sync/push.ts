@@ -32,7 +32,7 @@ export async function receivePush(
   memberId: string,
   request: PushRequest,
 ): Promise<PushReply> {
-  const { changes, deviceId, mark } = request;
+  const { changes, deviceId, mark, alias } = request;
   await checkMark(book, mark);
   const [{ opIds, results, open, lastStamp }, judge] = await Promise.all([
     sortOut(book, memberId, request),
@@ -42,6 +42,7 @@ export async function receivePush(
   const isNews = ({ opId, reason }: OperationResult) => reason !== 'missing' || !results.has(opId);
   const news = (await judge(open, isNews)).filter(isNews);
   if (deviceId && news.length > 0) await book.keepLastStamp(memberId, deviceId, lastStamp);
+  if (alias) await book.keepMark(alias);
   for (const each of news) results.set(each.opId, each);
   return { results: opIds.flatMap((opId) => results.get(opId) ?? []), mark: book.mark };
 }

@@ -51,6 +51,10 @@ export const pushRequest = z.object({
   deviceId: token.optional(),
   sentAt: clockReading.optional(),
   mark: token.optional(),
+  /** Counts as a `mark` once this push is taken, so that the next can set out before the reply. */
+  alias: field.id.optional(),
+  /** Asks for each result as a `PackedResult`. */
+  packed: z.boolean().optional(),
 });
 
 export const pullRequest = z.object({

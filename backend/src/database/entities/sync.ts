@@ -19,7 +19,7 @@ export class MarkEntity {
   @PrimaryColumn('text') mark!: string;
 }
 
-/** Every operation's answer, for when it is sent again, and the content of those that are held. */
+/** An operation's answer, for when it is sent again, and its content if it is held. */
 @Entity('operations')
 @Index(['orgId', 'arrival'], { where: '"handedIn"' })
 export class OperationEntity {
@@ -37,6 +37,16 @@ export class OperationEntity {
   @Column('boolean') handedIn!: boolean;
   /** The fleet manager who accepted or declined it, if it was handed in. */
   @Column('uuid', { nullable: true }) decidedBy!: string | null;
+}
+
+/** The answers to a long run of applied operations, in place of their rows in `operations`. */
+@Entity('receipts')
+export class ReceiptEntity {
+  @PrimaryColumn('uuid') memberId!: string;
+  /** The greatest of their ids. This collation sorts them as JavaScript does. */
+  @PrimaryColumn('text', { collation: 'C' }) lastOpId!: string;
+  /** A JSON list of `[opId, stamp]`. */
+  @Column('text') stamps!: string;
 }
 
 /** What a run of operations did, that one member made on one vessel and that arrived together. */

@@ -11,3 +11,5 @@ export * from './1799347500000-imports.ts';
 export * from './1799348000000-reminders.ts';
 export * from './1799360000000-history.ts';
 export * from './1799360500000-leaner-indexes.ts';
+export * from './1799400000000-id-leads-key.ts';
+export * from './1799401000000-receipts.ts';
