@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { creating, editing, removing } from '@sternlight/domain';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { connectAs, openDeviceDatabase, startClient } from '../../dev/device.ts';
-import { ApiError } from '../../mobile/src/api/errors.ts';
+import { ApiError, unreachable } from '../../mobile/src/api/errors.ts';
 import { SyncLoop } from '../../mobile/src/services/sync/loop.ts';
 import { crewedVessel, deviceOf, put, seenBy, startQuickServer } from '../support/sync.ts';
 
@@ -106,6 +106,78 @@ test('a queue of many batches keeps its order, though an answer is lost partway'
   expect([4501, 2501]).toContain(waiting);
   expect(titles(await onServer())).toEqual(['Last', 'Title 6499']);
   expect(await phone.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
+const IN_ORDER = Array.from({ length: 12 }, (_, turn) => turn);
+
+/** Queues 12 titles for one task, each a batch. `link` carries a push, and is told which it is. */
+async function twelveBatches(link, device = {}) {
+  const { id } = fleet.engineer.member;
+  const { transport } = connectAs(server.url, id, fleet.engineer);
+  const traffic = { sent: 0, out: 0, mostOut: 0, taken: [] };
+  async function deliver(request) {
+    const reply = await transport.push(request);
+    traffic.taken.push(Number(request.changes[0].fields.title));
+    return reply;
+  }
+  function push(request) {
+    traffic.mostOut = Math.max(traffic.mostOut, ++traffic.out);
+    return link(request, deliver, traffic.sent++).finally(() => traffic.out--);
+  }
+  const task = await syncedTask();
+  const tablet = await startClient(id, { ...transport, push, batchCharacters: 3 }, device);
+  await tablet.saveEach(
+    IN_ORDER.map((n) => [editing('maintenanceTasks', task, { title: `${n}` })]),
+  );
+  return { tablet, traffic };
+}
+
+test('on a quick link two batches are out at a time, and none is sent twice', async () => {
+  let last = Promise.resolve();
+  const inTurn = (request, deliver) => (last = last.then(() => deliver(request)));
+  const { tablet, traffic } = await twelveBatches(inTurn);
+
+  await tablet.push();
+
+  expect(traffic).toEqual({ sent: 12, out: 0, mostOut: 2, taken: IN_ORDER });
+});
+
+test('on a slow link one batch is out at a time', async () => {
+  let clock = Date.now();
+  const slowly = (request, deliver) => deliver(request).finally(() => (clock += 5000));
+  const { tablet, traffic } = await twelveBatches(slowly, { now: () => new Date(clock) });
+
+  await tablet.push();
+
+  expect(traffic).toEqual({ sent: 12, out: 0, mostOut: 1, taken: IN_ORDER });
+});
+
+test.each([
+  [
+    'one overtakes another',
+    (request, deliver, turn) => setTimeout(turn === 1 ? 200 : 0).then(() => deliver(request)),
+  ],
+  ['the server knows no aliases', (request, deliver) => deliver({ ...request, alias: undefined })],
+])('batches are taken in order, and at most two are sent again, when %s', async (_, link) => {
+  const { tablet, traffic } = await twelveBatches(link);
+
+  await tablet.sync();
+
+  expect(traffic.taken).toEqual(IN_ORDER);
+  expect(traffic.sent).toBeLessThanOrEqual(14);
+  expect(await tablet.replica.outbox.counts()).toEqual({ waiting: 0, held: 0 });
+});
+
+test('when a batch is lost on the way, the one behind it is not taken, and both stay queued', async () => {
+  const losing = (request, deliver, turn) =>
+    turn === 1 ? Promise.reject(unreachable()) : deliver(request);
+  const { tablet, traffic } = await twelveBatches(losing);
+
+  await expect(tablet.push()).rejects.toThrow('cannot be reached');
+  expect(traffic).toMatchObject({ sent: 3, out: 0, taken: [0] });
+  await tablet.sync();
+
+  expect(traffic.taken).toEqual(IN_ORDER);
 });
 
 /** A device whose first pull comes a record to a page, faster than it can store them. */

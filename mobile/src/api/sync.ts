@@ -1,5 +1,6 @@
 import {
   unpackReply,
+  unpackResults,
   type Change,
   type PackedReply,
   type PullReply,
@@ -46,10 +47,14 @@ export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTranspor
     async push({ changes, ...envelope }, signal) {
       const { end, headers } = begun.get(changes) ?? begin(changes);
       begun.delete(changes);
-      const tail = JSON.stringify({ changes: 0, ...envelope }).slice('{"changes":0'.length);
+      const tail = `,${JSON.stringify({ ...envelope, packed: true }).slice(1)}`;
       // Left to transform it, axios would parse the text to see whether it is JSON.
       const options = { headers, signal, timeout: TRANSFER_TIMEOUT_MS, transformRequest: [] };
-      return (await api.post<PushReply>('/sync/push', await end(tail), options)).data;
+      const { data } = await api.post<PushReply>('/sync/push', await end(tail), options);
+      // A marina's portal answers with a page of its own.
+      return Array.isArray(data.results)
+        ? { ...data, results: unpackResults(data.results, changes) }
+        : data;
     },
     async pull(request, signal) {
       const timeout = request.wait ? request.wait * 1000 + WAIT_GRACE_MS : TRANSFER_TIMEOUT_MS;

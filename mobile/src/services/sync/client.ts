@@ -31,6 +31,7 @@ export class SyncClient {
       replica,
       transport,
       now: () => device.now(),
+      newId: () => device.newId(),
       onChange: (tables) => this.changed.send([...new Set(tables)]),
     };
   }

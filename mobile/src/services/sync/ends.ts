@@ -6,6 +6,7 @@ export interface Ends {
   replica: Replica;
   transport: SyncTransport;
   now: () => Date;
+  newId: () => string;
   /** Told of the tables whose shown records may have changed. */
   onChange: (tables: readonly string[]) => void;
 }
