@@ -51,7 +51,7 @@ export async function pushQueue(ends: Ends, signal?: AbortSignal): Promise<void>
   /** Makes the next batch while this one is out, and sends it before storing the answer. */
   async function follow({ batch, alias, answer }: Flight): Promise<Flight | undefined> {
     const next = await makeBatch(ends, characters, batch);
-    const early = next && alias ? launch(next, alias) : undefined;
+    const early = next && alias && !hasOvertaken ? launch(next, alias) : undefined;
     const { results, mark = position.mark } = (await answer) ?? {};
     if (!results) return undefined;
     position.mark = mark;
