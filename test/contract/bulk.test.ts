@@ -24,6 +24,9 @@ const PLAN = {
   uploadedAt: '2026-01-01T00:00:00Z',
 };
 
+/** A task's change that would be held, were it judged again. */
+const spoilt = (task) => ({ ...task, fields: { title: '' } });
+
 onEachServer((fleet) => {
   const tasks = (count, vesselId = fleet.vesselId) =>
     Array.from({ length: count }, () =>
@@ -138,8 +141,6 @@ onEachServer((fleet) => {
         async (makers, stretches) => {
           const unsent = tasks(400).map((task, index) => ({ ...task, opId: makers[index]() }));
           const answers = new Map();
-          // It would be held, were it judged again.
-          const spoilt = (task) => ({ ...task, fields: { title: '' } });
           for (const [from, count] of [...stretches, [0, 400], ...stretches]) {
             const some = unsent.slice(from, from + count);
             const results = await push(
@@ -160,6 +161,15 @@ onEachServer((fleet) => {
       ),
       { seed: 1, numRuns: 6, endOnFailure: true },
     );
+  });
+
+  test('after two devices’ queues have interleaved, any one operation sent again keeps its answer', async () => {
+    const all = tasks(150).map((task) => ({ ...task, opId: timeOrdered() }));
+    await push(fleet.engineer, ...all.slice(20, 100).filter((_, turn) => turn % 2));
+    const answers = await push(fleet.engineer, ...all);
+
+    for (const [turn, task] of all.entries())
+      expect(await push(fleet.engineer, spoilt(task))).toEqual([answers[turn]]);
   });
 
   test('a push that has another’s alias for its mark is taken only after that one', async () => {
