@@ -12,11 +12,17 @@ const each = (type: string, values: unknown[], bind: Bind) =>
 
 /** Slices of one long array, since an array of arrays must be square. A null bound gives null. */
 function eachList(type: string, lists: (unknown[] | null)[], bind: Bind): string {
+  if (type === 'text') {
+    // Texts differ in length, so each slice would step over all those before it.
+    const literals = lists.map((list) => list && arrayOf(type, [list]));
+    return `${each(type, literals, bind)}::text[]`;
+  }
   let end = 0;
   const ends = lists.map((list) => list && (end += list.length));
   const starts = lists.map((list, index) => list && Number(ends[index]) - list.length + 1);
   const present = lists.filter((list) => list !== null);
-  return `(${bind(arrayOf(type, present))}::${type}[])[${each('integer', starts, bind)}:${each('integer', ends, bind)}]`;
+  const all = `${bind(arrayOf(type, present))}::${type}[]`;
+  return `(${all})[${each('integer', starts, bind)}:${each('integer', ends, bind)}]`;
 }
 
 /** The expression that gives a column's values in turn. */
