@@ -17,7 +17,7 @@ interface BinaryType {
 }
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
-/** Where each byte's two digits stand in a UUID's text. */
+/** Where each byte's digits stand in a UUID. `Buffer` is slow to decode so many short texts. */
 const UUID_PAIRS = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
 const hexDigit = (code: number) => (code & 15) + (code >> 6) * 9;
 

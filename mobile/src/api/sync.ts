@@ -51,7 +51,7 @@ export function syncTransport(api: AxiosInstance, gzip = gzipBody): SyncTranspor
       // Left to transform it, axios would parse the text to see whether it is JSON.
       const options = { headers, signal, timeout: TRANSFER_TIMEOUT_MS, transformRequest: [] };
       const { data } = await api.post<PushReply>('/sync/push', await end(tail), options);
-      // A marina's portal answers with a page of its own.
+      // A reply that is not the server's has no results, and is the caller's to refuse.
       return Array.isArray(data.results)
         ? { ...data, results: unpackResults(data.results, changes) }
         : data;
